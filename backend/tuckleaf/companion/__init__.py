@@ -1,0 +1,33 @@
+"""The reflective companion: plain values in, one validated reply out. See docs/companion.md."""
+
+from tuckleaf.companion.pipeline import generate_reply
+from tuckleaf.companion.types import (
+    CrisisKind,
+    DiaryEntry,
+    EmptyDiaryError,
+    FriendResponse,
+    QuoteSegment,
+    ReflectionRequest,
+    Reply,
+    ReplyMetadata,
+    ResponseSegment,
+    Segment,
+    TextSegment,
+    Turn,
+)
+
+__all__ = [
+    "CrisisKind",
+    "DiaryEntry",
+    "EmptyDiaryError",
+    "FriendResponse",
+    "QuoteSegment",
+    "ReflectionRequest",
+    "Reply",
+    "ReplyMetadata",
+    "ResponseSegment",
+    "Segment",
+    "TextSegment",
+    "Turn",
+    "generate_reply",
+]
