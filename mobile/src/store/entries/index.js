@@ -1,0 +1,2 @@
+export { selectDiaryEntries, selectEntryById, selectOrphanedEntries } from './selectors';
+export * from './thunks';

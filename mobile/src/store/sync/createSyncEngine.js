@@ -1,0 +1,93 @@
+/**
+ * Decides when one account syncs and classifies. The two run as separate tasks, so that a backlog
+ * of classifications never delays a push.
+ */
+import ApiError from '../../api/ApiError';
+import classifyEntries, { recordSyncFailure } from './classifyEntries';
+import createLiveConnection from './createLiveConnection';
+import createRetryingTask from './createRetryingTask';
+import pullChanges from './pullChanges';
+import pushChanges from './pushChanges';
+import { updateSyncStatus } from './slice';
+
+export default function createSyncEngine(context) {
+  const { store, services, vault, getToken } = context;
+  const { network, appState } = services;
+  let isStopped = false;
+  let unsubscribers = [];
+
+  const canRun = () => !isStopped && network.isOnline();
+  /** Time offline, a 401 and a storage error do not count against an entry. */
+  const isFailure = (error) => canRun() && error instanceof ApiError && error.status !== 401;
+
+  function setStatus(status) {
+    if (!isStopped) store.dispatch(updateSyncStatus(status));
+  }
+
+  async function exchangeChanges() {
+    await pushChanges(context);
+    const { isNewEpoch } = await pullChanges(context);
+    if (isNewEpoch) await exchangeChanges();
+  }
+
+  async function runSync() {
+    if (!canRun()) throw new ApiError({ code: 'unreachable' });
+    setStatus({ isSyncing: true });
+    try {
+      await exchangeChanges();
+      setStatus({ hasFailed: false });
+      classificationTask.request();
+    } catch (error) {
+      setStatus({ hasFailed: canRun() });
+      if (isFailure(error)) await recordSyncFailure(vault);
+      throw error;
+    } finally {
+      setStatus({ isSyncing: false, pullProgress: null });
+    }
+  }
+
+  async function runClassification() {
+    // The pull that follows brings the fields that only the stored row has.
+    if (canRun()) await classifyEntries(context, { isFailure, onClassified: syncTask.request });
+  }
+
+  const syncTask = createRetryingTask(runSync, canRun);
+  const classificationTask = createRetryingTask(runClassification, canRun);
+  const liveConnection = createLiveConnection({ services, getToken, onChanged: syncTask.request });
+
+  function resume() {
+    setStatus({ isOnline: network.isOnline() });
+    if (canRun() && appState.getCurrent() !== 'background') liveConnection.connect();
+    else liveConnection.disconnect();
+    syncTask.request();
+  }
+
+  function handleAppStateChange(state) {
+    if (state === 'active') resume();
+    if (state === 'background') liveConnection.disconnect();
+    // The system may end the process at any time from here, and a draft may be unwritten.
+    if (state !== 'active') vault.flush().catch(() => {});
+  }
+
+  function handleNetworkChange(isOnline) {
+    if (isOnline !== store.getState().sync.isOnline) resume();
+  }
+
+  function start() {
+    unsubscribers = [
+      network.subscribe(handleNetworkChange),
+      appState.subscribe(handleAppStateChange),
+    ];
+    resume();
+  }
+
+  function stop() {
+    isStopped = true;
+    for (const unsubscribe of unsubscribers) unsubscribe();
+    syncTask.cancelRetry();
+    classificationTask.cancelRetry();
+    liveConnection.disconnect();
+  }
+
+  return { start, stop, requestSync: syncTask.request, syncNow: syncTask.run };
+}
