@@ -3,7 +3,7 @@
  * of classifications never delays a push.
  */
 import ApiError from '../../api/ApiError';
-import classifyEntries, { recordSyncFailure } from './classifyEntries';
+import createClassificationQueue from './createClassificationQueue';
 import createLiveConnection from './createLiveConnection';
 import createRetryingTask from './createRetryingTask';
 import pullChanges from './pullChanges';
@@ -35,30 +35,32 @@ export default function createSyncEngine(context) {
     setStatus({ isSyncing: true });
     try {
       await exchangeChanges();
+      if (store.getState().sync.hasFailed) classificationQueue.cancelRetries();
       setStatus({ hasFailed: false });
-      classificationTask.request();
+      classificationQueue.request();
     } catch (error) {
       setStatus({ hasFailed: canRun() });
-      if (isFailure(error)) await recordSyncFailure(vault);
+      if (isFailure(error)) await classificationQueue.recordSyncFailure();
       throw error;
     } finally {
       setStatus({ isSyncing: false, pullProgress: null });
     }
   }
 
-  async function runClassification() {
-    // The pull that follows brings the fields that only the stored row has.
-    if (canRun()) await classifyEntries(context, { isFailure, onClassified: syncTask.request });
-  }
-
   const syncTask = createRetryingTask(runSync, canRun);
-  const classificationTask = createRetryingTask(runClassification, canRun);
+  const classificationQueue = createClassificationQueue(context, {
+    canRun,
+    isFailure,
+    // The pull brings the classification's other fields, such as `runnerUpLabels`.
+    onClassified: syncTask.request,
+  });
   const liveConnection = createLiveConnection({ services, getToken, onChanged: syncTask.request });
 
   function resume() {
     setStatus({ isOnline: network.isOnline() });
     if (canRun() && appState.getCurrent() !== 'background') liveConnection.connect();
     else liveConnection.disconnect();
+    classificationQueue.cancelRetries();
     syncTask.request();
   }
 
@@ -85,7 +87,7 @@ export default function createSyncEngine(context) {
     isStopped = true;
     for (const unsubscribe of unsubscribers) unsubscribe();
     syncTask.cancelRetry();
-    classificationTask.cancelRetry();
+    classificationQueue.cancelRetries();
     liveConnection.disconnect();
   }
 
