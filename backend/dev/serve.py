@@ -1,0 +1,52 @@
+"""Create and migrate the development database, then start the API: `python -m dev.serve`.
+
+Reads PORT, HOST, WORKER_COUNT, DATABASE_URL and PUBLIC_BASE_URL, all optional.
+"""
+
+import os
+import socket
+import sys
+
+try:
+    import uvicorn
+
+    from dev.app import create_dev_app
+    from dev.database import DatabaseUnreachableError, prepare_database
+    from dev.settings import get_database_url, get_port
+except ModuleNotFoundError as error:
+    sys.exit(
+        f"The Python package {error.name} is missing. From the repository root, run: "
+        "backend/.venv/bin/pip install -r backend/requirements-dev.txt"
+    )
+
+DEFAULT_HOST = "127.0.0.1"
+
+
+def check_port(host: str, port: int) -> None:
+    try:
+        socket.create_server((host, port)).close()
+    except OSError as error:
+        sys.exit(
+            f"Cannot listen on {host}:{port} ({os.strerror(error.errno or 0)}): "
+            "stop the process that uses the port, or set PORT to another."
+        )
+
+
+def start_server() -> None:
+    host, port = os.environ.get("HOST") or DEFAULT_HOST, get_port()
+    check_port(host, port)
+    try:
+        prepare_database(get_database_url())
+    except DatabaseUnreachableError as error:
+        sys.exit(str(error))
+    uvicorn.run(
+        f"dev.app:{create_dev_app.__name__}",
+        factory=True,
+        host=host,
+        port=port,
+        workers=int(os.environ.get("WORKER_COUNT") or 1),
+    )
+
+
+if __name__ == "__main__":
+    start_server()

@@ -1,0 +1,29 @@
+"""Settings for a laptop. The keys are public, so they protect nothing."""
+
+import base64
+import os
+
+from tuckleaf.config import Settings
+
+DEFAULT_DATABASE_URL = "postgresql:///tuckleaf_dev"
+DEFAULT_PORT = 8000
+
+
+def get_port() -> int:
+    return int(os.environ.get("PORT") or DEFAULT_PORT)
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+
+
+def build_dev_settings(**overrides: object) -> Settings:
+    """Build settings from `overrides`, then the environment, then development defaults."""
+    defaults = {
+        "database_url": DEFAULT_DATABASE_URL,
+        "secret_key": "development-only-secret-key-never-deploy",
+        "encryption_keys": base64.b64encode(b"development-only-encryption-key!").decode(),
+        "public_base_url": f"http://localhost:{get_port()}",
+    }
+    values = {name: os.environ.get(name.upper()) or value for name, value in defaults.items()}
+    return Settings(**{**values, **overrides})  # type: ignore[arg-type]

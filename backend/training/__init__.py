@@ -1,0 +1,1 @@
+"""Scripts that train the models in `tuckleaf`, and their data."""

@@ -1,0 +1,1 @@
+"""The API of Tuckleaf, a private relationship diary."""

@@ -1,0 +1,67 @@
+"""Bodies of the sign-up, sign-in and account routes."""
+
+from datetime import date
+from functools import cache
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, EmailStr, Field
+from pydantic_core import PydanticCustomError
+
+from tuckleaf.enums import Tier
+from tuckleaf.schemas.common import ApiModel, StorableText, UtcTime
+
+_get_time_zones = cache(available_timezones)
+
+
+def check_time_zone(name: str) -> str:
+    if name not in _get_time_zones():
+        raise PydanticCustomError("time_zone", "Must be an IANA time zone, such as Europe/London")
+    return name
+
+
+def convert_to_lowercase(email: str) -> str:
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(convert_to_lowercase)]
+Password = Annotated[StorableText, Field(min_length=1, max_length=1024)]
+NewPassword = Annotated[StorableText, Field(min_length=8, max_length=1024)]
+TimeZone = Annotated[str, AfterValidator(check_time_zone), Field(examples=["Europe/London"])]
+DeviceName = Annotated[StorableText, Field(max_length=200)]
+
+
+class LoginRequest(ApiModel):
+    email: Email
+    password: Password
+    time_zone: TimeZone | None = None
+    device_name: DeviceName | None = None
+
+
+class SignupRequest(LoginRequest):
+    password: NewPassword
+
+
+class AccountUpdate(ApiModel):
+    """An omitted or null field keeps its value."""
+
+    app_lock: bool | None = None
+    time_zone: TimeZone | None = None
+
+
+class Account(ApiModel):
+    id: UUID
+    email: str
+    is_email_confirmed: bool
+    tier: Tier
+    sessions_this_month: int
+    month_start: date = Field(description="The first day of the current month in `timeZone`.")
+    app_lock: bool
+    time_zone: str
+    created_at: UtcTime
+
+
+class AuthResponse(ApiModel):
+    token: str
+    user: Account

@@ -1,0 +1,1 @@
+"""Business rules, called by routes and background jobs."""

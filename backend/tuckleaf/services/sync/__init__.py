@@ -1,0 +1,1 @@
+"""The server side of sync: push, conflict resolution, deletion and pull."""

@@ -1,0 +1,147 @@
+"""Reading one page of changes.
+
+Every query is bounded by the change counter that is read first. Rows only ever move above that
+bound, so a page is consistent without a lock or a snapshot.
+"""
+
+from collections.abc import Sequence
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Integer, func, literal_column, select, union_all
+from sqlalchemy.orm import Session
+
+from tuckleaf.models import (
+    CircleResponse,
+    Entry,
+    Message,
+    ReflectionSession,
+    Relationship,
+    Share,
+    SyncedModel,
+    SyncEpoch,
+)
+from tuckleaf.schemas.pull import PullResponse
+from tuckleaf.services.accounts import build_account
+from tuckleaf.services.sync.cursor import resolve_cursor
+from tuckleaf.services.sync.serializers import serialize_entry, serialize_share
+from tuckleaf.services.users import get_user
+
+PAGE_SIZE = 1000
+CHILD_MODELS = (Entry, ReflectionSession, Message, Share, CircleResponse)
+ALL_MODELS = (Relationship, *CHILD_MODELS)
+UNSYNCED_COLUMNS = {
+    "companion_metadata",
+    "labels_corrected_at",
+    "token_hash",
+    "user_id",
+    "version_digests",
+    "writer_sign_in_id",
+}
+
+
+class ChangeRange(NamedTuple):
+    """One user's rows of `models` with `start < change_number <= end`."""
+
+    user_id: UUID
+    models: Sequence[type[SyncedModel]]
+    start: int
+    end: int
+
+    def build_condition(self, model: type[SyncedModel]) -> ColumnElement[bool]:
+        is_in_range = model.change_number.between(self.start + 1, self.end)
+        return (model.user_id == self.user_id) & is_in_range
+
+
+class Page:
+    """Collects rows from successive change ranges until it is full."""
+
+    def __init__(self, session: Session) -> None:
+        self.session = session
+        self.rows: dict[type[SyncedModel], list[dict[str, Any]]] = {m: [] for m in ALL_MODELS}
+        self.capacity = PAGE_SIZE
+        self.remaining_count = 0
+
+    def add_range(self, changes: ChangeRange, *, is_descending: bool) -> int:
+        """Add the rows that fit, and return the change number that divides them from the rest."""
+        if changes.start >= changes.end:
+            return changes.start
+        first_excluded = self._find_first_excluded(changes, is_descending)
+        if first_excluded is None:
+            self._load_rows(changes, is_descending)
+            return changes.start if is_descending else changes.end
+
+        boundary = first_excluded if is_descending else first_excluded - 1
+        lower, upper = changes._replace(end=boundary), changes._replace(start=boundary)
+        included, excluded = (upper, lower) if is_descending else (lower, upper)
+        self._load_rows(included, is_descending)
+        self.remaining_count += self._count_rows(excluded)
+        return boundary
+
+    def _find_first_excluded(self, changes: ChangeRange, is_descending: bool) -> int | None:
+        """Return the change number of the first row that does not fit, or None if all fit."""
+        if changes.end - changes.start <= self.capacity:
+            return None
+        number = literal_column("change_number", Integer)
+        order = number.desc() if is_descending else number.asc()
+        selects = [
+            select(model.change_number)
+            .where(changes.build_condition(model))
+            .order_by(order)
+            .limit(self.capacity + 1)
+            for model in changes.models
+        ]
+        numbers = union_all(*selects).subquery()
+        return self.session.scalar(select(numbers).order_by(order).offset(self.capacity).limit(1))
+
+    def _load_rows(self, changes: ChangeRange, is_descending: bool) -> None:
+        for model in changes.models:
+            columns = [column for column in model.__table__.c if column.key not in UNSYNCED_COLUMNS]
+            result = self.session.execute(
+                select(*columns)
+                .where(changes.build_condition(model))
+                .order_by(model.change_number.desc() if is_descending else model.change_number)
+            )
+            keys = list(result.keys())
+            rows = [dict(zip(keys, row, strict=True)) for row in result.all()]
+            self.rows[model] += rows
+            self.capacity -= len(rows)
+
+    def _count_rows(self, changes: ChangeRange) -> int:
+        counts = [
+            select(func.count()).where(changes.build_condition(model)).scalar_subquery()
+            for model in changes.models
+        ]
+        return sum(self.session.execute(select(*counts)).one())
+
+
+def read_page(session: Session, user_id: UUID, since: str, public_base_url: str) -> PullResponse:
+    user = get_user(session, user_id)
+    epoch = session.scalars(select(SyncEpoch.id)).one().hex
+    cursor = resolve_cursor(since, epoch, user.change_counter)
+
+    page = Page(session)
+    relationships = ChangeRange(user_id, [Relationship], 0, cursor.relationship_backfill)
+    older_rows = ChangeRange(user_id, CHILD_MODELS, 0, cursor.row_backfill)
+    newer_rows = ChangeRange(user_id, ALL_MODELS, cursor.high_water_mark, user.change_counter)
+    next_cursor = cursor._replace(
+        relationship_backfill=page.add_range(relationships, is_descending=True),
+        row_backfill=page.add_range(older_rows, is_descending=True),
+        high_water_mark=page.add_range(newer_rows, is_descending=False),
+    )
+
+    return PullResponse.model_validate(
+        {
+            "cursor": next_cursor.encode(),
+            "epoch": epoch,
+            "has_more": next_cursor != (epoch, user.change_counter, 0, 0),
+            "remaining_count": page.remaining_count,
+            "user": build_account(user),
+            "relationships": page.rows[Relationship],
+            "entries": [serialize_entry(row) for row in page.rows[Entry]],
+            "sessions": page.rows[ReflectionSession],
+            "messages": page.rows[Message],
+            "shares": [serialize_share(row, public_base_url) for row in page.rows[Share]],
+            "responses": page.rows[CircleResponse],
+        }
+    )
