@@ -66,9 +66,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         lifespan=manage_connections,
         responses=COMMON_ERRORS,
         generate_unique_id_function=get_operation_id,
-        # The interactive pages load scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        # Swagger UI loads scripts from a CDN.
+        docs=None,
     )
     app.state.settings = settings
     app.state.database = create_session_factory(settings)

@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 from pydantic_core import PydanticCustomError
 
 from tuckleaf.enums import Tier
@@ -21,11 +21,11 @@ def check_time_zone(name: str) -> str:
     return name
 
 
-def convert_to_lowercase(email: str) -> str:
-    return email.lower()
+def normalize_email(email: object) -> object:
+    return email.strip().lower() if isinstance(email, str) else email
 
 
-Email = Annotated[EmailStr, AfterValidator(convert_to_lowercase)]
+Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
 Password = Annotated[StorableText, Field(min_length=1, max_length=1024)]
 NewPassword = Annotated[StorableText, Field(min_length=8, max_length=1024)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone), Field(examples=["Europe/London"])]

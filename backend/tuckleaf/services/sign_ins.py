@@ -28,10 +28,14 @@ class Identity:
     renewed_token: str | None = None
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def issue_token(settings: Settings, user_id: UUID, sign_in_id: UUID) -> str:
     expires_at = get_current_time() + TOKEN_LIFETIME
     claims = {"sub": str(user_id), "sid": str(sign_in_id), "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
 def create_sign_in(
@@ -56,7 +60,7 @@ def authenticate_token(database: SessionFactory, settings: Settings, token: str)
             # Expiry is checked below, so that an expired token still learns of a deletion.
             claims = jwt.decode(
                 token,
-                settings.secret_key.get_secret_value(),
+                load_signing_key(settings),
                 [TOKEN_ALGORITHM],
                 {"verify_exp": False, "require": ["sub", "sid", "exp"]},
             )

@@ -1,0 +1,77 @@
+import json
+import socket
+
+import pytest
+from alembic import command
+from fastapi.testclient import TestClient
+from pydantic import ValidationError
+
+from dev.database import build_alembic_config
+from dev.export_openapi import OPENAPI_PATH
+from tests.support.devices import read_error
+from tests.support.live_server import find_free_port, run_module
+from tests.support.settings import build_environment, build_test_settings
+from tuckleaf.main import create_app
+
+UNUSED_DATABASE_URL = "postgresql://localhost/unused"
+
+
+@pytest.fixture
+def unreachable_database_url(tmp_path):
+    """Names an empty directory as PostgreSQL's socket directory."""
+    return f"postgresql:///tuckleaf?host={tmp_path}"
+
+
+@pytest.mark.parametrize("missing_name", build_environment(UNUSED_DATABASE_URL))
+def test_production_refuses_to_start_without_a_setting(monkeypatch, missing_name):
+    for name, value in build_environment(UNUSED_DATABASE_URL).items():
+        monkeypatch.setenv(name, value)
+    monkeypatch.delenv(missing_name)
+
+    with pytest.raises(ValidationError, match=missing_name.lower()):
+        create_app()
+
+
+@pytest.mark.parametrize("name", ["ENCRYPTION_KEYS", "SECRET_KEY", "PUBLIC_BASE_URL"])
+def test_invalid_setting_is_named_but_not_echoed(name):
+    with pytest.raises(ValidationError, match=name.lower()) as error:
+        build_test_settings(UNUSED_DATABASE_URL, **{name: "c2hvcnQ="})
+
+    assert "c2hvcnQ" not in str(error.value)
+
+
+def test_health_needs_no_token(client):
+    assert client.get("/health").json() == {"status": "ok"}
+
+
+def test_api_starts_and_answers_503_while_postgresql_is_down(unreachable_database_url):
+    with TestClient(create_app(build_test_settings(unreachable_database_url))) as client:
+        assert read_error(client.get("/health")) == (503, "database_unavailable")
+
+
+def test_migrations_match_the_models_after_a_full_downgrade(isolated_database_url):
+    config = build_alembic_config(isolated_database_url)
+    command.downgrade(config, "base")
+    command.upgrade(config, "head")
+
+    command.check(config)  # Raises if autogenerate would write a migration.
+
+
+def test_openapi_file_is_current(app):
+    assert json.loads(OPENAPI_PATH.read_text()) == app.openapi()
+
+
+def test_dev_server_explains_an_unreachable_database_in_one_line(unreachable_database_url):
+    environment = {"DATABASE_URL": unreachable_database_url, "PORT": str(find_free_port())}
+
+    [line] = run_module(["dev.serve"], environment).stderr.splitlines()
+
+    assert line.startswith("Cannot connect to PostgreSQL")
+
+
+def test_dev_server_explains_a_taken_port_in_one_line():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        environment = {"HOST": "127.0.0.1", "PORT": str(listener.getsockname()[1])}
+        [line] = run_module(["dev.serve"], environment).stderr.splitlines()
+
+    assert "set PORT" in line
