@@ -2,7 +2,10 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const DEV_IMPORTS = { group: ['**/dev/**', '@tuckleaf/dev'], message: 'mobile/ ships without dev/.' };
+const DEV_IMPORTS = {
+  group: ['**/dev/**', '@tuckleaf/dev'],
+  message: 'mobile/ ships without dev/.',
+};
 const UI_IMPORTS = {
   group: ['**/screens/**', '**/components/**', '**/hooks/**', 'react-native', 'expo*'],
   message: 'The store and the API client receive devices through `services`.',
@@ -15,7 +18,10 @@ module.exports = defineConfig([
   {
     files: ['mobile/**/*.js'],
     ignores: ['**/__tests__/**'],
-    rules: { 'no-console': 'error', 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }],
+    },
   },
   {
     files: ['mobile/src/{api,store,utils}/**/*.js'],

@@ -1,0 +1,11 @@
+/** The entry point of `npm run dev`: the real app, with stand-ins for what a laptop lacks. */
+import 'react-native-get-random-values';
+
+import App from '@tuckleaf/mobile/App';
+import { registerRootComponent } from 'expo';
+
+import createDevServices from './createDevServices';
+
+const services = createDevServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,11 @@
+import createTestServices from '../fakes/createTestServices';
+
+/** The store's fake services, plus Jest mocks of those that only screens use. */
+export default function createScreenServices(overrides) {
+  return createTestServices({
+    getRegionCode: () => 'US',
+    openUrl: jest.fn(async () => {}),
+    haptics: { playLightImpact: jest.fn() },
+    ...overrides,
+  });
+}

@@ -1,0 +1,45 @@
+/** What a user does, by the roles and words on the screen. */
+import { expect } from '@playwright/test';
+
+import { APP_URL } from './environment.js';
+
+/** Screens under the current one stay in the page, hidden, so text is matched where visible. */
+export const getText = (page, text) => page.getByText(text).filter({ visible: true });
+
+/** A string `name` must match in full. */
+export const getControl = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: true });
+
+export const tap = (page, name, role) => getControl(page, name, role).click();
+
+export const fillField = (page, name, text) => getControl(page, name, 'textbox').fill(text);
+
+export const openApp = (page) => page.goto(APP_URL);
+
+export async function fillCredentials(page, { email, password }) {
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
+}
+
+/** Opens the app, signs in and waits for the first sync. */
+export async function signIn(page, account) {
+  await openApp(page);
+  await tap(page, /Sign in$/);
+  await fillCredentials(page, account);
+  await tap(page, 'Sign in');
+  await expect(getText(page, 'Private · backed up')).toBeVisible();
+  await expect(getText(page, /Bringing your diaries back/)).toBeHidden();
+}
+
+export const openDiary = (page, name) => tap(page, new RegExp(`^${name} `));
+
+export const openEntry = (page, text) =>
+  page.getByRole('button').filter({ hasText: text }).first().click();
+
+/** Saves an entry through Quick Log, and leaves the saved sheet open. */
+export async function logMoment(page, text) {
+  await tap(page, 'Log a moment');
+  await fillField(page, 'What happened?', text);
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog', { name: /^Saved to/ })).toBeVisible();
+}

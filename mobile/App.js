@@ -1,0 +1,37 @@
+import { useEffect, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { AppearanceProvider } from './src/context/AppearanceContext';
+import { ServicesContext } from './src/context/ServicesContext';
+import SessionGate from './src/navigation/SessionGate';
+import createAppStore from './src/store/createAppStore';
+
+/** `services` holds the device adapters: see src/services/createServices.js. */
+export default function App({ services }) {
+  const { store, stop } = useMemo(() => createAppStore(services), [services]);
+  useEffect(
+    () => () => {
+      stop();
+    },
+    [stop],
+  );
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <AppearanceProvider>
+                <SessionGate />
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

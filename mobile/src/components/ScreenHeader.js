@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { strings } from '../i18n';
+import { spacing } from '../theme';
+import IconButton from './IconButton';
+import Row from './Row';
+import Typography from './Typography';
+
+/** The header of a pushed screen. `leading` follows the back button; children sit at the right. */
+export default function ScreenHeader({ title, subtitle, leading, onBack, children }) {
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.header}>
+      <IconButton
+        isPlain
+        icon="chevron-back"
+        label={strings.common.back}
+        onPress={onBack ?? navigation.goBack}
+        style={styles.backButton}
+      />
+      {leading}
+      <View style={styles.titles}>
+        {title && (
+          <Typography role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Typography>
+        )}
+        {subtitle && (
+          <Typography variant="caption" color="caption" numberOfLines={2}>
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: spacing.xs, paddingRight: spacing.gutter, paddingVertical: spacing.md },
+  backButton: { marginRight: -spacing.sm },
+  titles: { flex: 1 },
+});

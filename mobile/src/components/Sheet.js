@@ -1,0 +1,121 @@
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { strings } from '../i18n';
+import { createStyleHook, motion, radii, sizes, spacing } from '../theme';
+import Row from './Row';
+import Typography from './Typography';
+
+const DISMISS_DISTANCE = 80;
+const SLIDE_IN = SlideInDown.duration(motion.durationMs).easing(Easing.out(Easing.cubic));
+const SLIDE_OUT = SlideOutDown.duration(motion.durationMs);
+
+/**
+ * The frame of every bottom sheet; open one with `useOpenSheet`. The children scroll, and `footer`
+ * stays above the keyboard. `leading` and `trailing` sit beside the title.
+ */
+export default function Sheet({ title, subtitle, leading, trailing, footer, onClose, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dismiss = () => onClose();
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(spacing.sm)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) dismiss();
+      else dragOffset.set(withTiming(0, { duration: motion.durationMs }));
+    });
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismiss}
+      style={styles.root}
+    >
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label={strings.common.close}
+          onPress={dismiss}
+          style={styles.root}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        pointerEvents="box-none"
+        style={[styles.positioner, { paddingTop: top + spacing.lg }]}
+      >
+        <Animated.View entering={SLIDE_IN} exiting={SLIDE_OUT} style={styles.shrinking}>
+          <Animated.View style={[styles.panel, { paddingBottom: bottom + spacing.lg }, dragStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <Row gap="md" style={styles.titleRow}>
+                  {leading}
+                  <View style={[styles.titles, !trailing && styles.shrinking]}>
+                    <Typography role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+                      {title}
+                    </Typography>
+                    {subtitle && (
+                      <Typography variant="caption" color="caption">
+                        {subtitle}
+                      </Typography>
+                    )}
+                  </View>
+                  {trailing}
+                </Row>
+              </View>
+            </GestureDetector>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  root: { flex: 1, overflow: 'hidden' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  positioner: { flex: 1, justifyContent: 'flex-end' },
+  shrinking: { flexShrink: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+  },
+  header: { gap: spacing.md, padding: spacing.gutter, paddingVertical: spacing.md - 2 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  titleRow: { minHeight: sizes.touchTarget },
+  titles: { flexGrow: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+}));

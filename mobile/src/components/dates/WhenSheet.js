@@ -1,0 +1,69 @@
+import { format, parseISO, set, subDays, subHours } from 'date-fns';
+import { useState } from 'react';
+
+import useToday from '../../hooks/useToday';
+import { strings } from '../../i18n';
+import { formatOccurredAt } from '../../utils/localDate';
+import { occurredAtSchema } from '../../utils/validation';
+import Button from '../Button';
+import Notice from '../Notice';
+import Pill from '../Pill';
+import Row from '../Row';
+import Sheet from '../Sheet';
+import MonthCalendar from './MonthCalendar';
+import TimeStepper from './TimeStepper';
+
+const { when } = strings.entries;
+
+function listPastPresets(now) {
+  const setHour = (date, hours) => set(date, { hours, minutes: 0, seconds: 0, milliseconds: 0 });
+  return [
+    { label: when.hourAgo, date: subHours(now, 1) },
+    { label: when.thisMorning, date: setHour(now, 8) },
+    { label: when.lastNight, date: setHour(subDays(now, 1), 21) },
+    { label: when.yesterday, date: setHour(subDays(now, 1), 12) },
+  ].filter(({ date }) => date < now);
+}
+
+/** Chooses when a moment happened. Closes with an `occurredAt` string, or with null for "now". */
+export default function WhenSheet({ occurredAt, onClose }) {
+  const today = useToday();
+  const [presets] = useState(() => listPastPresets(new Date()));
+  // The offset is dropped, so that the controls start from the clock time that the entry shows.
+  const [date, setDate] = useState(() =>
+    occurredAt ? parseISO(occurredAt.slice(0, 19)) : new Date(),
+  );
+  const { error } = occurredAtSchema.safeParse(formatOccurredAt(date));
+
+  const changeDay = (localDate) => setDate(parseISO(`${localDate}T${format(date, 'HH:mm')}`));
+
+  return (
+    <Sheet
+      title={when.title}
+      onClose={onClose}
+      footer={
+        <>
+          {error && <Notice variant="error" message={error.issues[0].message} />}
+          <Button
+            label={when.use}
+            disabled={Boolean(error)}
+            onPress={() => onClose(formatOccurredAt(date))}
+          />
+        </>
+      }
+    >
+      <Row isWrapping>
+        <Pill label={when.now} onPress={() => onClose(null)} />
+        {presets.map((preset) => (
+          <Pill
+            key={preset.label}
+            label={preset.label}
+            onPress={() => onClose(formatOccurredAt(preset.date))}
+          />
+        ))}
+      </Row>
+      <MonthCalendar value={format(date, 'yyyy-MM-dd')} maxDate={today} onChange={changeDay} />
+      <TimeStepper value={date} onChange={setDate} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import useIsOnline from '../../hooks/useIsOnline';
+import { strings } from '../../i18n';
+import Chip from '../Chip';
+import LabelChips from './LabelChips';
+
+const { status } = strings.entries;
+
+function PendingChip() {
+  return <Chip icon="time-outline" label={useIsOnline() ? status.sorting : status.offline} />;
+}
+
+/** An entry's labels, or why it has none yet, and anything about it that needs her attention. */
+export default function EntryChips({ entry }) {
+  return (
+    <LabelChips labels={entry}>
+      {entry.classStatus === 'pending' && !entry.rejection && <PendingChip />}
+      {entry.classStatus === 'failed' && (
+        <Chip icon="refresh" label={status.failed} color="accent" />
+      )}
+      {entry.rejection && <Chip icon="cloud-offline-outline" label={status.rejected} />}
+      {entry.conflictTexts?.length > 0 && <Chip icon="copy-outline" label={status.conflict} />}
+    </LabelChips>
+  );
+}

@@ -1,0 +1,3 @@
+export default function EntrySupportCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function useReflectionAllowanceText() {
+  return '5 of 5 free reflections left';
+}

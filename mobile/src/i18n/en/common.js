@@ -1,0 +1,33 @@
+import { pluralize } from '../pluralize';
+
+export default {
+  appName: 'Tuckleaf',
+  back: 'Back',
+  goBack: 'Go back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  delete: 'Delete',
+  retry: 'Try again',
+  more: 'More options',
+  notNow: 'Not now',
+  showText: 'Show what I typed',
+  hideText: 'Hide what I typed',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  choosePerson: 'Which diary?',
+  changePerson: (name) => `${name}. Change diary`,
+  entryCount: (count) => pluralize(count, 'entry', 'entries'),
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you changed here hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  tabs: {
+    Diaries: 'Diaries',
+    Patterns: 'Patterns',
+    Shares: 'Shares',
+    Settings: 'Settings',
+    log: 'Log a moment',
+  },
+};

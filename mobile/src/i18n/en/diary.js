@@ -1,0 +1,32 @@
+import { pluralize } from '../pluralize';
+
+export default {
+  log: 'Log',
+  reflect: 'Reflect',
+  patterns: 'Patterns',
+  share: 'Share',
+  edit: 'Edit, archive or delete',
+  emptyTitle: 'Start with one moment',
+  emptyMessage: (name) =>
+    `Something ${name} said, did or didn’t do. Good or hard, one line is enough.`,
+  logFirst: 'Log a moment',
+  archivedNotice: 'This diary is archived.',
+  restore: 'Restore',
+  missingTitle: 'This diary is gone',
+  missingMessage: 'It was deleted, here or on another device.',
+  search: 'Search this diary',
+  filters: 'Filters',
+  filterCount: (count) => pluralize(count, 'filter'),
+  matchCount: (count) => pluralize(count, 'match', 'matches'),
+  noMatchesTitle: 'Nothing matches',
+  noMatchesMessage: 'Try another word, or fewer filters.',
+  clearAll: 'Clear',
+  showEntries: 'Show entries',
+  dates: 'Dates',
+  anyTime: 'Any time',
+  lastDays: (dayCount) => `Last ${dayCount} days`,
+  fromDate: (date) => `From ${date ?? 'the start'}`,
+  toDate: (date) => `To ${date ?? 'today'}`,
+  chooseFromDate: 'From which day?',
+  chooseToDate: 'Up to which day?',
+};

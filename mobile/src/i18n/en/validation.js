@@ -1,0 +1,11 @@
+export default {
+  entryRequired: 'Write a few words first.',
+  nameRequired: 'Enter a name or a nickname.',
+  tooLong: (excessCount, maxLength) =>
+    `That’s ${excessCount} over the limit of ${maxLength.toLocaleString('en')} characters.`,
+  brokenCharacter: 'There’s a broken character in here, probably from pasting. Retype that part.',
+  futureTime: 'That time hasn’t happened yet. Choose an earlier one.',
+  emailInvalid: 'Enter your email address, like you@example.com.',
+  passwordRequired: 'Enter your password.',
+  passwordTooShort: (minLength) => `Use at least ${minLength} characters.`,
+};

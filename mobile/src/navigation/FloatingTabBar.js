@@ -1,0 +1,107 @@
+import { BlurView } from 'expo-blur';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Gradient from '../components/Gradient';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+import Typography from '../components/Typography';
+import { useAppearance } from '../context/AppearanceContext';
+import { strings } from '../i18n';
+import useOpenQuickLog from '../screens/quickLog/useOpenQuickLog';
+import { createStyleHook, radii, shadows, sizes, spacing } from '../theme';
+
+const TAB_ICONS = {
+  Diaries: 'book',
+  Patterns: 'stats-chart',
+  Shares: 'paper-plane',
+  Settings: 'settings',
+};
+
+/** The tabs, with the Log button raised between their two halves. */
+export default function FloatingTabBar({ state, navigation }) {
+  const styles = useStyles();
+  const { mode } = useAppearance();
+  const { bottom } = useSafeAreaInsets();
+  const openQuickLog = useOpenQuickLog();
+
+  const tabs = state.routes.map(({ key, name }, index) => {
+    const isFocused = index === state.index;
+    const color = isFocused ? 'accent' : 'caption';
+    return (
+      <Touchable
+        key={key}
+        role="tab"
+        aria-selected={isFocused}
+        aria-label={strings.common.tabs[name]}
+        onPress={() => navigation.navigate(name)}
+        style={[styles.tab, isFocused && styles.focusedTab]}
+      >
+        <Icon name={TAB_ICONS[name] + (isFocused ? '' : '-outline')} size={22} color={color} />
+        <Typography variant="chip" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+          {strings.common.tabs[name]}
+        </Typography>
+      </Touchable>
+    );
+  });
+  const middleIndex = Math.ceil(tabs.length / 2);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: Math.max(bottom, spacing.lg) }]}
+    >
+      <View style={styles.shadow}>
+        <BlurView intensity={60} tint={mode} style={styles.blur}>
+          <View role="tablist" style={styles.bar}>
+            {tabs.slice(0, middleIndex)}
+            <View style={styles.logButtonGap} />
+            {tabs.slice(middleIndex)}
+          </View>
+        </BlurView>
+      </View>
+      <Touchable
+        aria-label={strings.common.tabs.log}
+        onPress={() => openQuickLog()}
+        style={styles.logButton}
+      >
+        <Gradient style={styles.logButtonSurface}>
+          <Icon name="pencil" size={26} color="onPrimary" />
+        </Gradient>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, paddingTop: spacing.sm },
+  shadow: { ...shadows.floating, borderRadius: radii.sheet },
+  blur: { borderRadius: radii.sheet, overflow: 'hidden' },
+  bar: {
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs + 1,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.tabBar,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: 22 },
+  focusedTab: { backgroundColor: colors.accentTint },
+  logButtonGap: { width: sizes.logButton + spacing.xs },
+  logButton: {
+    ...shadows.primary,
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+  },
+  logButtonSurface: {
+    width: sizes.logButton,
+    height: sizes.logButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+}));

@@ -1,0 +1,100 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import EmptyState from '../../components/EmptyState';
+import EntryList from '../../components/entries/EntryList';
+import IconButton from '../../components/IconButton';
+import MissingRecordScreen from '../../components/MissingRecordScreen';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScreenBody from '../../components/ScreenBody';
+import ScreenHeader from '../../components/ScreenHeader';
+import NoMatches from '../../components/search/NoMatches';
+import SearchBar from '../../components/search/SearchBar';
+import useEntrySearch from '../../hooks/useEntrySearch';
+import useRunAction from '../../hooks/useRunAction';
+import { strings } from '../../i18n';
+import { selectDiaryEntries } from '../../store/entries';
+import { saveRelationship, selectRelationshipById } from '../../store/relationships';
+import { sizes, spacing } from '../../theme';
+import useOpenQuickLog from '../quickLog/useOpenQuickLog';
+import DiaryShortcuts from './DiaryShortcuts';
+import LogButton from './LogButton';
+
+export default function DiaryScreen({ navigation, route }) {
+  const { relationshipId } = route.params;
+  const relationship = useSelector((state) => selectRelationshipById(state, relationshipId));
+  const entries = useSelector((state) => selectDiaryEntries(state, relationshipId));
+  const search = useEntrySearch(entries);
+  const openQuickLog = useOpenQuickLog();
+  const runAction = useRunAction();
+
+  if (!relationship) {
+    return (
+      <MissingRecordScreen
+        title={strings.diary.missingTitle}
+        message={strings.diary.missingMessage}
+      />
+    );
+  }
+
+  const { name, role, archived } = relationship;
+  const hasEntries = entries.length > 0;
+  const logMoment = () => openQuickLog(relationshipId);
+  const restoreDiary = () =>
+    runAction(
+      saveRelationship({ ...relationship, archived: false }),
+      strings.relationships.restoredToast,
+    );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={name}
+        subtitle={`${strings.labels.role[role]} · ${strings.common.entryCount(entries.length)}`}
+      >
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={strings.diary.edit}
+          onPress={() => navigation.navigate('RelationshipEdit', { relationshipId })}
+        />
+      </ScreenHeader>
+      <View style={styles.controls}>
+        {archived && (
+          <Notice
+            icon="archive"
+            message={strings.diary.archivedNotice}
+            actionLabel={strings.diary.restore}
+            onAction={restoreDiary}
+          />
+        )}
+        {hasEntries && !search.isActive && <DiaryShortcuts relationshipId={relationshipId} />}
+        {hasEntries && <SearchBar search={search} />}
+      </View>
+      {!hasEntries && (
+        <ScreenBody>
+          <EmptyState
+            icon="pencil"
+            title={strings.diary.emptyTitle}
+            message={strings.diary.emptyMessage(name)}
+            actionLabel={strings.diary.logFirst}
+            onAction={logMoment}
+          />
+        </ScreenBody>
+      )}
+      {hasEntries && search.results.length === 0 && <NoMatches />}
+      {search.results.length > 0 && (
+        <EntryList
+          entries={search.results}
+          query={search.appliedQuery}
+          footerClearance={sizes.logButton + spacing.lg}
+        />
+      )}
+      {hasEntries && <LogButton onPress={logMoment} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

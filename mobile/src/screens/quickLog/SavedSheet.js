@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import Button from '../../components/Button';
+import EntryChips from '../../components/entries/EntryChips';
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import Sheet from '../../components/Sheet';
+import Typography from '../../components/Typography';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import { strings } from '../../i18n';
+import { selectEntryById } from '../../store/entries';
+import { selectRelationshipById } from '../../store/relationships';
+
+/** Confirms a save. "Log another" closes it with the diary's id. */
+export default function SavedSheet({ entryId, onClose }) {
+  const entry = useSelector((state) => selectEntryById(state, entryId));
+  const relationship = useSelector((state) => selectRelationshipById(state, entry?.relationshipId));
+  const title = relationship ? strings.entries.savedTo(relationship.name) : strings.entries.saved;
+  useAnnouncement(title);
+
+  return (
+    <Sheet
+      title={title}
+      leading={<Icon name="checkmark-circle" size={28} color="good" />}
+      onClose={onClose}
+      footer={
+        <Row>
+          {relationship && (
+            <Button
+              variant="secondary"
+              label={strings.entries.logAnother}
+              onPress={() => onClose(relationship.id)}
+              style={styles.button}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={strings.common.done}
+            onPress={onClose}
+            style={styles.button}
+          />
+        </Row>
+      }
+    >
+      {entry && (
+        <>
+          <Typography color="secondary" numberOfLines={3}>
+            {entry.text}
+          </Typography>
+          <EntryChips entry={entry} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});

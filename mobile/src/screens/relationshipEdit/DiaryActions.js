@@ -1,0 +1,45 @@
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import { useOpenSheet } from '../../context/SheetContext';
+import useRunAction from '../../hooks/useRunAction';
+import { strings } from '../../i18n';
+import { deleteRelationship, saveRelationship } from '../../store/relationships';
+import DeleteDiarySheet from './DeleteDiarySheet';
+
+const text = strings.relationships;
+
+/** Archive, restore and delete. `onLeave` is called when the diary's screens should close. */
+export default function DiaryActions({ relationship, onLeave }) {
+  const { id, archived } = relationship;
+  const openSheet = useOpenSheet();
+  const runAction = useRunAction();
+
+  const toggleArchived = async () => {
+    const toast = archived ? text.restoredToast : text.archivedToast;
+    if (await runAction(saveRelationship({ id, archived: !archived }), toast)) onLeave();
+  };
+
+  const confirmDeletion = async () => {
+    if (!(await openSheet(DeleteDiarySheet, { relationship }))) return;
+    onLeave();
+    runAction(deleteRelationship(id), text.deletedToast);
+  };
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={archived ? 'arrow-undo' : 'archive'}
+        title={archived ? text.restore : text.archive}
+        detail={archived ? text.restoreDetail : text.archiveDetail}
+        onPress={toggleArchived}
+      />
+      <ListRow
+        isDestructive
+        icon="trash"
+        title={text.deleteDiary}
+        detail={text.deleteDetail}
+        onPress={confirmDeletion}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,32 @@
+import { useSelector } from 'react-redux';
+
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import ScreenBody from '../../components/ScreenBody';
+import ScreenHeader from '../../components/ScreenHeader';
+import { strings } from '../../i18n';
+import { selectRelationships } from '../../store/relationships';
+import RelationshipCard from './RelationshipCard';
+
+const text = strings.relationships;
+
+export default function ArchivedDiariesScreen() {
+  const relationships = useSelector(selectRelationships).filter(({ archived }) => archived);
+  return (
+    <Screen>
+      <ScreenHeader title={text.archived} subtitle={text.archivedSubtitle} />
+      <ScreenBody>
+        {relationships.length === 0 && (
+          <EmptyState
+            icon="archive"
+            title={text.archivedEmptyTitle}
+            message={text.archivedEmptyMessage}
+          />
+        )}
+        {relationships.map((relationship) => (
+          <RelationshipCard key={relationship.id} relationship={relationship} />
+        ))}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useSelector } from 'react-redux';
+
+import EmptyState from '../../components/EmptyState';
+import EntryList from '../../components/entries/EntryList';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { strings } from '../../i18n';
+import { selectOrphanedEntries } from '../../store/entries';
+
+const text = strings.relationships;
+
+/** Unsent entries of a diary that was deleted on another device, for her to move or delete. */
+export default function OrphanedEntriesScreen() {
+  const entries = useSelector(selectOrphanedEntries);
+  return (
+    <Screen>
+      <ScreenHeader title={text.orphansTitle} />
+      {entries.length === 0 ? (
+        <EmptyState
+          icon="checkmark"
+          title={text.orphansEmptyTitle}
+          message={text.orphansEmptyMessage}
+        />
+      ) : (
+        <EntryList entries={entries} header={<Notice message={text.orphansMessage} />} />
+      )}
+    </Screen>
+  );
+}

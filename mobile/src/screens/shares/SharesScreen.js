@@ -1,0 +1,3 @@
+export default function SharesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export { createStyleHook } from './createStyleHook';
+export { motion, radii, shadows, sizes, spacing, textStyles } from './metrics';
+export { palettes } from './palettes';

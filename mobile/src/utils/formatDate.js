@@ -1,0 +1,45 @@
+import { format, parseISO } from 'date-fns';
+
+import { strings } from '../i18n';
+import { countDaysBetween, getLocalDate, getToday } from './localDate';
+
+/** Formats a 'YYYY-MM-DD' date with a date-fns `pattern`, adding the year unless it is today's. */
+function formatWithYear(localDate, pattern, today) {
+  const isThisYear = localDate.slice(0, 4) === today.slice(0, 4);
+  return format(parseISO(localDate), isThisYear ? pattern : `${pattern} yyyy`);
+}
+
+function nameRecentDay(localDate, today) {
+  return [strings.common.today, strings.common.yesterday][countDaysBetween(localDate, today)];
+}
+
+/** "8 January" */
+export function formatLongDate(localDate, today = getToday()) {
+  return formatWithYear(localDate, 'd MMMM', today);
+}
+
+/** "8 Jan" */
+export function formatShortDate(localDate, today = getToday()) {
+  return formatWithYear(localDate, 'd MMM', today);
+}
+
+/** "Today", "Yesterday" or "Friday 8 January" */
+export function formatDayHeading(localDate, today = getToday()) {
+  return nameRecentDay(localDate, today) ?? formatWithYear(localDate, 'EEEE d MMMM', today);
+}
+
+/** "Today", "Yesterday" or "8 Jan" */
+export function formatRecentDate(localDate, today = getToday()) {
+  return nameRecentDay(localDate, today) ?? formatShortDate(localDate, today);
+}
+
+/** "6:40 pm": the time on her clock when it happened, wherever the phone is now. */
+export function formatTime(occurredAt) {
+  const hour = Number(occurredAt.slice(11, 13));
+  return `${hour % 12 || 12}:${occurredAt.slice(14, 16)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+/** "Yesterday, 6:40 pm" */
+export function formatDateAndTime(occurredAt, today = getToday()) {
+  return `${formatRecentDate(getLocalDate(occurredAt), today)}, ${formatTime(occurredAt)}`;
+}
