@@ -28,7 +28,12 @@ def test_pushed_rows_reach_another_device_as_written(device, second_device):
 
 @pytest.mark.parametrize(
     "occurred_at",
-    ["2026-03-01T23:30:00-08:00", "2026-03-02T00:15:07.120+05:45", "1900-01-01T00:00:00+14:00"],
+    [
+        "2026-03-01T23:30:00-08:00",
+        "2026-03-01T23:30:00.001-03:30",
+        "2026-03-02T00:15:07.120+05:45",
+        "1900-01-01T00:00:00+14:00",
+    ],
 )
 def test_occurred_at_keeps_its_offset(device, relationship, occurred_at):
     entry = push_entry(device, relationship, occurredAt=occurred_at)

@@ -1,6 +1,6 @@
 """Relationships and their entries."""
 
-from datetime import datetime, timedelta, timezone
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, SmallInteger, Text, column
@@ -8,11 +8,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tuckleaf.enums import ClassStatus, Dimension, Kind, LifeArea, Role
 from tuckleaf.models.base import Encrypted, SyncedModel, create_change_index
-
-
-def apply_utc_offset(timestamp: datetime, utc_offset_minutes: int) -> datetime:
-    """Return `timestamp` as the writer's clock showed it; its date is the entry's day."""
-    return timestamp.astimezone(timezone(timedelta(minutes=utc_offset_minutes)))
 
 
 class Relationship(SyncedModel):
@@ -44,6 +39,7 @@ class Entry(SyncedModel):
     )
     text: Mapped[str] = mapped_column(Encrypted)
     occurred_at: Mapped[datetime]
+    # The entry's day is the date of `occurred_at` at this offset, as the writer's clock showed it.
     utc_offset_minutes: Mapped[int] = mapped_column(SmallInteger)
     feeling: Mapped[int | None] = mapped_column(SmallInteger)
     dimension: Mapped[Dimension | None] = mapped_column(Text)

@@ -68,16 +68,13 @@ def format_utc(timestamp: datetime) -> str:
     return timestamp.astimezone(UTC).isoformat(timespec="milliseconds")[:-6] + "Z"
 
 
-def format_with_offset(timestamp: datetime) -> str:
-    return timestamp.isoformat(timespec="milliseconds" if timestamp.microsecond else "seconds")
-
-
 _DATE_TIME_SCHEMA = WithJsonSchema({"type": "string", "format": "date-time"})
 
 StorableText = Annotated[str, AfterValidator(check_characters)]
 NonBlankText = Annotated[StorableText, AfterValidator(check_not_blank)]
 RequestTime = Annotated[AwareDatetime, AfterValidator(truncate_to_milliseconds)]
 UtcTime = Annotated[datetime, PlainSerializer(format_utc, when_used="json"), _DATE_TIME_SCHEMA]
-OffsetTime = Annotated[
-    datetime, PlainSerializer(format_with_offset, when_used="json"), _DATE_TIME_SCHEMA
-]
+
+# Response values that PostgreSQL has already formatted.
+FormattedTime = Annotated[str, _DATE_TIME_SCHEMA]
+FormattedUuid = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]

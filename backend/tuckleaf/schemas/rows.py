@@ -17,7 +17,7 @@ from tuckleaf.enums import (
     ShareStatus,
     ShareType,
 )
-from tuckleaf.schemas.common import ApiModel, OffsetTime, UtcTime
+from tuckleaf.schemas.common import ApiModel, FormattedTime, FormattedUuid, UtcTime
 
 
 class Labels(ApiModel):
@@ -39,16 +39,18 @@ class RelationshipRow(SyncedRow):
     updated_at: UtcTime
 
 
-class EntryRow(SyncedRow, Labels):
-    relationship_id: UUID
+class EntryRow(Labels):
+    id: FormattedUuid
+    deleted: bool
+    relationship_id: FormattedUuid
     text: str
-    occurred_at: OffsetTime = Field(description="With the UTC offset at which it was written.")
+    occurred_at: FormattedTime = Field(description="With the UTC offset at which it was written.")
     feeling: int | None
     class_status: ClassStatus
     runner_up_labels: Labels | None
     is_crisis: bool
     conflict_texts: list[str]
-    updated_at: UtcTime
+    updated_at: FormattedTime
 
 
 class SessionRow(SyncedRow):

@@ -24,20 +24,12 @@ from tuckleaf.models import (
 from tuckleaf.schemas.pull import PullResponse
 from tuckleaf.services.accounts import build_account
 from tuckleaf.services.sync.cursor import resolve_cursor
-from tuckleaf.services.sync.serializers import serialize_entry, serialize_share
+from tuckleaf.services.sync.serializers import ENTRY_COLUMNS, serialize_entry, serialize_share
 from tuckleaf.services.users import get_user
 
 PAGE_SIZE = 1000
 CHILD_MODELS = (Entry, ReflectionSession, Message, Share, CircleResponse)
 ALL_MODELS = (Relationship, *CHILD_MODELS)
-UNSYNCED_COLUMNS = {
-    "companion_metadata",
-    "labels_corrected_at",
-    "token_hash",
-    "user_id",
-    "version_digests",
-    "writer_sign_in_id",
-}
 
 
 class ChangeRange(NamedTuple):
@@ -96,8 +88,8 @@ class Page:
 
     def _load_rows(self, changes: ChangeRange, is_descending: bool) -> None:
         for model in changes.models:
-            columns = [column for column in model.__table__.c if column.key not in UNSYNCED_COLUMNS]
-            result = self.session.execute(
+            columns = ENTRY_COLUMNS if model is Entry else model.__table__.c
+            result = self.session.connection().execute(
                 select(*columns)
                 .where(changes.build_condition(model))
                 .order_by(model.change_number.desc() if is_descending else model.change_number)

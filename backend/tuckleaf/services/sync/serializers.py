@@ -3,31 +3,57 @@
 from collections.abc import Mapping
 from typing import Any
 
+from sqlalchemy import ColumnElement, Text, case, cast, func
+
 from tuckleaf.clock import get_current_time
 from tuckleaf.enums import Dimension, Kind, LifeArea
-from tuckleaf.models.diary import apply_utc_offset
-from tuckleaf.schemas.rows import EntryRow, Labels, ShareRow
+from tuckleaf.models import Entry
+from tuckleaf.schemas.rows import ShareRow
+
+_TIME_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS'
+
+
+def build_occurred_at_text() -> ColumnElement[str]:
+    """Format `occurred_at` at the offset it was written with, omitting a zero fraction."""
+    offset = func.make_interval(0, 0, 0, 0, 0, Entry.utc_offset_minutes)
+    local_time = func.to_char(func.timezone("UTC", Entry.occurred_at).op("+")(offset), _TIME_FORMAT)
+    offset_text = case(
+        (Entry.utc_offset_minutes < 0, func.to_char(-offset, "-HH24:MI")),
+        else_=func.to_char(offset, "+HH24:MI"),
+    )
+    return func.concat(func.replace(local_time, ".000", ""), offset_text)
+
+
+# Entries are nearly all of a pull. PostgreSQL formats their ids and times, because parsing them
+# into Python objects and formatting those again takes longer than the rest of the request.
+ENTRY_COLUMNS = (
+    cast(Entry.id, Text).label("id"),
+    cast(Entry.relationship_id, Text).label("relationship_id"),
+    build_occurred_at_text().label("occurred_at"),
+    func.to_char(func.timezone("UTC", Entry.updated_at), f'{_TIME_FORMAT}"Z"').label("updated_at"),
+    *Entry.__table__.c["deleted", "text", "feeling", "is_crisis", "conflict_texts"],
+    *Entry.__table__.c["dimension", "life_area", "kind", "class_status"],
+    *Entry.__table__.c["runner_up_dimension", "runner_up_life_area", "runner_up_kind"],
+)
 
 
 def serialize_runner_up_labels(
     dimension: Dimension | None, life_area: LifeArea | None, kind: Kind | None
-) -> Labels | None:
+) -> dict[str, str | None] | None:
     if not (dimension or life_area or kind):
         return None
-    return Labels(dimension=dimension, life_area=life_area, kind=kind)
+    return {"dimension": dimension, "life_area": life_area, "kind": kind}
 
 
-def serialize_entry(row: Mapping[str, Any]) -> EntryRow:
-    return EntryRow.model_validate(
-        {
-            **row,
-            "occurred_at": apply_utc_offset(row["occurred_at"], row["utc_offset_minutes"]),
-            "conflict_texts": row["conflict_texts"] or [],
-            "runner_up_labels": serialize_runner_up_labels(
-                row["runner_up_dimension"], row["runner_up_life_area"], row["runner_up_kind"]
-            ),
-        }
-    )
+def serialize_entry(row: Mapping[str, Any]) -> dict[str, Any]:
+    """Complete a row of ENTRY_COLUMNS to the fields of an `EntryRow`."""
+    return {
+        **row,
+        "conflict_texts": row["conflict_texts"] or [],
+        "runner_up_labels": serialize_runner_up_labels(
+            row["runner_up_dimension"], row["runner_up_life_area"], row["runner_up_kind"]
+        ),
+    }
 
 
 def serialize_share(row: Mapping[str, Any], public_base_url: str) -> ShareRow:
