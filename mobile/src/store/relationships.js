@@ -3,7 +3,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import { editEntryRow, ERASED_ENTRY_FIELDS } from './entries/entryRows';
-import { selectDiaryEntries } from './entries/selectors';
+import { selectDiaryEntries, selectUnsentEntries } from './entries/selectors';
 import { editRow, pickChangedFields, requireLiveRow, saveChanges } from './localChanges';
 import { eraseReflections } from './serverRecords';
 import { getRow, listRows } from './tables/table';
@@ -31,6 +31,14 @@ export function selectRelationshipById(state, id) {
   return relationship?.deleted ? undefined : relationship;
 }
 
+/** Entries that were refused because the server lacked their relationship get another try. */
+function requeueEntries(state, relationshipId) {
+  return selectUnsentEntries(state)
+    .filter((entry) => entry.relationshipId === relationshipId)
+    .filter((entry) => entry.rejection?.code === 'relationship_not_found')
+    .map((entry) => ({ ...entry, rejection: null }));
+}
+
 /** Creates a relationship, or edits the given fields of the one with `id`. Resolves to its id. */
 export function saveRelationship({ id, ...fields }) {
   return async (dispatch) => {
@@ -43,7 +51,10 @@ export function saveRelationship({ id, ...fields }) {
           : { id: rowId, archived: false, deleted: false, createdAt: now, updatedAt: now };
         const changedFields = pickChangedFields(row, fields, EDITABLE_FIELDS);
         if (Object.keys(changedFields).length === 0) return {};
-        return { relationships: [editRow(row, changedFields)] };
+        return {
+          relationships: [editRow(row, changedFields)],
+          entries: requeueEntries(state, rowId),
+        };
       }),
     );
     return rowId;

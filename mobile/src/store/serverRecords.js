@@ -21,7 +21,7 @@ export const selectSharesById = createRecordSelector('shares');
 export const selectResponsesById = createRecordSelector('responses');
 
 /** Returns `message` itself if it quotes no entry for which `isErased(entryId)` holds. */
-function blankQuoteSegments(message, isErased) {
+export function blankQuoteSegments(message, isErased) {
   const isErasedQuote = ({ type, text, entryId }) => type === 'quote' && text && isErased(entryId);
   if (!message.segments?.some(isErasedQuote)) return message;
   const segments = message.segments.map((segment) =>

@@ -42,5 +42,6 @@ export const ERASED_ENTRY_FIELDS = {
   text: '',
   feeling: null,
   conflictTexts: [],
+  baseConflictTexts: undefined,
   deleted: true,
 };

@@ -53,7 +53,12 @@ export function correctLabels(id, labels) {
 /** Keeps `text` and discards the entry's other versions. */
 export function resolveConflict(id, text) {
   return updateEntry(id, (entry) =>
-    editEntryRow(entry, { text, conflictTexts: [], shouldPushConflictTexts: true }),
+    editEntryRow(entry, {
+      text,
+      conflictTexts: [],
+      // The server removes only these, so a version that she has not seen yet survives.
+      baseConflictTexts: [...(entry.baseConflictTexts ?? []), ...entry.conflictTexts],
+    }),
   );
 }
 

@@ -40,7 +40,12 @@ export const retryLoad = startApp;
 function authenticate(postCredentials, { email, password }, getCheckpoint) {
   return changeSession(async ({ dispatch, getState, services, api, account }) => {
     if (selectSessionStatus(getState()) === 'signedIn') return;
-    const body = { email: email.trim(), password, timeZone: services.getTimeZone() };
+    const body = {
+      email: email.trim(),
+      password,
+      timeZone: services.getTimeZone(),
+      deviceName: services.deviceName,
+    };
     const { token, user } = await postCredentials(api, body);
     await writeCredentials(services, { token, user });
     try {

@@ -52,12 +52,12 @@ export default function createClassificationQueue({ api, vault }, engine) {
   }
 
   async function classifyEntry(entry) {
-    const { dimension, lifeArea, kind, isCrisis } = await postClassify(api, entry.id);
+    const classification = await postClassify(api, entry.id);
     await vault.runTransaction((state) => {
       const storedEntry = selectIfStillPending(state, entry);
       if (!storedEntry) return {};
       const { failureCount, ...fields } = storedEntry;
-      return { entries: [{ ...fields, dimension, lifeArea, kind, isCrisis, classStatus: 'done' }] };
+      return { entries: [{ ...fields, ...classification, classStatus: 'done' }] };
     });
   }
 

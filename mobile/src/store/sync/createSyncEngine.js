@@ -51,7 +51,7 @@ export default function createSyncEngine(context) {
   const classificationQueue = createClassificationQueue(context, {
     canRun,
     isFailure,
-    // The pull brings the classification's other fields, such as `runnerUpLabels`.
+    // The server may have classified a newer text than this phone's, which the pull brings.
     onClassified: syncTask.request,
   });
   const liveConnection = createLiveConnection({ services, getToken, onChanged: syncTask.request });

@@ -26,12 +26,13 @@ function mergeRows(table, pulledRows) {
   });
 }
 
-function mergePage(state, page) {
+function mergePage(state, page, userAtRequest) {
   return {
     relationships: mergeRows(state.vault.relationships, page.relationships),
     entries: mergeRows(state.vault.entries, page.entries),
     ...mergeRecords(state, page),
-    user: page.user,
+    // A user that arrived from another request meanwhile may be newer than this page's.
+    user: state.vault.user === userAtRequest ? page.user : {},
     checkpoint: {
       cursor: page.cursor,
       epoch: page.epoch,
@@ -46,7 +47,7 @@ function requeueAllRows({ vault }, epoch) {
   const requeueEntry = (entry) => ({
     ...requeueRow(entry),
     baseUpdatedAt: entry.isUnsent ? entry.baseUpdatedAt : entry.updatedAt,
-    ...(entry.conflictTexts.length > 0 && { shouldPushConflictTexts: true }),
+    baseConflictTexts: entry.baseConflictTexts ?? [],
   });
   return {
     relationships: listRows(vault.relationships).map(requeueRow),
@@ -62,13 +63,13 @@ export default async function pullChanges({ store, api, vault }) {
   let pulledCount = 0;
   let page;
   do {
-    const { cursor, epoch } = await vault.read((state) => state.vault.checkpoint);
-    page = await getPull(api, cursor);
-    if (epoch !== null && epoch !== page.epoch) {
+    const { checkpoint, user } = await vault.read((state) => state.vault);
+    page = await getPull(api, checkpoint.cursor);
+    if (checkpoint.epoch !== null && checkpoint.epoch !== page.epoch) {
       await vault.runTransaction((state) => requeueAllRows(state, page.epoch));
       return { isNewEpoch: true };
     }
-    await vault.runTransaction((state) => mergePage(state, page));
+    await vault.runTransaction((state) => mergePage(state, page, user));
     pulledCount += countRows(page);
     if (page.hasMore) {
       const pullProgress = pulledCount / (pulledCount + page.remainingCount);

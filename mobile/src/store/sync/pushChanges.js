@@ -1,4 +1,4 @@
-/** Sends the unsent rows, relationships first, and records the server's answer to each. */
+/** Sends the unsent rows in batches, and records the server's answer to each. */
 import { postPush } from '../../api/sync';
 import { isOrphaned, selectUnsentEntries } from '../entries/selectors';
 import { selectUnsentRelationships } from '../relationships';
@@ -32,14 +32,27 @@ function toPushedEntry(entry) {
     deleted: entry.deleted,
     updatedAt: entry.updatedAt,
     baseUpdatedAt: entry.baseUpdatedAt ?? null,
-    ...(entry.shouldPushConflictTexts && { conflictTexts: entry.conflictTexts }),
+    ...(entry.baseConflictTexts && {
+      conflictTexts: entry.conflictTexts,
+      baseConflictTexts: entry.baseConflictTexts,
+    }),
   };
+}
+
+/** A diary is created before its entries, and deleted only after those that were moved out of it. */
+function listUnsentRows(state) {
+  const relationships = selectUnsentRelationships(state);
+  return [
+    ...relationships.filter((row) => !row.deleted),
+    ...selectUnsentEntries(state),
+    ...relationships.filter((row) => row.deleted),
+  ];
 }
 
 function selectNextBatch(state) {
   const batch = [];
   let textLength = 0;
-  for (const row of [...selectUnsentRelationships(state), ...selectUnsentEntries(state)]) {
+  for (const row of listUnsentRows(state)) {
     if (batch.length === MAX_BATCH_ROW_COUNT || textLength > MAX_BATCH_TEXT_LENGTH) break;
     if (row.rejection || (isEntry(row) && isOrphaned(row, state.vault.relationships))) continue;
     batch.push(row);
@@ -57,7 +70,7 @@ function acknowledgeRow(row, pushedRow, rejection) {
   if (rejection && !row.deleted) {
     return { ...row, rejection: { code: rejection.code, detail: rejection.detail } };
   }
-  const { baseUpdatedAt, shouldPushConflictTexts, ...sentRow } = row;
+  const { baseUpdatedAt, baseConflictTexts, ...sentRow } = row;
   return { ...sentRow, isUnsent: false };
 }
 

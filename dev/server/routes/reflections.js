@@ -1,0 +1,72 @@
+/** The fake companion, which quotes the diary's first entry and ends with a question. */
+import { v4 as createUuid } from 'uuid';
+
+import HttpError from '../HttpError';
+import { isCrisisText } from './entries';
+
+const FREE_SESSION_COUNT = 5;
+
+function startSession({ params, body, account, database }) {
+  const { user } = account;
+  if (user.tier === 'free' && user.sessionsThisMonth >= FREE_SESSION_COUNT) {
+    throw new HttpError(402, 'session_limit_reached');
+  }
+  user.sessionsThisMonth += 1;
+  database.putRow(account, 'sessions', {
+    id: params.sessionId,
+    relationshipId: body.relationshipId,
+    startedAt: new Date().toISOString(),
+    seededShareId: body.seededShareId ?? null,
+    deleted: false,
+  });
+}
+
+function storeMessage({ params, account, database }, fields) {
+  const message = {
+    sessionId: params.sessionId,
+    segments: [],
+    citedEntryIds: [],
+    isCrisis: false,
+    crisisKind: null,
+    replyToMessageId: null,
+    createdAt: new Date().toISOString(),
+    deleted: false,
+    ...fields,
+  };
+  database.putRow(account, 'messages', message);
+  return message;
+}
+
+function createReply({ messageId, text }, entry) {
+  const segments = [
+    { type: 'text', text: 'You wrote: ' },
+    { type: 'quote', text: `“${entry.text}”`, entryId: entry.id, display: 'card' },
+    { type: 'text', text: ' What was that like for you?' },
+  ];
+  return {
+    id: createUuid(),
+    role: 'companion',
+    text: segments.map((segment) => segment.text).join(''),
+    segments,
+    citedEntryIds: [entry.id],
+    replyToMessageId: messageId,
+    ...(isCrisisText(text) && { isCrisis: true, crisisKind: 'abuse' }),
+  };
+}
+
+function sendMessage(context) {
+  const { params, body, account, database } = context;
+  const storedReply = database
+    .listLiveRows(account, 'messages')
+    .find((message) => message.replyToMessageId === body.messageId);
+  if (storedReply) return storedReply;
+  const entry = database
+    .listLiveRows(account, 'entries')
+    .find(({ relationshipId }) => relationshipId === body.relationshipId);
+  if (!entry) throw new HttpError(409, 'empty_diary');
+  if (!database.getRow(account, 'sessions', params.sessionId)) startSession(context);
+  storeMessage(context, { id: body.messageId, role: 'user', text: body.text });
+  return storeMessage(context, createReply(body, entry));
+}
+
+export default [{ method: 'POST', path: '/reflections/{sessionId}/messages', handle: sendMessage }];
