@@ -5,6 +5,7 @@ export default function createScreenServices(overrides) {
   return createTestServices({
     getRegionCode: () => 'US',
     openUrl: jest.fn(async () => {}),
+    sharing: { shareLink: jest.fn(async () => {}) },
     haptics: { playLightImpact: jest.fn() },
     ...overrides,
   });

@@ -22,7 +22,7 @@ export default function Chip({ label, icon, color = 'caption' }) {
 const styles = StyleSheet.create({
   chip: {
     flexShrink: 1,
-    paddingHorizontal: spacing.md - 2,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },

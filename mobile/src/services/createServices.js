@@ -8,6 +8,7 @@ import haptics from './haptics';
 import keyValueStorage from './keyValueStorage';
 import network from './network';
 import secureStorage from './secureStorage';
+import sharing from './sharing';
 
 /** Everything that the app needs from the phone. Screens and thunks reach devices only through it. */
 export default function createServices() {
@@ -24,5 +25,6 @@ export default function createServices() {
     keyValueStorage,
     network,
     secureStorage,
+    sharing,
   };
 }

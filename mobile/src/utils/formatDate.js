@@ -3,10 +3,12 @@ import { format, parseISO } from 'date-fns';
 import { strings } from '../i18n';
 import { countDaysBetween, getLocalDate, getToday } from './localDate';
 
-/** Formats a 'YYYY-MM-DD' date with a date-fns `pattern`, adding the year unless it is today's. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+/** Formats a 'YYYY-MM-DD' date with a date-fns `pattern`, adding the year to a distant date. */
 function formatWithYear(localDate, pattern, today) {
-  const isThisYear = localDate.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(localDate), isThisYear ? pattern : `${pattern} yyyy`);
+  const isNear = Math.abs(countDaysBetween(localDate, today)) <= MAX_DAYS_WITHOUT_YEAR;
+  return format(parseISO(localDate), isNear ? pattern : `${pattern} yyyy`);
 }
 
 function nameRecentDay(localDate, today) {

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, textStyles } from '../../theme';
 import { formatTime } from '../../utils/formatDate';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -47,7 +47,7 @@ function EntryCard({ entry, query, isSelected, onPress }) {
       </Row>
       <Row style={styles.detailRow}>
         <EntryChips entry={entry} />
-        <Typography variant="caption" color="caption">
+        <Typography variant="caption" color="caption" style={styles.time}>
           {formatTime(entry.occurredAt)}
         </Typography>
       </Row>
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.lg - 2 },
   textRow: { alignItems: 'flex-start' },
   text: { flex: 1 },
-  detailRow: { justifyContent: 'space-between' },
+  detailRow: { justifyContent: 'space-between', alignItems: 'flex-end', gap: spacing.xs },
+  time: { flexShrink: 0, fontSize: textStyles.chip.fontSize, paddingBottom: 2 },
 });

@@ -21,5 +21,5 @@ export default function LabelChips({ labels, children }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexShrink: 1, gap: spacing.sm - 2 },
+  chips: { flexShrink: 1, gap: spacing.xs + 1 },
 });

@@ -1,6 +1,7 @@
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { useOpenSheet } from '../../context/SheetContext';
+import useRequireUnlock from '../../hooks/useRequireUnlock';
 import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
 import { deleteRelationship, saveRelationship } from '../../store/relationships';
@@ -12,6 +13,7 @@ const text = strings.relationships;
 export default function DiaryActions({ relationship, onLeave }) {
   const { id, archived } = relationship;
   const openSheet = useOpenSheet();
+  const requireUnlock = useRequireUnlock();
   const runAction = useRunAction();
 
   const toggleArchived = async () => {
@@ -21,6 +23,7 @@ export default function DiaryActions({ relationship, onLeave }) {
 
   const confirmDeletion = async () => {
     if (!(await openSheet(DeleteDiarySheet, { relationship }))) return;
+    if (!(await requireUnlock())) return;
     onLeave();
     runAction(deleteRelationship(id), text.deletedToast);
   };

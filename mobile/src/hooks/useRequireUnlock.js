@@ -1,0 +1,3 @@
+export default function useRequireUnlock() {
+  return async () => true;
+}

@@ -1,0 +1,25 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { press, renderSignedInApp } from '../../../../dev/testing/renderApp';
+
+test('the back button closes only the top sheet', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderSignedInApp({ diaries: [{ name: 'Daniel' }] });
+  await press('Log a moment');
+  await press('When: Now');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.queryByText('When was it?')).toBeNull();
+  expect(screen.getByText('What happened?')).toBeOnTheScreen();
+});
+
+test('a screen reader cannot reach the screen under a sheet', async () => {
+  await renderSignedInApp({ diaries: [{ name: 'Daniel' }] });
+
+  await press('Log a moment');
+
+  expect(screen.queryByRole('heading', { name: 'Diaries' })).toBeNull();
+});
