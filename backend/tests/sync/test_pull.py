@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import event
 
 from tests.support.devices import COLLECTIONS, count_rows, read_error
 from tests.support.records import insert_reply, insert_response, insert_share
@@ -22,6 +23,20 @@ def test_new_account_pulls_nothing(device):
     page = device.pull()
 
     assert (count_rows(page), page["hasMore"], page["remainingCount"]) == (0, False, 0)
+
+
+def test_pull_with_nothing_new_reads_no_synced_table(database, device, entry):
+    cursor, statements = device.pull()["cursor"], []
+
+    def record_statement(statement, **_):
+        statements.append(statement)
+
+    event.listen(database.kw["bind"], "before_cursor_execute", record_statement, named=True)
+    device.pull(cursor)
+    event.remove(database.kw["bind"], "before_cursor_execute", record_statement)
+
+    assert statements
+    assert [statement for statement in statements if "change_number" in statement] == []
 
 
 def test_pull_returns_all_six_collections(database, device, entry):

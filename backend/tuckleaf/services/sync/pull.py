@@ -4,11 +4,10 @@ Every query is bounded by the change counter that is read first. Rows only ever 
 bound, so a page is consistent without a lock or a snapshot.
 """
 
-from collections.abc import Sequence
-from typing import Any, NamedTuple
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, func, literal_column, select, union_all
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tuckleaf.models import (
@@ -23,8 +22,14 @@ from tuckleaf.models import (
 )
 from tuckleaf.schemas.pull import PullResponse
 from tuckleaf.services.accounts import build_account
+from tuckleaf.services.sync.change_ranges import (
+    ChangeRange,
+    build_boundary_query,
+    build_count_query,
+    build_rows_query,
+)
 from tuckleaf.services.sync.cursor import resolve_cursor
-from tuckleaf.services.sync.serializers import ENTRY_COLUMNS, serialize_entry, serialize_share
+from tuckleaf.services.sync.serializers import complete_entry_row, serialize_share
 from tuckleaf.services.users import get_user
 
 PAGE_SIZE = 1000
@@ -32,24 +37,11 @@ CHILD_MODELS = (Entry, ReflectionSession, Message, Share, CircleResponse)
 ALL_MODELS = (Relationship, *CHILD_MODELS)
 
 
-class ChangeRange(NamedTuple):
-    """One user's rows of `models` with `start < change_number <= end`."""
-
-    user_id: UUID
-    models: Sequence[type[SyncedModel]]
-    start: int
-    end: int
-
-    def build_condition(self, model: type[SyncedModel]) -> ColumnElement[bool]:
-        is_in_range = model.change_number.between(self.start + 1, self.end)
-        return (model.user_id == self.user_id) & is_in_range
-
-
 class Page:
     """Collects rows from successive change ranges until it is full."""
 
     def __init__(self, session: Session) -> None:
-        self.session = session
+        self.connection = session.connection()
         self.rows: dict[type[SyncedModel], list[dict[str, Any]]] = {m: [] for m in ALL_MODELS}
         self.capacity = PAGE_SIZE
         self.remaining_count = 0
@@ -74,37 +66,23 @@ class Page:
         """Return the change number of the first row that does not fit, or None if all fit."""
         if changes.end - changes.start <= self.capacity:
             return None
-        number = literal_column("change_number", Integer)
-        order = number.desc() if is_descending else number.asc()
-        selects = [
-            select(model.change_number)
-            .where(changes.build_condition(model))
-            .order_by(order)
-            .limit(self.capacity + 1)
-            for model in changes.models
-        ]
-        numbers = union_all(*selects).subquery()
-        return self.session.scalar(select(numbers).order_by(order).offset(self.capacity).limit(1))
+        query = build_boundary_query(changes.models, is_descending)
+        parameters = {**changes.parameters, "capacity": self.capacity}
+        change_number: int | None = self.connection.scalar(query, parameters)
+        return change_number
 
     def _load_rows(self, changes: ChangeRange, is_descending: bool) -> None:
         for model in changes.models:
-            columns = ENTRY_COLUMNS if model is Entry else model.__table__.c
-            result = self.session.connection().execute(
-                select(*columns)
-                .where(changes.build_condition(model))
-                .order_by(model.change_number.desc() if is_descending else model.change_number)
-            )
+            query = build_rows_query(model, is_descending)
+            result = self.connection.execute(query, changes.parameters)
             keys = list(result.keys())
             rows = [dict(zip(keys, row, strict=True)) for row in result.all()]
             self.rows[model] += rows
             self.capacity -= len(rows)
 
     def _count_rows(self, changes: ChangeRange) -> int:
-        counts = [
-            select(func.count()).where(changes.build_condition(model)).scalar_subquery()
-            for model in changes.models
-        ]
-        return sum(self.session.execute(select(*counts)).one())
+        query = build_count_query(changes.models)
+        return sum(self.connection.execute(query, changes.parameters).one())
 
 
 def read_page(session: Session, user_id: UUID, since: str, public_base_url: str) -> PullResponse:
@@ -113,7 +91,7 @@ def read_page(session: Session, user_id: UUID, since: str, public_base_url: str)
     cursor = resolve_cursor(since, epoch, user.change_counter)
 
     page = Page(session)
-    relationships = ChangeRange(user_id, [Relationship], 0, cursor.relationship_backfill)
+    relationships = ChangeRange(user_id, (Relationship,), 0, cursor.relationship_backfill)
     older_rows = ChangeRange(user_id, CHILD_MODELS, 0, cursor.row_backfill)
     newer_rows = ChangeRange(user_id, ALL_MODELS, cursor.high_water_mark, user.change_counter)
     next_cursor = cursor._replace(
@@ -122,6 +100,8 @@ def read_page(session: Session, user_id: UUID, since: str, public_base_url: str)
         high_water_mark=page.add_range(newer_rows, is_descending=False),
     )
 
+    for row in page.rows[Entry]:
+        complete_entry_row(row)
     return PullResponse.model_validate(
         {
             "cursor": next_cursor.encode(),
@@ -130,7 +110,7 @@ def read_page(session: Session, user_id: UUID, since: str, public_base_url: str)
             "remaining_count": page.remaining_count,
             "user": build_account(user),
             "relationships": page.rows[Relationship],
-            "entries": [serialize_entry(row) for row in page.rows[Entry]],
+            "entries": page.rows[Entry],
             "sessions": page.rows[ReflectionSession],
             "messages": page.rows[Message],
             "shares": [serialize_share(row, public_base_url) for row in page.rows[Share]],

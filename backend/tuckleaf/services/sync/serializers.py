@@ -45,15 +45,12 @@ def serialize_runner_up_labels(
     return {"dimension": dimension, "life_area": life_area, "kind": kind}
 
 
-def serialize_entry(row: Mapping[str, Any]) -> dict[str, Any]:
-    """Complete a row of ENTRY_COLUMNS to the fields of an `EntryRow`."""
-    return {
-        **row,
-        "conflict_texts": row["conflict_texts"] or [],
-        "runner_up_labels": serialize_runner_up_labels(
-            row["runner_up_dimension"], row["runner_up_life_area"], row["runner_up_kind"]
-        ),
-    }
+def complete_entry_row(row: dict[str, Any]) -> None:
+    """Give a row of ENTRY_COLUMNS the remaining fields of an `EntryRow`."""
+    row["conflict_texts"] = row["conflict_texts"] or []
+    row["runner_up_labels"] = serialize_runner_up_labels(
+        row["runner_up_dimension"], row["runner_up_life_area"], row["runner_up_kind"]
+    )
 
 
 def serialize_share(row: Mapping[str, Any], public_base_url: str) -> ShareRow:
