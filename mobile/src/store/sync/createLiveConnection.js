@@ -4,7 +4,7 @@ import { getRetryDelay } from './createRetryingTask';
 /** A connection that lasted this long starts the retry schedule again when it drops. */
 const STABLE_CONNECTION_MS = 30_000;
 
-export default function createLiveConnection({ services, getToken, onChanged }) {
+export default function createLiveConnection({ services, getToken, onOpened, onChanged }) {
   const url = `${services.apiBaseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/live`;
   let socket = null;
   let reconnectTimer = null;
@@ -18,6 +18,7 @@ export default function createLiveConnection({ services, getToken, onChanged }) 
     socket.onopen = () => {
       openedAt = Date.now();
       socket.send(getToken());
+      onOpened();
     };
     socket.onmessage = ({ data }) => {
       if (JSON.parse(data).type === 'changed') onChanged();

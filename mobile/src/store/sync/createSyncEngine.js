@@ -14,6 +14,7 @@ export default function createSyncEngine(context) {
   const { store, services, vault, getToken } = context;
   const { network, appState } = services;
   let isStopped = false;
+  let hasDeferredNotice = false;
   let unsubscribers = [];
 
   const canRun = () => !isStopped && network.isOnline();
@@ -32,12 +33,14 @@ export default function createSyncEngine(context) {
 
   async function runSync() {
     if (!canRun()) throw new ApiError({ code: 'unreachable' });
+    hasDeferredNotice = false;
     setStatus({ isSyncing: true });
     try {
       await exchangeChanges();
       if (store.getState().sync.hasFailed) classificationQueue.cancelRetries();
       setStatus({ hasFailed: false });
       classificationQueue.request();
+      if (hasDeferredNotice) syncTask.request();
     } catch (error) {
       setStatus({ hasFailed: canRun() });
       if (isFailure(error)) await classificationQueue.recordSyncFailure();
@@ -54,7 +57,23 @@ export default function createSyncEngine(context) {
     // The server may have classified a newer text than this phone's, which the pull brings.
     onClassified: syncTask.request,
   });
-  const liveConnection = createLiveConnection({ services, getToken, onChanged: syncTask.request });
+  const liveConnection = createLiveConnection({
+    services,
+    getToken,
+    onOpened: handleLiveConnectionOpened,
+    onChanged: handleChangeNotice,
+  });
+
+  /** The server answers again, so a failed sync need not wait for its retry. */
+  function handleLiveConnectionOpened() {
+    if (store.getState().sync.hasFailed) syncTask.request();
+  }
+
+  /** A push whose response is lost causes a notice itself, which must not bypass the schedule. */
+  function handleChangeNotice() {
+    if (store.getState().sync.hasFailed) hasDeferredNotice = true;
+    else syncTask.request();
+  }
 
   function resume() {
     setStatus({ isOnline: network.isOnline() });

@@ -92,6 +92,14 @@ test('a classification of an earlier text is dropped', async () => {
   expect(phone.getEntry(id)).toMatchObject({ text: 'Changed', classStatus: 'pending' });
 });
 
+test('notices caused by a push whose responses are lost do not bypass the schedule', async () => {
+  const intervals = recordIntervals(PUSH);
+  phone.server.setFault(PUSH, 'lostResponse', 10);
+  await phone.addEntry(phone.diaryId, 'He left');
+  await advanceTime(60_000);
+  expect(intervals).toEqual([0, 30]);
+});
+
 test('syncNow rejects while offline', async () => {
   await phone.setOnline(false);
   await expect(phone.dispatch(syncNow())).rejects.toMatchObject({ code: 'unreachable' });
