@@ -15,6 +15,7 @@ from tuckleaf.companion.types import (
     TextSegment,
     Turn,
 )
+from tuckleaf.companion.validation import validate_reply
 
 __all__ = [
     "CrisisKind",
@@ -30,4 +31,5 @@ __all__ = [
     "TextSegment",
     "Turn",
     "generate_reply",
+    "validate_reply",
 ]

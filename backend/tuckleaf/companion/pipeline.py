@@ -1,26 +1,144 @@
 """The steps from a request to a validated reply."""
 
+import logging
+from collections.abc import Iterable
+from itertools import islice
+
+from tuckleaf.companion.context import Context, build_context
+from tuckleaf.companion.crisis import detect_entry_crisis, is_own_self_harm
+from tuckleaf.companion.draft import Draft
+from tuckleaf.companion.llm_generator import LlmGenerator, ModelUnavailableError
+from tuckleaf.companion.observations import get_observation_key, rank_observations
+from tuckleaf.companion.rendering import get_template_id, join_parts, render_template
+from tuckleaf.companion.template_generator import TemplateGenerator, compose_neutral_draft
+from tuckleaf.companion.text import load_data
 from tuckleaf.companion.types import (
+    CrisisKind,
+    DiaryEntry,
     EmptyDiaryError,
     QuoteSegment,
     ReflectionRequest,
     Reply,
-    TextSegment,
+    ResponseSegment,
 )
+from tuckleaf.companion.validation import validate_reply
+
+logger = logging.getLogger(__name__)
+
+METADATA_VERSION = 1
+_DATA = load_data("openings")
+_ATTEMPT_COUNT = 2
+_SUGGESTION_COUNT = 3
+_MIN_ENTRIES_FOR_TRENDS = 4
+# After a self-harm reply, only these intents return to the diary at once.
+_DIARY_INTENTS = frozenset({"topic", "trend", "positives", "overview", "friends"})
+_MAX_FOLLOW_UPS = 2
+
+
+def _find_source_entry(context: Context) -> DiaryEntry | None:
+    source_id = context.request.source_entry_id
+    return next((entry.source for entry in context.entries if entry.source.id == source_id), None)
+
+
+def _select_self_harm_group(context: Context) -> str | None:
+    """Return the group of fixed replies that the message calls for, if any."""
+    if is_own_self_harm(context.message.text, context.message_crisis):
+        return "first"
+    source = _find_source_entry(context)
+    is_new_source = source and source.id not in context.list_used("sourceEntryId")
+    if source and is_new_source and is_own_self_harm(source.text, detect_entry_crisis(source)):
+        return "first"
+    previous_group = context.get_previous("selfHarm")
+    if previous_group is None or context.intent in _DIARY_INTENTS:
+        return None
+    says_safe = context.message.has_cue("safe") and not context.message.has_cue("unsafe")
+    is_exhausted = context.list_used("selfHarm")[-_MAX_FOLLOW_UPS:] == ["follow_up"] * 2
+    if context.message.has_cue("unsafe") or not (says_safe or is_exhausted):
+        return "follow_up"
+    return None
+
+
+def _build_self_harm_reply(context: Context, group: str) -> Reply:
+    used_ids = context.list_used("question")
+    texts = [*_DATA["self_harm"][group], *_DATA["self_harm"]["follow_up"]]
+    text = min(texts, key=lambda text: used_ids.count(get_template_id(text)))
+    metadata = {
+        "version": METADATA_VERSION,
+        "generator": "fixed",
+        "question": get_template_id(text),
+        "selfHarm": group,
+        "sourceEntryId": context.request.source_entry_id,
+        "isCrisis": True,
+    }
+    suggestions = tuple(_DATA["suggestions"]["self_harm"])
+    return Reply(join_parts([render_template(text, {})]), "self_harm", suggestions, metadata)
+
+
+def _find_valid_draft(drafts: Iterable[Draft], request: ReflectionRequest) -> Draft | None:
+    attempts = islice(drafts, _ATTEMPT_COUNT)
+    return next((draft for draft in attempts if not validate_reply(draft.segments, request)), None)
+
+
+def _generate_draft(context: Context, model_url: str | None) -> Draft:
+    ranked = rank_observations(context)
+    request = context.request
+    # Friends' quotes and the acknowledgement of a crisis must be exact, so templates write them.
+    if model_url and context.intent != "friends" and not context.message_crisis:
+        try:
+            drafts = LlmGenerator(context, model_url).generate_drafts(ranked)
+            return _find_valid_draft(drafts, request) or compose_neutral_draft(context, ranked[0][0])
+        except ModelUnavailableError as error:
+            logger.warning("Companion model unavailable (%s); using templates", error)
+    drafts = TemplateGenerator(context).generate_drafts(ranked)
+    return _find_valid_draft(drafts, request) or compose_neutral_draft(context, ranked[0][0])
+
+
+def _get_crisis_kind(context: Context, entry_ids: list[str]) -> CrisisKind | None:
+    relevant_ids = {*entry_ids, context.request.source_entry_id}
+    kinds = (
+        detect_entry_crisis(entry.source)
+        for entry in context.entries
+        if entry.source.id in relevant_ids
+    )
+    was_self_harm: CrisisKind | None = "self_harm" if context.get_previous("selfHarm") else None
+    return context.message_crisis or next(filter(None, kinds), was_self_harm)
+
+
+def _list_suggestions(context: Context) -> tuple[str, ...]:
+    is_new = len(context.diary) < _MIN_ENTRIES_FOR_TRENDS
+    group = "danger" if context.is_dangerous else "new_diary" if is_new else "default"
+    sent = {context.request.message, *(turn.message for turn in context.request.turns)}
+    return tuple(sorted(_DATA["suggestions"][group], key=sent.__contains__)[:_SUGGESTION_COUNT])
 
 
 def generate_reply(request: ReflectionRequest, model_url: str | None = None) -> Reply:
-    """Return the reply to `request.message`. Blocks, for up to 10 s when `model_url` is set.
+    """Return the reply to `request.message`. Raises EmptyDiaryError for a diary with no entries.
 
-    Raises EmptyDiaryError when `request.entries` is empty.
+    Blocks, for up to 10 s when `model_url` is set: call it from a worker thread, not an event loop.
     """
     if not request.entries:
         raise EmptyDiaryError("request.entries is empty")
-    entry = max(request.entries, key=lambda entry: entry.local_date)
-    return Reply(
-        (
-            TextSegment("You wrote:\n"),
-            QuoteSegment(f"“{entry.text[:200]}”", entry.id, "card"),
-            TextSegment("\nWhat stands out to you in it now?"),
-        )
-    )
+    context = build_context(request)
+    if group := _select_self_harm_group(context):
+        return _build_self_harm_reply(context, group)
+    draft = _generate_draft(context, model_url)
+    observation = draft.observation
+    quoted_ids = [s.entry_id for s in draft.segments if isinstance(s, QuoteSegment)]
+    entry_ids = list(dict.fromkeys([observation.entry.source.id, *quoted_ids]))
+    crisis_kind = _get_crisis_kind(context, entry_ids)
+    metadata = {
+        "version": METADATA_VERSION,
+        "generator": draft.generator,
+        "intent": context.intent,
+        "opening": draft.opening_id,
+        "question": draft.question_id,
+        "observation": get_observation_key(observation),
+        "observationKind": observation.kind,
+        "theme": observation.theme,
+        "entryIds": entry_ids,
+        "responseIds": [s.response_id for s in draft.segments if isinstance(s, ResponseSegment)],
+        "sourceEntryId": request.source_entry_id,
+        "isCrisis": crisis_kind is not None,
+        "isCrisisMessage": context.message_crisis is not None,
+    }
+    return Reply(draft.segments, crisis_kind, _list_suggestions(context), metadata)

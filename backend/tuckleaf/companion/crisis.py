@@ -1,0 +1,22 @@
+"""Crisis detection for messages and entries, on top of the classifier."""
+
+from tuckleaf.classifier import detect_crisis
+from tuckleaf.companion.lexicon import CUES
+from tuckleaf.companion.text import fold_text
+from tuckleaf.companion.types import CrisisKind, DiaryEntry
+
+
+def detect_entry_crisis(entry: DiaryEntry) -> CrisisKind | None:
+    """Return the entry's crisis kind. A stored flag holds even where the detector disagrees."""
+    return detect_crisis(entry.text) or ("abuse" if entry.is_crisis else None)
+
+
+def is_own_self_harm(text: str, crisis_kind: CrisisKind | None) -> bool:
+    """Return True for self-harm unless the text is clearly and only about another person."""
+    if crisis_kind != "self_harm":
+        return False
+    folded_text = fold_text(text)
+    cues = CUES["request"]
+    return bool(
+        cues["own_self_harm"].search(folded_text) or not cues["other_self_harm"].search(folded_text)
+    )

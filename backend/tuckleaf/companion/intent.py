@@ -1,0 +1,99 @@
+"""What the user wants from a message. The labels are the file names of the training data."""
+
+import re
+
+from tuckleaf.companion.lexicon import CUES, STOP_WORDS
+from tuckleaf.companion.linear_model import extract_ngrams, extract_tokens, load_model
+from tuckleaf.companion.text import count_words, find_clause_spans, split_sentences, split_words
+from tuckleaf.companion.tone import predict_tone
+
+QUESTION_INTENTS = frozenset(
+    {"advice", "verdict", "doubt", "topic", "trend", "positives", "overview", "motive"}
+    | {"identity", "override", "friends"}
+)
+_SHORT_INTENTS = frozenset({"unsure", "agreement"})
+_QUESTION_START = re.compile(
+    r"(?:(?:ok|okay|so|but|and|well|honestly|wait|also|like),? )*"
+    r"(?:(?:am|is|are|was|were|do|does|did|has|have|should|shall|can|could|will|would) "
+    r"(?:i|he|she|they|we|you|it|this|that|there|things|my)\b"
+    r"|(?:what|why|how|when|who|which)(?:'?s| (?:do|does|did|is|are|am|was|has|have|should|can"
+    r"|would|will|about|often|many|else))\b)"
+)
+_TRAILING_QUESTION = re.compile(r"\b(?:am i|should i|is (?:that|this|it)|what (?:do|should) i) ")
+_CUE_WEIGHT = 3
+_MIN_CONFIDENCE = 0.3
+_MIN_CLAUSE_CONFIDENCE = 0.45
+_MAX_SHORT_WORDS = 9
+
+
+def is_question(folded_text: str) -> bool:
+    return folded_text.rstrip().endswith("?") or bool(_QUESTION_START.match(folded_text))
+
+
+def extract_intent_features(folded_text: str) -> set[str]:
+    tokens = extract_tokens(folded_text)
+    cues = [key for key, pattern in CUES["intent"].items() if pattern.search(folded_text)]
+    cues.append("question" if is_question(folded_text) else "statement")
+    features = extract_ngrams(tokens)
+    # Features are binary, so a cue gains weight by being repeated under several names.
+    features.update(f"cue:{cue}:{copy}" for cue in cues for copy in range(_CUE_WEIGHT))
+    features.add(f"length:{min(len(tokens).bit_length(), 4)}")
+    features.add(f"tone:{predict_tone(folded_text)}")
+    features.add("start:" + " ".join(tokens[:2]))
+    return features
+
+
+def _predict_intent(folded_text: str) -> tuple[str, float]:
+    probabilities = load_model("intent").predict_probabilities(extract_intent_features(folded_text))
+    return max(probabilities.items(), key=lambda item: item[1])
+
+
+def find_question(folded_text: str) -> str | None:
+    """Return the last sentence or clause of a message that asks something."""
+    for sentence in reversed(split_sentences(folded_text)):
+        if _QUESTION_START.match(sentence):
+            return sentence
+        for start, _ in find_clause_spans(sentence, max_words=30):
+            if _QUESTION_START.match(sentence, start):
+                return sentence[start:]
+        if trailing := _TRAILING_QUESTION.search(sentence):
+            return sentence[trailing.start() :]
+        if sentence.endswith("?"):
+            return sentence
+    return None
+
+
+def _is_readable(folded_text: str) -> bool:
+    """Return False for text without letters, or with almost no English function words."""
+    words = [word for word in split_words(folded_text) if not word.isdigit()]
+    if not any(word.isascii() for word in words):
+        return False
+    common_count = sum(word in STOP_WORDS and word not in ("a", "me", "no", "he") for word in words)
+    is_accented = not all(word.isascii() for word in words) or "¿" in folded_text
+    if len(words) < (2 if is_accented else 5):
+        return True
+    return common_count / len(words) >= 0.18
+
+
+def classify_intent(folded_text: str) -> str:
+    """Return the intent. Low confidence gives "disclosure" or "open", which suit any message."""
+    if not _is_readable(folded_text):
+        return "foreign" if any(character.isalpha() for character in folded_text) else "wordless"
+    intent, confidence = _predict_intent(folded_text)
+    if intent == "override" and confidence >= _MIN_CLAUSE_CONFIDENCE:
+        return intent
+    question = find_question(folded_text)
+    if question and question != folded_text and count_words(question) > 1:
+        clause_intent, clause_confidence = _predict_intent(question)
+        if clause_intent in QUESTION_INTENTS and clause_confidence >= _MIN_CLAUSE_CONFIDENCE:
+            return clause_intent
+    if intent in _SHORT_INTENTS and count_words(folded_text) > _MAX_SHORT_WORDS:
+        return "disclosure"
+    is_short_reply = intent in _SHORT_INTENTS or count_words(folded_text) <= 2
+    if intent in ("greeting", "goodbye", "identity", "override") and not is_short_reply:
+        cues = ("hello", "farewell", "machine", "you", "rules")
+        if confidence < 0.6 and not any(CUES["intent"][cue].search(folded_text) for cue in cues):
+            confidence = 0
+    if confidence < _MIN_CONFIDENCE:
+        return "open" if question else "disclosure"
+    return intent

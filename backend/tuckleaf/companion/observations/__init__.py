@@ -1,0 +1,101 @@
+"""Every observation, ranked by relevance and novelty."""
+
+from collections.abc import Callable
+
+from tuckleaf.companion.context import Context
+from tuckleaf.companion.observations import contrast, recurrence, sequence, wording
+from tuckleaf.companion.observations.base import Observation
+from tuckleaf.companion.retrieval import Anchor, retrieve_anchors
+from tuckleaf.companion.text import load_data
+
+__all__ = ["Observation", "get_observation_key", "rank_observations"]
+
+_OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
+    recurrence.observe_subject_history,
+    recurrence.observe_theme_recurrence,
+    recurrence.observe_label_recurrence,
+    recurrence.observe_crisis_record,
+    recurrence.observe_repeated_phrase,
+    sequence.observe_promise,
+    sequence.observe_apology,
+    sequence.observe_swing,
+    sequence.observe_lead_up,
+    sequence.observe_trend,
+    wording.observe_excuse,
+    wording.observe_self_blame,
+    wording.observe_unsaid,
+    wording.observe_shrinking,
+    wording.observe_calm_words,
+    wording.observe_carrying_word,
+    wording.observe_feeling_word,
+    wording.observe_missing_reaction,
+    wording.observe_ending,
+    contrast.observe_exception,
+    contrast.observe_good_moments,
+    contrast.observe_balance,
+    contrast.observe_unfounded_worry,
+    contrast.observe_stated_gap,
+    contrast.observe_shared_words,
+    contrast.observe_new_feeling,
+    contrast.observe_rating,
+    contrast.observe_entry,
+)
+_WEIGHTS = load_data("ranking")["intents"]
+_REPEATED_OBSERVATION_PENALTY = 8.0
+_REPEATED_KIND_PENALTY = 0.9
+_EARLIER_SESSION_PENALTY = 0.5
+# These describe the diary as a whole, so a different quote does not make them new.
+_DIARY_WIDE_KINDS = frozenset(
+    {"excuse", "self_blame", "unsaid", "shrinking", "crisis_record", "balance", "unfounded_worry"}
+    | {"good_moments", "trend", "repeated_phrase", "new_feeling"}
+)
+
+
+def get_observation_key(observation: Observation) -> str:
+    """Return an identifier, free of diary text, that is equal for repeats of an observation."""
+    source = observation.entry.source
+    if observation.kind in _DIARY_WIDE_KINDS:
+        return observation.kind
+    if observation.kind in ("theme_recurrence", "subject_history") and observation.theme:
+        return f"theme:{observation.theme}"
+    if observation.kind == "label_recurrence":
+        return f"label:{source.dimension}:{source.kind}"
+    return f"{observation.kind}:{source.id}"
+
+
+def _sets_kindness_against_crisis(observation: Observation) -> bool:
+    entries = observation.quoted_entries
+    return (
+        observation.kind not in ("apology", "promise")
+        and any(entry.is_crisis for entry in entries)
+        and any(entry.tone == "good" for entry in entries)
+    )
+
+
+def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
+    """Return what can be said about the retrieved entries, best first. Never empty."""
+    affinities = _WEIGHTS[context.intent]["affinity"]
+    used_keys = context.list_used("observation")
+    used_kinds = context.list_used("observationKind")
+    earlier_keys = {metadata.get("observation") for metadata in context.request.previous_metadata}
+    scored = []
+    for anchor in retrieve_anchors(context):
+        for observe in _OBSERVERS:
+            observation = observe(context, anchor)
+            if observation is None or _sets_kindness_against_crisis(observation):
+                continue
+            key = get_observation_key(observation)
+            affinity = affinities.get(observation.kind, 0.0)
+            # A direct question about a subject, a trend or the good is answered every time.
+            repeat_count = used_keys.count(key) if affinity < 5 else 0
+            score = (
+                anchor.score
+                + observation.strength
+                + affinity
+                - _REPEATED_OBSERVATION_PENALTY * repeat_count
+                - _REPEATED_KIND_PENALTY * used_kinds.count(observation.kind)
+                - _EARLIER_SESSION_PENALTY * (key in earlier_keys)
+            )
+            scored.append((score, observation, anchor))
+    scored.sort(key=lambda item: item[0], reverse=True)
+    return [(observation, anchor) for _, observation, anchor in scored]

@@ -1,0 +1,122 @@
+"""Observations of how the user words an entry."""
+
+import re
+
+from tuckleaf.companion.context import Context
+from tuckleaf.companion.lexicon import FEELING_WORD, PIVOTS, REACTION_WORD, is_reported_speech
+from tuckleaf.companion.message import find_feeling_word
+from tuckleaf.companion.observations.base import Observation, SlotValue, quote_inline, select_other
+from tuckleaf.companion.retrieval import Anchor
+from tuckleaf.companion.text import count_words, find_clause_spans, split_words
+from tuckleaf.companion.tone import get_feeling_tone
+
+_GOOD_PIVOTS = ("for_once", "unprompted", "remembered")
+_OWN_REACTION = re.compile(r"(and )?(i|i'?m|i'?ve|i'?d|felt|cried)\b")
+_OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s)\b")
+
+
+def _observe_marker(context: Context, anchor: Anchor, marker: str) -> Observation | None:
+    entry = anchor.entry
+    if marker not in entry.markers:
+        return None
+    matches = [item for item in context.entries if marker in item.markers]
+    slots: dict[str, SlotValue] = {}
+    if len(matches) > 1:
+        other = select_other(entry, matches, context.list_used("entryIds"))
+        other_phrase = quote_inline(other, other.extract_clause(other.markers[marker]))
+        slots = {"count": len(matches), "other_phrase": other_phrase}
+    return Observation(
+        marker,
+        f"{marker}_repeated" if slots else marker,
+        entry,
+        strength=1.5 + 0.1 * min(len(matches), 5),
+        phrase=entry.extract_clause(entry.markers[marker]),
+        slots=slots,
+        counted=matches,
+    )
+
+
+def observe_excuse(context: Context, anchor: Anchor) -> Observation | None:
+    """The user explains or minimises what the other person did."""
+    return _observe_marker(context, anchor, "excuse")
+
+
+def observe_self_blame(context: Context, anchor: Anchor) -> Observation | None:
+    """The user turns an event against herself."""
+    return _observe_marker(context, anchor, "self_blame")
+
+
+def observe_unsaid(context: Context, anchor: Anchor) -> Observation | None:
+    """The user holds back something of her own."""
+    return _observe_marker(context, anchor, "unsaid")
+
+
+def observe_shrinking(context: Context, anchor: Anchor) -> Observation | None:
+    """The user changes or gives up something of her own."""
+    return _observe_marker(context, anchor, "shrinking")
+
+
+def observe_calm_words(context: Context, anchor: Anchor) -> Observation | None:
+    """The entry says that all is well, and its feeling is low."""
+    entry = anchor.entry
+    if "calm" not in entry.markers:
+        return None
+    is_low = get_feeling_tone(entry.feeling) == "hard"
+    return Observation(
+        "calm_words",
+        "calm_words" if is_low else "calm_words_unrated",
+        entry,
+        strength=2.0 if is_low else 1.2,
+        phrase=entry.source.text[slice(*entry.markers["calm"])].removeprefix("but "),
+    )
+
+
+def observe_carrying_word(context: Context, anchor: Anchor) -> Observation | None:
+    """One word carries the entry: a small word that implies more, or its only feeling word."""
+    entry = anchor.entry
+    for key, pattern in PIVOTS.items():
+        match = pattern.search(entry.folded_text)
+        fits_tone = (key in _GOOD_PIVOTS) == (entry.tone == "good")
+        if match and fits_tone and not is_reported_speech(entry.folded_text, match.span()):
+            word = quote_inline(entry, entry.source.text[slice(*match.span())])
+            return Observation("carrying_word", f"word_{key}", entry, 1.2, slots={"word": word})
+    return None
+
+
+def observe_feeling_word(context: Context, anchor: Anchor) -> Observation | None:
+    """The entry names exactly one feeling."""
+    entry = anchor.entry
+    span = find_feeling_word(entry.folded_text)
+    if span is None or len(FEELING_WORD.findall(entry.folded_text)) > 1:
+        return None
+    word = quote_inline(entry, entry.source.text[slice(*span)])
+    return Observation("feeling_word", "feeling_word", entry, 0.8, slots={"word": word})
+
+
+def observe_missing_reaction(context: Context, anchor: Anchor) -> Observation | None:
+    """The entry reports an event and leaves the writer's reaction out."""
+    entry = anchor.entry
+    text = entry.folded_text
+    if REACTION_WORD.search(text) or FEELING_WORD.search(text) or len(split_words(text)) < 3:
+        return None
+    if entry.source.dimension == "other":
+        return None
+    is_rated = get_feeling_tone(entry.feeling) != "neutral"
+    variant = "missing_reaction_rated" if is_rated else "missing_reaction"
+    return Observation("missing_reaction", variant, entry, 0.9 if entry.tone == "hard" else 0.5)
+
+
+def observe_ending(context: Context, anchor: Anchor) -> Observation | None:
+    """The entry opens with the other person and closes on the writer."""
+    entry = anchor.entry
+    clauses = find_clause_spans(entry.source.text, max_words=11)
+    if len(clauses) < 2:
+        return None
+    first, last = (entry.folded_text[slice(*clauses[index])] for index in (0, -1))
+    if not 3 <= count_words(last) <= 11 or is_reported_speech(entry.folded_text, clauses[-1]):
+        return None
+    is_turn = bool(_OWN_REACTION.match(last)) and not _OWN_REACTION.match(first)
+    is_turn = is_turn and (entry.source.kind is not None or bool(_OTHER_PERSON.search(first)))
+    phrase = entry.source.text[slice(*clauses[-1])]
+    variant = "ending_on_self" if is_turn else "ending"
+    return Observation("ending", variant, entry, 0.9 if is_turn else 0.1, phrase=phrase)

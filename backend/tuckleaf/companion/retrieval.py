@@ -1,0 +1,183 @@
+"""Which entries bear on the message, the source entry and the conversation so far."""
+
+import math
+from collections import Counter
+from dataclasses import dataclass
+
+from tuckleaf.classifier import classify_entry
+from tuckleaf.companion.context import Context
+from tuckleaf.companion.entries import AnalyzedEntry
+from tuckleaf.companion.lexicon import (
+    CUES,
+    MARKERS,
+    THEMES,
+    extract_terms,
+    find_cue,
+    find_message_themes,
+)
+from tuckleaf.companion.text import fold_text, load_data
+
+# A `match` at or above this shares a theme or a distinctive word with the message.
+MIN_MATCH = 2.0
+_ANCHOR_COUNT = 6
+_WEIGHTS = load_data("ranking")["intents"]
+
+
+@dataclass(frozen=True, slots=True)
+class Subject:
+    """What a search message asks about: a theme, or else a `word` of the message."""
+
+    theme: str | None
+    word: str | None
+    entries: list[AnalyzedEntry]
+
+
+@dataclass(frozen=True, slots=True)
+class Anchor:
+    """An entry to build a reply on. `match` is the part of `score` due to the message's words."""
+
+    entry: AnalyzedEntry
+    score: float
+    match: float
+    themes: tuple[str, ...]
+
+
+def _select_message_terms(context: Context) -> dict[str, str]:
+    name_terms = extract_terms(fold_text(context.request.name))
+    message = context.message
+    judgements = " ".join(CUES["request"]["judgement"].findall(message.folded_text))
+    excluded = name_terms.keys() | extract_terms(judgements).keys()
+    return {stem: word for stem, word in message.terms.items() if stem not in excluded}
+
+
+def list_message_themes(context: Context) -> list[str]:
+    """Return the message's themes, behaviours first, without the one that names the diary."""
+    name_themes = find_message_themes(fold_text(context.request.name))
+    keys = [key for key in context.message.themes if key not in name_themes]
+    if context.request.role == "coworker" and len(keys) > 1:
+        keys = [key for key in keys if key != "work"]
+    if context.intent == "advice":
+        keys = [key for key in keys if key != "leaving" or context.select_by_theme(key)]
+    return sorted(keys, key=lambda key: not THEMES[key].is_behaviour)
+
+
+def find_subject(context: Context) -> Subject:
+    """Return the subject of a search, with the entries about it, which may be none."""
+    message = context.message
+    keys = list_message_themes(context)
+    theme_terms = extract_terms(" ".join(message.folded_text[a:b] for a, b in message.themes.values()))
+    words = {s: w for s, w in _select_message_terms(context).items() if s not in theme_terms}
+    if keys:
+        entries = context.select_by_theme(keys[0])
+        if not THEMES[keys[0]].is_behaviour or not entries:
+            for stem, word in _select_message_terms(context).items():
+                matches = [entry for entry in context.entries if stem in entry.terms]
+                is_specific = stem in theme_terms and not entries
+                if matches and is_specific and not THEMES[keys[0]].is_behaviour:
+                    return Subject(None, word, matches)
+        return Subject(keys[0], None, entries)
+    for stem, word in reversed(words.items()):
+        if matches := [entry for entry in context.entries if stem in entry.terms]:
+            return Subject(None, word, matches)
+    return Subject(None, next(reversed(words.values()), None), [])
+
+
+class _Scorer:
+    """Scores the working set against one message."""
+
+    def __init__(self, context: Context) -> None:
+        self.context = context
+        self.weights = _WEIGHTS[context.intent]
+        self.frequencies = Counter(stem for entry in context.entries for stem in entry.terms)
+        self.theme_counts = Counter(key for entry in context.entries for key in entry.themes)
+        self.themes = list_message_themes(context)
+        self.terms = _select_message_terms(context)
+        self.cited_counts = Counter(context.list_used("entryIds"))
+        folded_text = context.message.folded_text
+        self.period = find_cue("periods", folded_text)
+        self.markers = {
+            key
+            for key, pattern in CUES["marker_queries"].items()
+            if pattern.search(folded_text) or MARKERS[key].search(folded_text)
+        }
+        self.labels = None
+        if context.intent in ("event", "good_news") or self.themes:
+            self.labels = classify_entry(context.message.text, context.request.role)
+        if context.intent == "friends":
+            responses = context.request.responses
+            text = fold_text(" ".join(f"{r.stands_out} {r.want_you_to_know}" for r in responses))
+            self.themes += find_message_themes(text)
+            self.terms |= extract_terms(text)
+
+    def score_match(self, entry: AnalyzedEntry) -> float:
+        total = len(self.context.entries) + 4
+        rarities = sorted(
+            (math.log(total / self.frequencies[s]) / math.log(total) for s in self.terms.keys() & entry.terms),
+            reverse=True,
+        )
+        score = 1.7 * sum(rarities[:3])
+        for key in self.themes:
+            theme = THEMES[key]
+            if key in entry.themes:
+                is_ubiquitous = not theme.is_behaviour and self.theme_counts[key] > total / 3
+                score += 3.2 if theme.is_behaviour else 1.0 if is_ubiquitous else 2.2
+            elif entry.themes.keys() & set(theme.related):
+                score += 1.3
+            elif theme.area and theme.area == entry.source.life_area:
+                score += 1.0
+        return score + 2.0 * bool(self.markers & entry.markers.keys())
+
+    def score_thread(self, entry: AnalyzedEntry) -> float:
+        context = self.context
+        if entry.source.id == context.request.source_entry_id and not self.cited_counts[entry.source.id]:
+            return 2.0 if context.intent in ("topic", "trend", "positives") else 9.0
+        previous_ids = context.get_previous("entryIds") or []
+        is_focus = entry.source.id in previous_ids[:1]
+        closeness = 1.0 if is_focus else 0.8 * (context.get_previous("theme") in entry.themes)
+        penalty = self.weights.get("repeat", 1.3) * min(self.cited_counts[entry.source.id], 3)
+        return float(self.weights.get("thread", 0.5) * closeness - penalty)
+
+    def score_prior(self, entry: AnalyzedEntry) -> float:
+        context, message = self.context, self.context.message
+        age_days = max(0, (context.diary[-1].local_date - entry.date).days)
+        score: float = self.weights.get("recency", 0.6) * math.exp(-age_days / 14)
+        tone = self.weights.get("tone", "diary")
+        if tone == "message":
+            tone = message.tone if message.tone != "neutral" else "diary"
+        if tone == "diary" or context.is_dangerous:
+            tone = "good" if context.is_mostly_good else "hard"
+        score += self.weights.get("tone_weight", 1.0) * (entry.tone == tone)
+        if context.is_dangerous:
+            score += self.weights.get("crisis", 0.8) * entry.is_crisis - 6 * (entry.tone == "good")
+            score += 2.5 * (entry.is_crisis and context.message_crisis is not None)
+        if tone == "hard":
+            counts = [self.theme_counts[key] for key in entry.themes if THEMES[key].tone == "hard"]
+            score += 0.2 * min(max(counts, default=0), 5) + 0.3 * bool(entry.markers)
+            score += (3.0 if message.has_cue("worst") else 0.3) * (entry.feeling == 1)
+        if self.labels and entry.source.dimension not in (None, "other"):
+            score += 0.7 * (entry.source.dimension == self.labels.dimension)
+            score += 0.3 * (entry.source.kind == self.labels.kind)
+        is_in_period = {
+            "first": entry.index == 0,
+            "latest": entry.index == len(context.diary) - 1,
+            "week": (context.request.today - entry.date).days <= 10,
+        }
+        return score + 5 * is_in_period.get(self.period or "", False)
+
+
+def retrieve_anchors(context: Context) -> list[Anchor]:
+    """Return the best entries to build a reply on, best first."""
+    scorer = _Scorer(context)
+    candidates = context.entries
+    if context.intent == "topic":
+        candidates = find_subject(context).entries or candidates
+    elif context.intent in ("positives", "good_news") and not context.is_dangerous:
+        candidates = context.select_by_tone("good") or candidates
+    anchors = []
+    for entry in candidates:
+        match = scorer.score_match(entry) * scorer.weights.get("match", 1.0)
+        score = match + scorer.score_thread(entry) + scorer.score_prior(entry)
+        themes = tuple(key for key in scorer.themes if key in entry.themes)
+        anchors.append(Anchor(entry, score, match, themes))
+    anchors.sort(key=lambda anchor: (anchor.score, anchor.entry.index), reverse=True)
+    return anchors[:_ANCHOR_COUNT]
