@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import browserServices from './browser/browserServices';
+import createFakeBilling from './fakes/createFakeBilling';
 
 const DEFAULT_API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? 8000;
 const isBrowser = Platform.OS === 'web';
@@ -18,6 +19,7 @@ export default function createDevServices() {
   return {
     ...createServices(),
     apiBaseUrl: getApiBaseUrl(),
+    billing: createFakeBilling(),
     ...(isBrowser && browserServices),
   };
 }

@@ -14,7 +14,17 @@ from tuckleaf.errors import add_error_handlers
 from tuckleaf.log_privacy import add_log_filters
 from tuckleaf.middleware.body_limits import BodyLimitMiddleware
 from tuckleaf.middleware.unhandled_errors import UnhandledErrorMiddleware
-from tuckleaf.routes import account, auth, entries, health, live, sync
+from tuckleaf.routes import (
+    account,
+    auth,
+    entries,
+    health,
+    live,
+    reflections,
+    share_pages,
+    shares,
+    sync,
+)
 from tuckleaf.schemas.common import describe_errors
 from tuckleaf.services.live import ChangeListener
 
@@ -24,6 +34,9 @@ ROUTERS = [
     account.router,
     sync.router,
     entries.router,
+    reflections.router,
+    shares.router,
+    share_pages.router,
     live.router,
 ]
 COMMON_ERRORS = describe_errors(

@@ -1,3 +1,4 @@
+import createFakeBilling from '../fakes/createFakeBilling';
 import createTestServices from '../fakes/createTestServices';
 
 /** The store's fake services, plus Jest mocks of those that only screens use. */
@@ -6,6 +7,7 @@ export default function createScreenServices(overrides) {
     getRegionCode: () => 'US',
     openUrl: jest.fn(async () => {}),
     sharing: { shareLink: jest.fn(async () => {}) },
+    billing: createFakeBilling(),
     haptics: { playLightImpact: jest.fn() },
     ...overrides,
   });

@@ -15,6 +15,7 @@ export const createCredentials = () => ({
  * uncaught error in it fails the test.
  */
 export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   account: async ({}, provide) => provide(await createApiAccount(API_URL, createCredentials())),
   page: async ({ page, colorScheme }, provide) => {
     const errors = [];

@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
 import appState from './appState';
+import billing from './billing';
 import cipher from './cipher';
 import haptics from './haptics';
 import keyValueStorage from './keyValueStorage';
@@ -20,6 +21,7 @@ export default function createServices() {
     createWebSocket: (url) => new WebSocket(url),
     openUrl: (url) => Linking.openURL(url),
     appState,
+    billing,
     cipher,
     haptics,
     keyValueStorage,
