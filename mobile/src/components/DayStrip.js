@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import { createStyleHook, radii, spacing } from '../theme';
 
+export const STRIP_DAY_COUNT = 14;
+
 /**
  * One square per day, oldest first. Each of `ratings` is 'good', 'mixed', 'hard' or null. Shape
  * tells them apart as well as colour: round, flat, square and outlined.

@@ -6,13 +6,15 @@ import EntryChips from '../../components/entries/EntryChips';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
+import EntrySupportCard from '../../components/support/EntrySupportCard';
 import Typography from '../../components/Typography';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
 import { selectEntryById } from '../../store/entries';
 import { selectRelationshipById } from '../../store/relationships';
+import SuggestionList from './suggestions/SuggestionList';
 
-/** Confirms a save. "Log another" closes it with the diary's id. */
+/** Confirms a save and offers suggestions. "Log another" closes it with the diary's id. */
 export default function SavedSheet({ entryId, onClose }) {
   const entry = useSelector((state) => selectEntryById(state, entryId));
   const relationship = useSelector((state) => selectRelationshipById(state, entry?.relationshipId));
@@ -49,6 +51,8 @@ export default function SavedSheet({ entryId, onClose }) {
             {entry.text}
           </Typography>
           <EntryChips entry={entry} />
+          <EntrySupportCard entry={entry} />
+          {relationship && <SuggestionList entry={entry} relationship={relationship} />}
         </>
       )}
     </Sheet>

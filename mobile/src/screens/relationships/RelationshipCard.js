@@ -4,12 +4,14 @@ import { useSelector } from 'react-redux';
 
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
+import DayStrip, { STRIP_DAY_COUNT } from '../../components/DayStrip';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
+import { countRatings, listRecentRatings } from '../../store/patterns';
 import { formatRecentDate } from '../../utils/formatDate';
 import { getLocalDate } from '../../utils/localDate';
 
@@ -18,6 +20,7 @@ export default function RelationshipCard({ relationship }) {
   const navigation = useNavigation();
   const today = useToday();
   const entries = useSelector((state) => selectDiaryEntries(state, id));
+  const ratings = listRecentRatings(entries, today, STRIP_DAY_COUNT);
   const activity =
     entries.length === 0
       ? [strings.relationships.noEntries]
@@ -40,6 +43,12 @@ export default function RelationshipCard({ relationship }) {
         </View>
         <Icon name="chevron-forward" color="caption" />
       </Row>
+      {entries.length > 0 && (
+        <DayStrip
+          ratings={ratings}
+          label={strings.patterns.strip(STRIP_DAY_COUNT, countRatings(ratings))}
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 /** Compares the summary with a recount that scans every entry for every number. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildDiaryEntries, TODAY } from '../../../../../dev/testing/buildDiaryEntries';
 import { AXES, FEELINGS, LABELS_BY_AXIS } from '../../../utils/labels';

@@ -1,0 +1,102 @@
+import {
+  buildLongDiary,
+  coworkerDiary,
+  familyDiary,
+  partnerDiary,
+  sampleDiaries,
+} from '../../dev/seed/sampleDiaries.mjs';
+import { getControl, getText, logMoment, openDiary, signIn, tap } from '../support/actions.js';
+import { test } from '../support/fixtures.js';
+import { saveScreenshot } from '../support/saveScreenshot.js';
+
+const changeEntries = (diary, fields) => ({
+  ...diary,
+  entries: diary.entries.map((entry) => ({ ...entry, ...fields })),
+});
+
+async function openPatterns(page, account, diaries) {
+  for (const diary of diaries) await account.addDiary(diary);
+  await signIn(page, account);
+  await tap(page, 'Patterns', 'tab');
+}
+
+async function saveSection(page, heading, name) {
+  await getControl(page, heading, 'heading').evaluate((element) => element.scrollIntoView());
+  await saveScreenshot(page, name);
+}
+
+async function saveSections(page, prefix) {
+  await saveScreenshot(page, prefix);
+  await saveSection(page, /What keeps happening/i, `${prefix}-cards`);
+  await saveSection(page, /Which way/i, `${prefix}-trend`);
+  await saveSection(page, /Month by month/i, `${prefix}-months`);
+}
+
+test('a three-month diary', async ({ page, account }) => {
+  await openPatterns(page, account, sampleDiaries);
+  await saveSections(page, 'patterns');
+  await tap(page, /^Communication · withheld/);
+  await saveScreenshot(page, 'patterns-entries');
+  await tap(page, 'Back');
+  await tap(page, 'Show as a list');
+  await saveScreenshot(page, 'patterns-week-list');
+  await tap(page, 'Diaries', 'tab');
+  await saveScreenshot(page, 'patterns-strips');
+});
+
+test('three entries', async ({ page, account }) => {
+  await openPatterns(page, account, [{ ...familyDiary, entries: familyDiary.entries.slice(1) }]);
+  await saveSections(page, 'patterns-3');
+});
+
+test('2,000 entries', async ({ page, account }) => {
+  await openPatterns(page, account, [buildLongDiary(2000, 400)]);
+  await tap(page, '90 days', 'radio');
+  await saveSections(page, 'patterns-2000');
+  await tap(page, /^See all/);
+  await saveScreenshot(page, 'patterns-2000-all-months');
+});
+
+test('what is missing', async ({ page, context, account }) => {
+  await openPatterns(page, account, [
+    coworkerDiary,
+    changeEntries(familyDiary, { daysAgo: 120 }),
+    {
+      ...changeEntries(partnerDiary, { feeling: null }),
+      name: 'Alexandria-Josephine Featherstonehaugh',
+    },
+  ]);
+  await saveScreenshot(page, 'patterns-too-few');
+  await tap(page, /Change diary$/);
+  await getText(page, 'Mum').last().click();
+  await saveScreenshot(page, 'patterns-empty-window');
+  await tap(page, /Change diary$/);
+  await getText(page, /^Alexandria/)
+    .last()
+    .click();
+  await context.setOffline(true);
+  await logMoment(page, 'Left without a word');
+  await tap(page, 'Done');
+  await saveScreenshot(page, 'patterns-no-feelings');
+});
+
+test('no diaries', async ({ page, account }) => {
+  await openPatterns(page, account, []);
+  await saveScreenshot(page, 'patterns-no-diaries');
+});
+
+test('suggestions', async ({ page, context, account }) => {
+  await account.addDiary(partnerDiary);
+  await signIn(page, account);
+  await openDiary(page, 'Daniel');
+  await context.setOffline(true);
+  await logMoment(page, 'No reply to my texts for two days again');
+  await saveScreenshot(page, 'suggestions-offline');
+  await context.setOffline(false);
+  await tap(page, 'Low', 'radio');
+  await getText(page, /time in 30 days/).waitFor();
+  await saveScreenshot(page, 'suggestions');
+  await tap(page, 'Done');
+  await logMoment(page, 'He hit me last night');
+  await saveScreenshot(page, 'suggestions-crisis');
+});

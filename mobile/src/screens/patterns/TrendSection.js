@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import Icon from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import SectionHeading from '../../components/SectionHeading';
+import Touchable from '../../components/Touchable';
+import Typography from '../../components/Typography';
+import { strings } from '../../i18n';
+import { spacing } from '../../theme';
+import CardTitle from './CardTitle';
+
+const text = strings.patterns;
+
+/** The directions that are named, and so come with both means. */
+const DIRECTION_ICONS = {
+  improving: { icon: 'trending-up', color: 'good' },
+  declining: { icon: 'trending-down', color: 'hard' },
+  steady: { icon: 'remove', color: 'caption' },
+};
+
+const isNamed = ({ direction }) => direction in DIRECTION_ICONS;
+const formatMeans = ({ earlierMean, laterMean }) => [earlierMean.toFixed(1), laterMean.toFixed(1)];
+
+export default function TrendSection({ summary, onOpenEntries }) {
+  const { trend, dimensionTrends, range, windowDays } = summary;
+  const halfDays = windowDays / 2;
+  const caption = isNamed(trend)
+    ? text.trendMeans(halfDays, ...formatMeans(trend))
+    : text.trendDetails[trend.direction](halfDays);
+  const insufficientNames = dimensionTrends
+    .filter(({ direction }) => direction === 'insufficient')
+    .map(({ dimension }) => strings.labels.dimension[dimension]);
+
+  return (
+    <>
+      <SectionHeading>{text.trendHeading}</SectionHeading>
+      <RowGroup>
+        <Touchable onPress={() => onOpenEntries(range)} style={styles.overall}>
+          <CardTitle title={text.trendTitles[trend.direction]} caption={caption} />
+          <Icon name="chevron-forward" size={18} color="caption" />
+        </Touchable>
+        {dimensionTrends.filter(isNamed).map(({ dimension, direction, ...means }) => (
+          <ListRow
+            key={dimension}
+            leading={<IconTile {...DIRECTION_ICONS[direction]} />}
+            title={strings.labels.dimension[dimension]}
+            detail={`${text.directions[direction]} · ${text.meanChange(...formatMeans(means))}`}
+            onPress={() => onOpenEntries({ ...range, dimension })}
+          />
+        ))}
+        {trend.direction !== 'insufficient' && insufficientNames.length > 0 && (
+          <Typography variant="caption" color="caption" style={styles.note}>
+            {text.insufficientDimensions(insufficientNames)}
+          </Typography>
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overall: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  note: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

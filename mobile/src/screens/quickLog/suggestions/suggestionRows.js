@@ -1,0 +1,88 @@
+/** The suggestions that open a screen. Each receives `{ suggestion, entry }`. */
+import { useNavigation } from '@react-navigation/native';
+
+import ListRow from '../../../components/ListRow';
+import useReflectionAllowanceText from '../../../hooks/useReflectionAllowanceText';
+import { strings } from '../../../i18n';
+import { formatShortDate } from '../../../utils/formatDate';
+import { getLocalDate } from '../../../utils/localDate';
+
+const text = strings.suggestions;
+const MAX_EXCERPT_LENGTH = 70;
+
+function LinkRow({ routeName, params, ...rowProps }) {
+  const navigation = useNavigation();
+  return <ListRow {...rowProps} onPress={() => navigation.navigate(routeName, params)} />;
+}
+
+function truncateText(entryText) {
+  const characters = [...entryText.replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
+}
+
+export function RecurrenceRow({ suggestion, entry: { relationshipId, dimension, kind } }) {
+  const { count, windowDays, isLatest, ratingCounts, filter } = suggestion;
+  const { patternName, times, ratingCounts: describeSplit } = strings.patterns;
+  return (
+    <LinkRow
+      icon="repeat"
+      title={isLatest ? text.nthTime(count, windowDays) : times(count, windowDays)}
+      detail={[patternName(dimension, kind), describeSplit(ratingCounts)]
+        .filter(Boolean)
+        .join(' · ')}
+      routeName="PatternEntries"
+      params={{ relationshipId, filter }}
+    />
+  );
+}
+
+export function SimilarRow({ suggestion: { similarEntry } }) {
+  const date = formatShortDate(getLocalDate(similarEntry.occurredAt));
+  return (
+    <LinkRow
+      icon="book"
+      title={text.similar}
+      detail={text.similarDetail(date, truncateText(similarEntry.text))}
+      routeName="EntryDetail"
+      params={{ entryId: similarEntry.id }}
+    />
+  );
+}
+
+export function PatternsReadyRow({ entry: { relationshipId } }) {
+  return (
+    <LinkRow
+      icon="stats-chart"
+      title={text.patternsReady}
+      detail={text.patternsReadyDetail}
+      routeName="DiaryPatterns"
+      params={{ relationshipId }}
+    />
+  );
+}
+
+export function CircleRow({ entry: { relationshipId } }) {
+  return (
+    <LinkRow
+      icon="people"
+      title={text.circle}
+      detail={text.circleDetail}
+      routeName="ShareBuilder"
+      params={{ relationshipId }}
+    />
+  );
+}
+
+export function ReflectionRow({ entry: { id, relationshipId } }) {
+  const allowanceText = useReflectionAllowanceText(relationshipId);
+  return (
+    <LinkRow
+      icon="sparkles"
+      title={text.reflection}
+      detail={allowanceText}
+      routeName="Reflection"
+      params={{ relationshipId, entryId: id }}
+    />
+  );
+}
