@@ -3,24 +3,39 @@ import { getLocalDate } from '../utils/localDate';
 import { foldText, parseSearchTerms } from '../utils/searchText';
 
 const foldedTextByEntry = new WeakMap();
-const foldedTextsByList = new WeakMap();
+const corpusByList = new WeakMap();
 
 function getFoldedText(entry) {
   if (!foldedTextByEntry.has(entry)) foldedTextByEntry.set(entry, foldText(entry.text));
   return foldedTextByEntry.get(entry);
 }
 
-function filterByTerms(entries, [firstTerm, ...otherTerms]) {
-  if (!foldedTextsByList.has(entries)) foldedTextsByList.set(entries, entries.map(getFoldedText));
-  const foldedTexts = foldedTextsByList.get(entries);
-  const hasOtherTerms = (text) => otherTerms.every((term) => text.includes(term));
+/** Joins the folded texts with a newline, which no term contains, and notes where each ends. */
+function getCorpus(entries) {
+  if (!corpusByList.has(entries)) {
+    const texts = entries.map(getFoldedText);
+    let offset = 0;
+    const endOffsets = texts.map((text) => (offset += text.length + 1));
+    corpusByList.set(entries, { texts, endOffsets, joinedText: texts.join('\n') });
+  }
+  return corpusByList.get(entries);
+}
+
+/** One native scan for the longest term is several times faster than a call per entry. */
+function filterByTerms(entries, terms) {
+  const { texts, endOffsets, joinedText } = getCorpus(entries);
+  const [longestTerm, ...otherTerms] = terms.sort((first, second) => second.length - first.length);
   const matches = [];
-  // An indexed loop, because a callback per entry costs more than the comparison on Hermes.
-  for (let index = 0; index < foldedTexts.length; index += 1) {
-    const text = foldedTexts[index];
-    if (text.includes(firstTerm) && (otherTerms.length === 0 || hasOtherTerms(text))) {
-      matches.push(entries[index]);
+  let index = 0;
+  let offset = joinedText.indexOf(longestTerm);
+  while (offset !== -1) {
+    while (endOffsets[index] <= offset) index += 1;
+    let isMatch = true;
+    for (let termIndex = 0; isMatch && termIndex < otherTerms.length; termIndex += 1) {
+      isMatch = texts[index].includes(otherTerms[termIndex]);
     }
+    if (isMatch) matches.push(entries[index]);
+    offset = joinedText.indexOf(longestTerm, endOffsets[index]);
   }
   return matches;
 }
