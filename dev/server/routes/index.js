@@ -7,6 +7,16 @@ import account from './account';
 import auth from './auth';
 import entries from './entries';
 import reflections from './reflections';
+import shares from './shares';
+import subscription from './subscription';
 import sync from './sync';
 
-export default [...account, ...auth, ...entries, ...reflections, ...sync];
+export default [
+  ...account,
+  ...auth,
+  ...entries,
+  ...reflections,
+  ...shares,
+  ...subscription,
+  ...sync,
+];
