@@ -43,6 +43,10 @@ class SignupRequest(LoginRequest):
     password: NewPassword
 
 
+class PasswordCheck(ApiModel):
+    password: Password
+
+
 class AccountUpdate(ApiModel):
     """An omitted or null field keeps its value."""
 

@@ -5,6 +5,10 @@ function updateAccount({ account, body }) {
   return account.user;
 }
 
+function verifyPassword({ account, body }) {
+  if (body.password !== account.password) throw new HttpError(403, 'wrong_password');
+}
+
 function deleteAccount({ account, body, database }) {
   if (body.password !== account.password) throw new HttpError(403, 'wrong_password');
   account.isDeleted = true;
@@ -15,4 +19,5 @@ export default [
   { method: 'GET', path: '/account', handle: ({ account }) => account.user },
   { method: 'PATCH', path: '/account', handle: updateAccount },
   { method: 'DELETE', path: '/account', status: 204, handle: deleteAccount },
+  { method: 'POST', path: '/account/verify-password', status: 204, handle: verifyPassword },
 ];
