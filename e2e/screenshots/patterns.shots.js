@@ -20,6 +20,11 @@ async function openPatterns(page, account, diaries) {
   await tap(page, 'Patterns', 'tab');
 }
 
+async function choosePerson(page, name) {
+  await tap(page, /Change diary$/);
+  await page.getByRole('dialog').getByText(name).click();
+}
+
 async function saveSection(page, heading, name) {
   await getControl(page, heading, 'heading').evaluate((element) => element.scrollIntoView());
   await saveScreenshot(page, name);
@@ -50,7 +55,12 @@ test('three entries', async ({ page, account }) => {
 });
 
 test('2,000 entries', async ({ page, account }) => {
-  await openPatterns(page, account, [buildLongDiary(2000, 400)]);
+  const diary = buildLongDiary(2000, 400);
+  const entries = diary.entries.map((entry) => ({
+    ...entry,
+    feeling: Math.round(3 + 2 * Math.sin(entry.daysAgo / 9) * Math.abs(Math.cos(entry.daysAgo))),
+  }));
+  await openPatterns(page, account, [{ ...diary, entries }]);
   await tap(page, '90 days', 'radio');
   await saveSections(page, 'patterns-2000');
   await tap(page, /^See all/);
@@ -58,26 +68,20 @@ test('2,000 entries', async ({ page, account }) => {
 });
 
 test('what is missing', async ({ page, context, account }) => {
+  const name = 'Alexandria-Josephine Featherstonehaugh';
   await openPatterns(page, account, [
+    { ...changeEntries(partnerDiary, { feeling: null }), name },
     coworkerDiary,
     changeEntries(familyDiary, { daysAgo: 120 }),
-    {
-      ...changeEntries(partnerDiary, { feeling: null }),
-      name: 'Alexandria-Josephine Featherstonehaugh',
-    },
   ]);
-  await saveScreenshot(page, 'patterns-too-few');
-  await tap(page, /Change diary$/);
-  await getText(page, 'Mum').last().click();
-  await saveScreenshot(page, 'patterns-empty-window');
-  await tap(page, /Change diary$/);
-  await getText(page, /^Alexandria/)
-    .last()
-    .click();
   await context.setOffline(true);
   await logMoment(page, 'Left without a word');
   await tap(page, 'Done');
   await saveScreenshot(page, 'patterns-no-feelings');
+  await choosePerson(page, 'Priya');
+  await saveScreenshot(page, 'patterns-too-few');
+  await choosePerson(page, 'Mum');
+  await saveScreenshot(page, 'patterns-empty-window');
 });
 
 test('no diaries', async ({ page, account }) => {

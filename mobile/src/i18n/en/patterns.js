@@ -39,7 +39,7 @@ export default {
     mixed: 'The days you rated were all mixed',
     neutral: 'Your days, week by week',
   },
-  weekChartCaption: 'By week: good above the line, hard below',
+  weekChartCaption: 'By week: good above, hard below',
   weekListCaption: 'By week, newest first',
   thisWeek: 'This week',
   showWeekList: 'Show as a list',
@@ -77,8 +77,8 @@ export default {
   insufficientDimensions: (names) => `Too early to tell: ${names.join(', ')}`,
 
   countsHeading: 'What you logged',
-  mostFrequent: (name) => `${name} came up most`,
-  noMostFrequent: 'No single one came up most',
+  mostFrequent: (names) => `${names.join(', ').replace(/, (?=[^,]*$)/, ' and ')} came up most`,
+  equallyFrequent: 'These came up equally often',
   kindTitles: {
     said: 'Most often, something they said',
     did: 'Most often, something they did',

@@ -19,10 +19,11 @@ const KIND_COLORS = { said: 'accent', did: 'lifeArea', withheld: 'kind' };
 const describeCount = (name, count) => `${name}: ${strings.common.entryCount(count)}`;
 
 /** `groups` is sorted by descending count. */
-function describeLeader(axis, [first, second]) {
-  if (first.entries.length === second?.entries.length) return text.noMostFrequent;
-  if (axis === 'kind') return text.kindTitles[first.label];
-  return text.mostFrequent(strings.labels[axis][first.label]);
+function describeLeader(axis, groups) {
+  const leaders = groups.filter(({ entries }) => entries.length === groups[0].entries.length);
+  if (leaders.length > 1 && leaders.length === groups.length) return text.equallyFrequent;
+  if (axis === 'kind' && leaders.length === 1) return text.kindTitles[leaders[0].label];
+  return text.mostFrequent(leaders.map(({ label }) => strings.labels[axis][label]));
 }
 
 function LabelBars({ axis, groups, range, onOpenEntries }) {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderSignedInApp, typeInto } from '../../../../../dev/testing/renderApp';
 
@@ -95,9 +95,19 @@ test.each([
   ['a kind tile', 'Withheld: 4 entries', 4],
 ])('%s opens the entries behind it', async (_description, name, entryCount) => {
   await openPatterns(buildDiary([0, 5], [0, 3], [10, 1], [59, 2], [60, 1]));
-  await press(name);
+  fireEvent.press(await screen.findByLabelText(name));
   await expectText(new RegExp(`^${entryCount} entries · `));
   expect(countListedEntries()).toBe(entryCount);
+});
+
+test.each([
+  ['Trust came up most', ['trust', 'trust', 'respect']],
+  ['Respect and Trust came up most', ['trust', 'trust', 'respect', 'respect', 'support']],
+  ['These came up equally often', ['trust', 'respect', 'support']],
+])('the dimension card reads "%s"', async (title, dimensions) => {
+  const entries = dimensions.map((dimension) => ({ ...WITHHELD, text: 'Moment', dimension }));
+  await openPatterns({ name: 'Daniel', entries });
+  await expectText(title);
 });
 
 test('the weeks can be read as a list', async () => {

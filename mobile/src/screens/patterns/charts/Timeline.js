@@ -1,23 +1,19 @@
-import { Line, Path } from 'react-native-svg';
+import { G, Line, Path } from 'react-native-svg';
 
 import { useAppearance } from '../../../context/AppearanceContext';
-import { rateFeeling } from '../../../store/patterns';
+import { rateFeeling, RATINGS } from '../../../store/patterns';
 import { countDaysBetween, getLocalDate } from '../../../utils/localDate';
 import MeasuredSvg from './MeasuredSvg';
 
-const HEIGHT = 40;
-const AXIS_Y = HEIGHT / 2;
+const LANE_HEIGHT = 16;
 const DOT_RADIUS = 5;
 const MAX_DOT_RADIUS = 7.5;
 const MIN_DOT_RADIUS = 1.5;
+/** Of the width that each dot has to itself. */
+const CROWDED_RADIUS_RATIO = 0.6;
 
-/** Position repeats what colour says: good above the axis, hard below, the rest on it. */
-const LANES = [
-  { rating: null, y: AXIS_Y },
-  { rating: 'mixed', y: AXIS_Y },
-  { rating: 'good', y: AXIS_Y - 11 },
-  { rating: 'hard', y: AXIS_Y + 11 },
-];
+/** Each rating has its own lane, in the legend's order, so that no dot hides another colour. */
+const LANE_RATINGS = [...RATINGS, null];
 
 /** Returns `[date, entryCount]` for each day with an entry of this `rating`. */
 function countEntriesByDate(entries, rating) {
@@ -30,10 +26,13 @@ function countEntriesByDate(entries, rating) {
   return [...countsByDate];
 }
 
-/** One path of circles. A day's entries share one larger dot, and a crowded lane has smaller dots. */
-function buildLanePath({ days, y, range, width }) {
+/** One path of circles. A day's entries share one larger dot, and all shrink as `dotCount` grows. */
+function buildLanePath({ days, y, range, width, dotCount }) {
   const dayWidth = (width - 2 * MAX_DOT_RADIUS) / countDaysBetween(range.fromDate, range.toDate);
-  const radiusLimit = Math.max(MIN_DOT_RADIUS, Math.min(MAX_DOT_RADIUS, width / days.length / 3));
+  const radiusLimit = Math.max(
+    MIN_DOT_RADIUS,
+    Math.min(MAX_DOT_RADIUS, (CROWDED_RADIUS_RATIO * width) / dotCount),
+  );
   const circles = days.map(([date, entryCount]) => {
     const x = MAX_DOT_RADIUS + countDaysBetween(range.fromDate, date) * dayWidth;
     const radius = Math.min(radiusLimit, DOT_RADIUS * Math.sqrt(entryCount));
@@ -46,24 +45,27 @@ function buildLanePath({ days, y, range, width }) {
 /** Draws `entries` by date over `range`, coloured by feeling. An unrated entry is a ring. */
 export default function Timeline({ entries, range }) {
   const { colors } = useAppearance();
-  const lanes = LANES.map((lane) => ({ ...lane, days: countEntriesByDate(entries, lane.rating) }));
+  const lanes = LANE_RATINGS.map((rating) => ({
+    rating,
+    days: countEntriesByDate(entries, rating),
+  }))
+    .filter(({ days }) => days.length > 0)
+    .map((lane, index) => ({ ...lane, y: (index + 0.5) * LANE_HEIGHT }));
+  const dotCount = lanes.reduce((sum, { days }) => sum + days.length, 0);
   return (
-    <MeasuredSvg height={HEIGHT}>
-      {(width) => (
-        <>
-          <Line x2={width} y1={AXIS_Y} y2={AXIS_Y} stroke={colors.accentBorder} />
-          {lanes
-            .filter(({ days }) => days.length > 0)
-            .map(({ rating, y, days }) => (
-              <Path
-                key={rating ?? 'unrated'}
-                d={buildLanePath({ days, y, range, width })}
-                fill={rating ? colors[rating] : colors.sheet}
-                stroke={rating ? 'none' : colors.caption}
-              />
-            ))}
-        </>
-      )}
+    <MeasuredSvg height={lanes.length * LANE_HEIGHT}>
+      {(width) =>
+        lanes.map(({ rating, y, days }) => (
+          <G key={y}>
+            <Line x2={width} y1={y} y2={y} stroke={colors.accentBorder} />
+            <Path
+              d={buildLanePath({ days, y, range, width, dotCount })}
+              fill={rating ? colors[rating] : colors.sheet}
+              stroke={rating ? 'none' : colors.caption}
+            />
+          </G>
+        ))
+      }
     </MeasuredSvg>
   );
 }

@@ -7,36 +7,45 @@ import Touchable from '../../../components/Touchable';
 import Typography from '../../../components/Typography';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { strings } from '../../../i18n';
-import { spacing, textStyles } from '../../../theme';
+import { sizes, spacing, textStyles } from '../../../theme';
 import { formatShortDate } from '../../../utils/formatDate';
 import { formatRange } from '../formatRange';
 import MeasuredSvg from './MeasuredSvg';
 
-const MAX_BAR_HEIGHT = 52;
+const MAX_BAR_HEIGHT = 56;
 const AXIS_GAP = 2;
 const LABEL_HEIGHT = textStyles.chip.lineHeight + AXIS_GAP;
-const HALF_HEIGHT = LABEL_HEIGHT + MAX_BAR_HEIGHT + AXIS_GAP;
-const CHART_HEIGHT = 2 * HALF_HEIGHT;
 const BAR_WIDTH_RATIO = 0.68;
 /** Keeps a single day from filling the chart. */
 const MIN_SCALE_DAYS = 3;
 
 /** Good bars grow up from the axis, and hard bars down. */
-const SERIES = [
-  { rating: 'good', sign: 1, padding: { top: LABEL_HEIGHT, bottom: HALF_HEIGHT + AXIS_GAP } },
-  { rating: 'hard', sign: -1, padding: { top: HALF_HEIGHT + AXIS_GAP, bottom: LABEL_HEIGHT } },
-];
+const SIGNS_BY_RATING = { good: 1, hard: -1 };
+const BAR_RATINGS = Object.keys(SIGNS_BY_RATING);
 
-function Bars({ weeks, scaleDays, width }) {
+/** Both sides of the axis share one `dayHeight`, and each is as tall as its tallest bar needs. */
+function computeLayout(weeks) {
+  const findMaxDays = (rating) => Math.max(...weeks.map(({ dayCounts }) => dayCounts[rating]));
+  const dayHeight = MAX_BAR_HEIGHT / Math.max(MIN_SCALE_DAYS, ...BAR_RATINGS.map(findMaxDays));
+  const measureSide = (rating) =>
+    Math.max(sizes.touchTarget, AXIS_GAP + findMaxDays(rating) * dayHeight + LABEL_HEIGHT);
+  const sideHeights = { good: measureSide('good'), hard: measureSide('hard') };
+  return { dayHeight, sideHeights, height: sideHeights.good + sideHeights.hard };
+}
+
+function Bars({ weeks, rating, layout: { dayHeight, sideHeights, height }, width }) {
   const { colors } = useAppearance();
-  return SERIES.map(({ rating, sign, padding }) => (
+  const sign = SIGNS_BY_RATING[rating];
+  const limit = (sideHeights[rating] - AXIS_GAP) / dayHeight;
+  return (
     <VictoryBar
-      key={rating}
       standalone={false}
       width={width}
-      height={CHART_HEIGHT}
-      padding={padding}
-      domain={{ x: [-0.5, weeks.length - 0.5], y: sign > 0 ? [0, scaleDays] : [-scaleDays, 0] }}
+      height={height}
+      padding={
+        sign > 0 ? { bottom: sideHeights.hard + AXIS_GAP } : { top: sideHeights.good + AXIS_GAP }
+      }
+      domain={{ x: [-0.5, weeks.length - 0.5], y: sign > 0 ? [0, limit] : [-limit, 0] }}
       data={weeks
         .map(({ dayCounts }, index) => ({ x: index, y: sign * dayCounts[rating] }))
         .filter(({ y }) => y !== 0)}
@@ -44,20 +53,21 @@ function Bars({ weeks, scaleDays, width }) {
       cornerRadius={{ top: spacing.xs }}
       style={{ data: { fill: colors[rating] } }}
     />
-  ));
+  );
 }
 
-/** The tap target and count of one bar. It covers the bar's half of the week's column. */
-function BarButton({ week, rating, scaleDays, onOpenEntries }) {
+/** The tap target and count of one bar. It covers the bar's side of the week's column. */
+function BarButton({ week, rating, layout, onOpenEntries }) {
   const dayCount = week.dayCounts[rating];
-  if (dayCount === 0) return <View style={styles.half} />;
+  const height = layout.sideHeights[rating];
+  if (dayCount === 0) return <View style={{ height }} />;
   return (
     <Touchable
       aria-label={`${formatRange(week.range)}: ${strings.patterns.ratedDays(dayCount, rating)}`}
       onPress={() => onOpenEntries({ ...week.range, dayRating: rating })}
-      style={[styles.half, styles[rating]]}
+      style={[styles[rating], { height }]}
     >
-      <View style={{ height: (MAX_BAR_HEIGHT * dayCount) / scaleDays + AXIS_GAP }} />
+      <View style={{ height: dayCount * layout.dayHeight + 2 * AXIS_GAP }} />
       <Typography variant="chip" color="caption" isCentered allowFontScaling={false}>
         {dayCount}
       </Typography>
@@ -67,29 +77,29 @@ function BarButton({ week, rating, scaleDays, onOpenEntries }) {
 
 export default function WeekChart({ weeks, onOpenEntries }) {
   const { colors } = useAppearance();
-  const scaleDays = Math.max(
-    MIN_SCALE_DAYS,
-    ...weeks.flatMap(({ dayCounts }) => [dayCounts.good, dayCounts.hard]),
-  );
+  const layout = computeLayout(weeks);
+  const axisY = layout.sideHeights.good;
   return (
-    <View>
-      <MeasuredSvg height={CHART_HEIGHT}>
+    <View style={styles.chart}>
+      <MeasuredSvg height={layout.height}>
         {(width) => (
           <>
-            <Line x2={width} y1={HALF_HEIGHT} y2={HALF_HEIGHT} stroke={colors.outline} />
-            <Bars weeks={weeks} scaleDays={scaleDays} width={width} />
+            <Line x2={width} y1={axisY} y2={axisY} stroke={colors.outline} />
+            {BAR_RATINGS.map((rating) => (
+              <Bars key={rating} weeks={weeks} rating={rating} layout={layout} width={width} />
+            ))}
           </>
         )}
       </MeasuredSvg>
       <View style={styles.columns}>
         {weeks.map((week) => (
           <View key={week.range.fromDate} style={styles.column}>
-            {SERIES.map(({ rating }) => (
+            {BAR_RATINGS.map((rating) => (
               <BarButton
                 key={rating}
                 week={week}
                 rating={rating}
-                scaleDays={scaleDays}
+                layout={layout}
                 onOpenEntries={onOpenEntries}
               />
             ))}
@@ -108,9 +118,9 @@ export default function WeekChart({ weeks, onOpenEntries }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { ...StyleSheet.absoluteFill, height: CHART_HEIGHT, flexDirection: 'row' },
+  chart: { marginTop: spacing.xs },
+  columns: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
   column: { flex: 1 },
-  half: { height: HALF_HEIGHT, gap: AXIS_GAP },
   good: { flexDirection: 'column-reverse' },
   hard: { flexDirection: 'column' },
   dates: { justifyContent: 'space-between', marginTop: spacing.xs },
