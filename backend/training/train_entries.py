@@ -1,32 +1,35 @@
-"""Train the entry classifier and write its weights: `python -m training.train_entries`."""
+"""Training the entry classifier."""
 
-import json
-from pathlib import Path
+import math
+from collections.abc import Sequence
 
 import numpy as np
-from sklearn.feature_extraction.text import TfidfVectorizer
-from sklearn.linear_model import LogisticRegression
 
-from tuckleaf.classifier.entries import AXES, MODEL_PATH
-from tuckleaf.classifier.features import extract_terms
+from training.datasets import FIELD_BY_AXIS, Row, load_rows
+from training.fitting import fit_model
+from tuckleaf.classifier.entries import LABELS_BY_AXIS, MODEL_PATH
+from tuckleaf.classifier.features import extract_entry_terms
+from tuckleaf.classifier.model import Model
 
-DATA_PATH = Path(__file__).parent / "data" / "entries" / "starter.jsonl"
+
+def _encode_targets(row: Row) -> list[float]:
+    """Return 1 for each first label, 0 for a wrong label, and NaN where either is acceptable."""
+    targets = []
+    for axis, labels in LABELS_BY_AXIS.items():
+        first_label, *other_labels = row[FIELD_BY_AXIS[axis]]
+        targets += [
+            math.nan
+            if first_label is None or label in other_labels
+            else float(label == first_label)
+            for label in labels
+        ]
+    return targets
 
 
-def train_model() -> None:
-    rows = [json.loads(line) for line in DATA_PATH.read_text(encoding="utf-8").splitlines()]
-    vectorizer = TfidfVectorizer(analyzer=extract_terms, sublinear_tf=True, min_df=2)
-    features = vectorizer.fit_transform([row["text"] for row in rows])
-    arrays = {"terms": vectorizer.get_feature_names_out().astype(str), "idf": vectorizer.idf_}
-    for axis, field in zip(AXES, ("dimension", "lifeArea", "kind"), strict=True):
-        regression = LogisticRegression(C=10, class_weight="balanced", max_iter=1000)
-        indexes = [index for index, row in enumerate(rows) if row[field][0] is not None]
-        regression.fit(features[indexes], [rows[index][field][0] for index in indexes])
-        arrays[f"{axis}_labels"] = regression.classes_
-        arrays[f"{axis}_weights"] = regression.coef_.T.astype(np.float16)
-        arrays[f"{axis}_bias"] = regression.intercept_
-    np.savez_compressed(MODEL_PATH, **arrays)
+def train_entry_model(rows: Sequence[Row]) -> Model:
+    documents = [extract_entry_terms(row["text"], row.get("role")) for row in rows]
+    return fit_model(documents, np.array([_encode_targets(row) for row in rows], np.float32))
 
 
 if __name__ == "__main__":
-    train_model()
+    train_entry_model(load_rows("entries/*.jsonl")).save(MODEL_PATH)

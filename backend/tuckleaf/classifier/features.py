@@ -1,28 +1,93 @@
-"""TF-IDF features, shared by training and inference."""
+"""Feature extraction, shared by training and inference."""
 
-import math
-import re
-from collections import Counter
-from collections.abc import Mapping
-from itertools import pairwise
+from collections.abc import Sequence
+from functools import cache
+from itertools import combinations, pairwise
+
+from tuckleaf.classifier.lexicon import Lexicon
+from tuckleaf.classifier.syntax import NEGATIONS, Token, parse_tokens
+from tuckleaf.classifier.text import stem_word, tokenize_text
+
+TermsByGroup = dict[str, list[str]]
 
 
-def extract_terms(text: str) -> list[str]:
-    """Return the words, word pairs and character 4-grams of `text`."""
-    words = re.findall(r"\w+", re.sub("['’]", "", text.casefold()))
-    pairs = [f"{first} {second}" for first, second in pairwise(words)]
-    fragments = [
-        "#" + f"<{word}>"[index : index + 4] for word in words for index in range(len(word) - 1)
+@cache
+def load_entry_lexicon() -> Lexicon:
+    return Lexicon("behaviour_lexicon.toml", "area_lexicon.toml")
+
+
+def extract_entry_terms(text: str, role: str | None) -> TermsByGroup:
+    """Return the terms of the entry classifier. `role` is None for rows that have none."""
+    return extract_terms(tokenize_text(text), load_entry_lexicon(), role)
+
+
+def extract_terms(words: Sequence[str], lexicon: Lexicon, role: str | None = None) -> TermsByGroup:
+    """Return the terms of `words`, in groups that are weighted and normalised separately."""
+    stems = [stem_word(word) for word in words]
+    tokens = parse_tokens(words)
+    concepts = lexicon.find_concepts(stems)
+    concept_groups = sorted({name for names in concepts for name in names if name.isupper()})
+    scopes = [f"{token.subject[0]}{token.is_negated:d}{token.is_main_clause:d}" for token in tokens]
+    markers = [
+        [*names, "NOT"] if word in NEGATIONS else names
+        for word, names in zip(words, concepts, strict=True)
     ]
-    return words + pairs + fragments
-
-
-def compute_tfidf(text: str, idf_by_term: Mapping[str, float]) -> dict[str, float]:
-    """Return the L2-normalised weight of each term of `text` that is in `idf_by_term`."""
-    weights = {
-        term: (1 + math.log(count)) * idf_by_term[term]
-        for term, count in Counter(extract_terms(text)).items()
-        if term in idf_by_term
+    return {
+        "word": stems + [f"={word}" for word in words],
+        "bigram": [f"{first} {second}" for first, second in pairwise(["^", *stems, "$"])],
+        "character": [ngram for word in words for ngram in _extract_character_ngrams(word)],
+        "concept": [name for names in concepts for name in names],
+        "concept_pair": [f"{first} {second}" for first, second in combinations(concept_groups, 2)],
+        "concept_context": _extract_concept_contexts(stems, concepts),
+        "scoped_word": [scope + stem for scope, stem in zip(scopes, stems, strict=True)],
+        "scoped_concept": [
+            scope + name
+            for scope, names in zip(scopes, markers, strict=True)
+            for name in ["", *names]
+        ],
+        "main_clause": _extract_main_clause_terms(words, tokens, markers),
+        "role": [f"{role} {name}" for name in ["", *concept_groups]] if role else [],
     }
-    norm = math.hypot(*weights.values())
-    return {term: weight / norm for term, weight in weights.items()}
+
+
+def _extract_character_ngrams(word: str) -> list[str]:
+    if len(word) < 3:
+        return []
+    padded_word = f"<{word}>"
+    return [
+        padded_word[index : index + length]
+        for length in (3, 4, 5)
+        for index in range(len(padded_word) - length + 1)
+    ]
+
+
+def _extract_concept_contexts(stems: Sequence[str], concepts: Sequence[list[str]]) -> list[str]:
+    """Pair each concept group with the stem before it and the stem after it."""
+    padded_stems = ["^", *stems, "$"]
+    return [
+        term
+        for index, names in enumerate(concepts)
+        for name in names
+        if name.isupper()
+        for term in (f"{padded_stems[index]} {name}", f"{name} {padded_stems[index + 2]}")
+    ]
+
+
+def _extract_main_clause_terms(
+    words: Sequence[str], tokens: Sequence[Token], markers: Sequence[list[str]]
+) -> list[str]:
+    """Return the concepts of the first and last main clause whose subject is the other person."""
+    clause_indexes = [
+        token.clause_index
+        for word, token in zip(words, tokens, strict=True)
+        if token.subject == "other" and token.is_main_clause and word.isalpha()
+    ]
+    if not clause_indexes:
+        return ["none"]
+    return [
+        f"{position} {name}"
+        for position, clause_index in (("first", clause_indexes[0]), ("last", clause_indexes[-1]))
+        for token, names in zip(tokens, markers, strict=True)
+        if token.clause_index == clause_index
+        for name in names
+    ]
