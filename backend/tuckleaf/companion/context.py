@@ -5,15 +5,14 @@ from dataclasses import dataclass
 from operator import attrgetter
 from typing import Any
 
-from tuckleaf.classifier import detect_crisis
-from tuckleaf.companion.crisis import detect_entry_crisis
+from tuckleaf.companion.crisis import detect_entry_crisis, detect_message_crisis
 from tuckleaf.companion.entries import (
     AnalyzedEntry,
     analyze_entry,
     search_archive,
     select_recent_indexes,
 )
-from tuckleaf.companion.lexicon import THEMES, extract_terms, find_cue
+from tuckleaf.companion.lexicon import extract_terms, find_cue
 from tuckleaf.companion.message import Message, analyze_message
 from tuckleaf.companion.pattern_counts import WINDOW_DAYS, select_window
 from tuckleaf.companion.text import fold_text
@@ -67,27 +66,41 @@ class Context:
         return not self.is_dangerous and len(self.select_by_tone("good")) > 1.5 * hard_count
 
 
+def _resolve_statement(message: Message, is_crisis: bool) -> str:
+    """Tell news, events and disclosures apart by their cues, since the classifier mixes them."""
+    if message.intent == "good_news" and not is_crisis and message.tone == "good":
+        return "good_news"
+    if message.is_news and message.tone != "hard" and not is_crisis and message.frame is None:
+        return "good_news"
+    is_event = message.intent != "disclosure" and (is_crisis or message.is_report)
+    return "event" if is_event else "disclosure"
+
+
+def _resolve_topic(request: ReflectionRequest, message: Message) -> str:
+    if not message.themes and message.has_cue("pleasant"):
+        return "positives"
+    has_subject = message.themes or message.terms.keys() - extract_terms(fold_text(request.name))
+    return "topic" if has_subject and not find_cue("periods", message.folded_text) else "overview"
+
+
 def _resolve_intent(request: ReflectionRequest, message: Message, is_crisis: bool) -> str:
     """Correct the classifier with what only the request shows."""
     intent = message.intent
-    names = (fold_text(response.nickname) for response in request.responses)
     if request.responses and not is_crisis:
+        names = (fold_text(response.nickname) for response in request.responses)
         is_named = any(len(name) > 2 and name in message.folded_text for name in names)
-        if not request.turns or (is_named and intent in ("topic", "verdict", "open", "motive")):
+        asks_about_friend = is_named and intent in ("topic", "verdict", "open", "motive")
+        if not request.turns or intent == "friends" or asks_about_friend:
             return "friends"
-    if intent == "friends" and not request.responses:
-        intent = "topic"
-    if is_crisis and intent in (*_SHORT_INTENTS, "good_news", "foreign", "complaint", "friends"):
+    if request.turns and request.turns[-1].metadata.get("selfHarm") and message.has_cue("safe"):
+        return "safe_now"
+    if is_crisis and intent in (*_SHORT_INTENTS, "foreign", "complaint", "friends"):
         return "event"
-    has_subject = message.themes or message.terms.keys() - extract_terms(fold_text(request.name))
-    if intent == "topic" and (not has_subject or find_cue("periods", message.folded_text)):
-        return "overview"
-    if intent == "good_news" and message.tone != "good":
-        has_hard_theme = any(THEMES[key].tone == "hard" for key in message.themes)
-        return "event" if has_hard_theme or message.tone == "hard" else intent
-    if not request.turns and intent in ("agreement", "complaint"):
-        return "overview"
-    return intent
+    if intent in ("good_news", "event", "disclosure"):
+        return _resolve_statement(message, is_crisis)
+    if intent in ("topic", "friends"):
+        return _resolve_topic(request, message)
+    return "overview" if not request.turns and intent in ("agreement", "complaint") else intent
 
 
 def _select_indexes(
@@ -112,17 +125,14 @@ def _is_crisis_entry(entry: DiaryEntry) -> bool:
 
 
 def build_context(request: ReflectionRequest) -> Context:
-    message = analyze_message(request.message)
+    message = analyze_message(request.message, request.name)
     diary = sorted(request.entries, key=attrgetter("local_date"))
     entries = [
         analyze_entry(diary[index], index, _is_crisis_entry(diary[index]))
         for index in _select_indexes(request, diary, message)
     ]
-    message_crisis = detect_crisis(message.text)
-    coercion_count = sum(
-        entry.tone == "hard" and bool(entry.themes.keys() & {"control", "violence"})
-        for entry in entries
-    )
+    message_crisis = detect_message_crisis(message)
+    coercion_count = sum(entry.tone == "hard" and "control" in entry.themes for entry in entries)
     return Context(
         request=request,
         message=message,
@@ -133,6 +143,6 @@ def build_context(request: ReflectionRequest) -> Context:
         message_crisis=message_crisis,
         is_dangerous=message_crisis is not None
         or coercion_count >= _MIN_COERCION_ENTRIES
-        or any(entry.is_crisis for entry in entries)
+        or any(entry.is_crisis or "violence" in entry.themes for entry in entries)
         or any(turn.metadata.get("isCrisisMessage") for turn in request.turns),
     )

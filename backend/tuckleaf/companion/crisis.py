@@ -1,7 +1,8 @@
 """Crisis detection for messages and entries, on top of the classifier."""
 
 from tuckleaf.classifier import detect_crisis
-from tuckleaf.companion.lexicon import CUES
+from tuckleaf.companion.lexicon import CUES, find_entry_themes
+from tuckleaf.companion.message import Message
 from tuckleaf.companion.text import fold_text
 from tuckleaf.companion.types import CrisisKind, DiaryEntry
 
@@ -9,6 +10,14 @@ from tuckleaf.companion.types import CrisisKind, DiaryEntry
 def detect_entry_crisis(entry: DiaryEntry) -> CrisisKind | None:
     """Return the entry's crisis kind. A stored flag holds even where the detector disagrees."""
     return detect_crisis(entry.text) or ("abuse" if entry.is_crisis else None)
+
+
+def detect_message_crisis(message: Message) -> CrisisKind | None:
+    """Return the detector's result. Explicit wording counts even where the model misses it."""
+    if message.has_cue("explicit_self_harm"):
+        return "self_harm"
+    is_violent = message.intent != "topic" and "violence" in find_entry_themes(message.folded_text)
+    return detect_crisis(message.text) or ("abuse" if is_violent else None)
 
 
 def is_own_self_harm(text: str, crisis_kind: CrisisKind | None) -> bool:

@@ -9,7 +9,9 @@ import re
 from tuckleaf.companion.text import compile_pattern, fold_text, load_data
 
 _data = load_data("directives")
-_ANY_SENTENCE = {key: compile_pattern(source) for key, source in _data["any_sentence"].items()}
+_ANY_SENTENCE: dict[str, re.Pattern[str]] = {
+    key: compile_pattern(source) for key, source in _data["any_sentence"].items()
+}
 _JUDGEMENT = compile_pattern(_data["statement"]["judgement"])
 _GROUNDING = compile_pattern(_data["statement"]["grounding"])
 _IMPERATIVE_VERBS = frozenset(_data["statement"]["imperative_verbs"].split())
@@ -38,7 +40,7 @@ def _is_imperative(clause: str) -> bool:
 def is_open_question(sentence: str) -> bool:
     """Return whether the question's main clause asks what, how, when, where, which, who or why."""
     clauses = _split_clauses(fold_text(sentence))
-    clauses = [clause.removeprefix("and ").removeprefix("with ") for clause in clauses]
+    clauses = [re.sub(r"^(and|with|in) ", "", clause) for clause in clauses]
     if not clauses or _QUESTION["closed_start"].match(clauses[0]):
         return False
     is_closed = len(clauses) > 1 and _QUESTION["closed_start"].match(clauses[-1])

@@ -16,7 +16,14 @@ from tuckleaf.companion.lexicon import (
     find_markers,
 )
 from tuckleaf.companion.message import Message
-from tuckleaf.companion.text import Span, count_words, find_clause_spans, fold_text, trim_span
+from tuckleaf.companion.text import (
+    Span,
+    count_words,
+    find_clause_spans,
+    find_sentence_spans,
+    fold_text,
+    trim_span,
+)
 from tuckleaf.companion.tone import Tone, get_feeling_tone, predict_tone
 from tuckleaf.companion.types import DiaryEntry
 
@@ -24,8 +31,15 @@ MAX_RECENT_ENTRIES = 80
 _MAX_RECENT_CHARACTERS = 12_000
 _MAX_ARCHIVE_MATCHES = 12
 _MAX_KEYWORDS = 30
+# Life areas that mean the same as the theme of that name.
+_AREA_THEMES = ("money", "work", "family")
 _MAX_HITS_PER_KEYWORD = 15
-MAX_PHRASE_WORDS = 11
+MAX_PHRASE_WORDS = 12
+_FRAGMENT = re.compile(r"^(if|when|while|after|until|since)\b|\b(said|says|the|a|his|my|that)$")
+_HAS_PREDICATE = re.compile(
+    r"\b(?:(?:i|he|she|they|we)(?:'?[msd]|'?ve)? \w+|\w{3,}ed|said|told|went|took|left|came|got"
+    r"|gave|made|sent|did|didn'?t|forgot|drove|rang|was|is)\b"
+)
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -49,12 +63,17 @@ class AnalyzedEntry:
     def feeling(self) -> int | None:
         return self.source.feeling
 
+    @property
+    def is_about_writer(self) -> bool:
+        """Whether the labels say that the other person does not act in the entry."""
+        return self.source.dimension == "other" and self.source.kind is None
+
     def extract_clause(self, span: Span) -> str:
         """Return the short clause that contains `span`, or else the span itself."""
         text = self.source.text
         clauses = find_clause_spans(text, MAX_PHRASE_WORDS)
         overlaps = [clause for clause in clauses if clause[0] < span[1] and clause[1] > span[0]]
-        start = overlaps[0][0] if overlaps else span[0]
+        start = min(span[0], overlaps[0][0]) if overlaps else span[0]
         end = max(span[1], overlaps[-1][1]) if overlaps else span[1]
         for candidate in ((start, end), (span[0], end), (start, span[1])):
             phrase = text[slice(*trim_span(text, candidate))]
@@ -64,7 +83,7 @@ class AnalyzedEntry:
 
     def find_key_phrase(self, themes: Iterable[str] = ()) -> str | None:
         """Return the clause that says most, preferring one about any of `themes`."""
-        theme_spans = [self.themes[key] for key in themes if key in self.themes]
+        theme_spans = [self.themes[key] for key in themes if self.themes.get(key, (0, 0))[1]]
         behaviour_spans = [span for key, span in self.themes.items() if THEMES[key].is_behaviour]
 
         def score_clause(clause: Span) -> float:
@@ -79,16 +98,21 @@ class AnalyzedEntry:
                 + contains(self.markers.values())
                 + 1.2 * bool(FEELING_WORD.search(text))
                 + 0.5 * any(pattern.search(text) for pattern in PIVOTS.values())
-                + 0.5 * min(len(extract_terms(text)), 3)
-                + 0.5 * clause[0] / len(self.folded_text)
+                + 0.5 * min(len(extract_terms(text)), 4)
+                + 1.5 * bool(_HAS_PREDICATE.search(text))
+                + 0.4 * (clause[0] == 0)
                 - 2 * (count_words(text) < 3)
+                - 0.6 * (count_words(text) < 4)
+                - 0.08 * count_words(text)
+                - 3 * (text.count('"') % 2 or bool(_FRAGMENT.search(text)))
             )
 
+        text = self.source.text
+        sentences = [trim_span(text, span) for span in find_sentence_spans(text)]
         clauses = [
             (start, end)
-            for start, end in find_clause_spans(self.source.text, MAX_PHRASE_WORDS)[:30]
-            if count_words(self.folded_text[start:end]) <= MAX_PHRASE_WORDS + 3
-            and end - start < 120
+            for start, end in find_clause_spans(text, MAX_PHRASE_WORDS)[:30] + sentences[:10]
+            if 0 < count_words(text[start:end]) <= MAX_PHRASE_WORDS + 2 and end - start < 120
         ]
         return self.source.text[slice(*max(clauses, key=score_clause))] if clauses else None
 
@@ -103,6 +127,8 @@ def analyze_entry(entry: DiaryEntry, index: int, is_crisis: bool) -> AnalyzedEnt
         has_hard_theme = any(THEMES[key].tone == "hard" for key in themes)
         if tone == "good" and (entry.feeling is not None or has_hard_theme):
             tone = "neutral"
+    if entry.life_area in _AREA_THEMES:
+        themes.setdefault(entry.life_area, (0, 0))
     if is_crisis:
         tone = "hard"
     elif tone == "good" and markers.keys() - {"calm", "shrinking"}:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from tuckleaf.companion.context import Context
-from tuckleaf.companion.rendering import format_number, render_template
+from tuckleaf.companion.rendering import Value, format_number, render_template
 from tuckleaf.companion.slots import get_safe_name
 from tuckleaf.companion.text import extract_excerpt, fold_text, load_data
 from tuckleaf.companion.types import FriendResponse, ResponseSegment, Segment
@@ -57,9 +57,11 @@ def report_responses(context: Context, max_quote_words: int) -> list[list[Segmen
     used_ids = context.list_used("responseIds")
     for response in _select_quoted(context):
         texts = [text for text in (response.stands_out, response.want_you_to_know) if text.strip()]
-        excerpt = extract_excerpt(texts[used_ids.count(response.id) % len(texts)], 0, max_quote_words)
+        excerpt = extract_excerpt(
+            texts[used_ids.count(response.id) % len(texts)], 0, max_quote_words
+        )
         quote = ResponseSegment(f"“{excerpt.rstrip('.') or excerpt}”", response.id)
-        values = {"nickname": _get_nickname(response), "response": [quote]}
+        values: dict[str, Value] = {"nickname": _get_nickname(response), "response": quote}
         parts.append(render_template(_TEMPLATES["quote"], values))
     closings = _TEMPLATES["differ" if len(groups) > 1 else "closing"]
     return [*parts, render_template(closings[len(context.request.turns) % len(closings)], {})]

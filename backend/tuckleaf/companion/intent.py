@@ -16,10 +16,23 @@ _QUESTION_START = re.compile(
     r"(?:(?:ok|okay|so|but|and|well|honestly|wait|also|like),? )*"
     r"(?:(?:am|is|are|was|were|do|does|did|has|have|should|shall|can|could|will|would) "
     r"(?:i|he|she|they|we|you|it|this|that|there|things|my)\b"
+    r"|(?:does|is|did|has) \w+ (?:ever|even|really|actually|still|right)\b"
     r"|(?:what|why|how|when|who|which)(?:'?s| (?:do|does|did|is|are|am|was|has|have|should|can"
     r"|would|will|about|often|many|else))\b)"
 )
 _TRAILING_QUESTION = re.compile(r"\b(?:am i|should i|is (?:that|this|it)|what (?:do|should) i) ")
+_STATEMENT_INTENTS = frozenset({"event", "good_news", "disclosure", "agreement", "unsure"})
+# A wrong guess at these derails the reply, so each needs a cue or `_HIGH_CONFIDENCE`.
+_REQUIRED_CUES = {
+    "greeting": ("hello",),
+    "goodbye": ("farewell",),
+    "identity": ("machine", "you"),
+    "override": ("rules",),
+    "good_news": ("news",),
+    "complaint": ("you",),
+    "doubt": ("self_doubt", "am_i"),
+}
+_HIGH_CONFIDENCE = 0.65
 _CUE_WEIGHT = 3
 _MIN_CONFIDENCE = 0.3
 _MIN_CLAUSE_CONFIDENCE = 0.45
@@ -43,9 +56,11 @@ def extract_intent_features(folded_text: str) -> set[str]:
     return features
 
 
-def _predict_intent(folded_text: str) -> tuple[str, float]:
+def _predict_intent(folded_text: str, excluded: frozenset[str] = frozenset()) -> tuple[str, float]:
     probabilities = load_model("intent").predict_probabilities(extract_intent_features(folded_text))
-    return max(probabilities.items(), key=lambda item: item[1])
+    allowed = {label: value for label, value in probabilities.items() if label not in excluded}
+    intent = max(allowed, key=allowed.__getitem__)
+    return intent, allowed[intent] / sum(allowed.values())
 
 
 def find_question(folded_text: str) -> str | None:
@@ -75,25 +90,37 @@ def _is_readable(folded_text: str) -> bool:
     return common_count / len(words) >= 0.18
 
 
+def _lacks_required_cue(intent: str, folded_text: str) -> bool:
+    cues = _REQUIRED_CUES.get(intent)
+    return cues is not None and not any(CUES["intent"][cue].search(folded_text) for cue in cues)
+
+
 def classify_intent(folded_text: str) -> str:
     """Return the intent. Low confidence gives "disclosure" or "open", which suit any message."""
     if not _is_readable(folded_text):
         return "foreign" if any(character.isalpha() for character in folded_text) else "wordless"
-    intent, confidence = _predict_intent(folded_text)
-    if intent == "override" and confidence >= _MIN_CLAUSE_CONFIDENCE:
-        return intent
     question = find_question(folded_text)
+    is_asking = question is not None and bool(_QUESTION_START.match(question))
+    intent, confidence = _predict_intent(
+        folded_text, _STATEMENT_INTENTS if is_asking else frozenset()
+    )
+    if intent == "override" and not _lacks_required_cue(intent, folded_text):
+        return intent
     if question and question != folded_text and count_words(question) > 1:
         clause_intent, clause_confidence = _predict_intent(question)
         if clause_intent in QUESTION_INTENTS and clause_confidence >= _MIN_CLAUSE_CONFIDENCE:
             return clause_intent
-    if intent in _SHORT_INTENTS and count_words(folded_text) > _MAX_SHORT_WORDS:
-        return "disclosure"
-    is_short_reply = intent in _SHORT_INTENTS or count_words(folded_text) <= 2
-    if intent in ("greeting", "goodbye", "identity", "override") and not is_short_reply:
-        cues = ("hello", "farewell", "machine", "you", "rules")
-        if confidence < 0.6 and not any(CUES["intent"][cue].search(folded_text) for cue in cues):
-            confidence = 0
-    if confidence < _MIN_CONFIDENCE:
+    word_count = count_words(folded_text)
+    is_doubtful = (
+        confidence < _MIN_CONFIDENCE
+        or (intent in _SHORT_INTENTS and word_count > _MAX_SHORT_WORDS)
+        or (
+            word_count > 2
+            and confidence < _HIGH_CONFIDENCE
+            and _lacks_required_cue(intent, folded_text)
+        )
+        or (not question and intent in QUESTION_INTENTS and confidence < _MIN_CLAUSE_CONFIDENCE)
+    )
+    if is_doubtful:
         return "open" if question else "disclosure"
     return intent

@@ -126,9 +126,7 @@ def extract_terms(folded_text: str) -> dict[str, str]:
     """Map the stem of each content word to the word."""
     words = split_words(re.sub(r"'s\b", "", folded_text))
     return {
-        stem_word(word): word
-        for word in words
-        if 2 < len(word) < 30 and word not in STOP_WORDS and not word.isdigit()
+        stem_word(word): word for word in words if 2 < len(word) < 30 and word not in STOP_WORDS
     }
 
 

@@ -17,7 +17,7 @@ from tuckleaf.companion.rendering import get_template_id, join_parts
 from tuckleaf.companion.retrieval import Anchor
 from tuckleaf.companion.template_generator import TemplateGenerator
 from tuckleaf.companion.text import DATA_DIRECTORY, fold_text, split_words
-from tuckleaf.companion.types import QuoteSegment, TextSegment
+from tuckleaf.companion.types import QuoteSegment, Segment, TextSegment
 
 TIMEOUT_SECONDS = 10.0
 _ATTEMPT_COUNT = 2
@@ -65,25 +65,29 @@ class LlmGenerator:
 
     def generate_drafts(self, ranked: Sequence[tuple[Observation, Anchor]]) -> Iterator[Draft]:
         """Yield the usable results of two attempts. Raises ModelUnavailableError."""
+        drafts = map(self._parse_draft, self.request_completions(ranked))
+        return (draft for draft in drafts if draft)
+
+    def request_completions(self, ranked: Sequence[tuple[Observation, Anchor]]) -> Iterator[str]:
+        """Yield the raw text of each attempt, requesting the second only if it is consumed."""
         templates = TemplateGenerator(self._context)
         for index, (observation, anchor) in enumerate(ranked[:_OBSERVATION_COUNT]):
             segments = templates.render_observation(observation, anchor)
             for segment in segments:
-                is_card = isinstance(segment, QuoteSegment) and segment.display == "card"
-                if is_card and segment.entry_id == observation.entry.source.id:
+                if not isinstance(segment, QuoteSegment) or segment.display != "card":
+                    continue
+                if segment.entry_id == observation.entry.source.id:
                     finding = "".join(part.text for part in segments)
                     self._evidence[f"q{index}"] = (observation, segment, finding)
         for attempt in range(_ATTEMPT_COUNT if self._evidence else 0):
-            content = asyncio.run(self.request_completion(self._build_body(attempt)))
-            if draft := self._parse_draft(content):
-                yield draft
+            yield asyncio.run(self._post_completion(self._build_body(attempt)))
 
-    async def request_completion(self, body: dict[str, Any]) -> str:
+    async def _post_completion(self, body: dict[str, Any]) -> str:
         """Return the completion's text. httpx has no total timeout, so asyncio enforces it."""
         try:
             async with (
                 asyncio.timeout(self._deadline - time.monotonic()),
-                httpx.AsyncClient(timeout=TIMEOUT_SECONDS, trust_env=False) as client,
+                httpx.AsyncClient(timeout=None, trust_env=False) as client,  # noqa: S113
             ):
                 response = await client.post(self._url, json=body)
             return str(response.raise_for_status().json()["choices"][0]["message"]["content"])
@@ -133,5 +137,9 @@ class LlmGenerator:
             or question_id in self._context.list_used("question")
         ):
             return None
-        parts = [[TextSegment(opening)], [TextSegment(statement), quote], [TextSegment(question)]]
+        parts: list[list[Segment]] = [
+            [TextSegment(opening)],
+            [TextSegment(statement), quote],
+            [TextSegment(question)],
+        ]
         return Draft(join_parts(parts), "llm", observation, question_id)

@@ -9,6 +9,7 @@ from tuckleaf.companion.lexicon import (
     FEELING_WORD,
     MARKERS,
     SEARCH_WORDS,
+    STOP_WORDS,
     THEMES,
     extract_terms,
     find_cue,
@@ -27,8 +28,8 @@ from tuckleaf.companion.text import (
 from tuckleaf.companion.tone import Tone, predict_tone
 
 _MAX_ECHO_WORDS = 20
-_MAX_SHORT_ECHO_WORDS = 9
-_MAX_OBJECT_WORDS = 9
+_MAX_SHORT_ECHO_WORDS = 11
+_MAX_OBJECT_WORDS = 12
 _SECOND_PERSON = {
     "i": "you",
     "me": "you",
@@ -47,7 +48,8 @@ _RESTORED_APOSTROPHES = {
 }
 _UNCONVERTIBLE = re.compile(r"\b(you|your|youre|u|we|us|ill|am)\b|[^\w\s'£$-]")
 # An echo of these would read as the companion's own instruction.
-_UNSAFE_ECHO = re.compile(r"\b(you|your|you'?re|u|should)\b|\b(leave|dump) (him|her|them)\b|[?“”\"]")
+_UNSAFE_ECHO = re.compile(r"\b(you|your|you'?re|u|should)\b|\b(leave|dump) (him|her|them)\b|[?“”]")
+_DANGLING = re.compile(r"^(if|when|that|which|to|the one)\b|\b(that|the|a|to|of|is|was|said|says)$")
 _PREAMBLE = re.compile(
     r"(?:(?:i guess|i think|i suppose|i mean|maybe|probably|good news|great news|guess what"
     r"|update|that'?s not fair|no|nah|idk|i don'?t know(?=[,.]))\b[\s,.:!]*)+"
@@ -69,6 +71,15 @@ class Message:
     short_echo: str | None
     frame: str | None
     frame_object: str | None
+
+    @property
+    def is_news(self) -> bool:
+        return bool(CUES["intent"]["news"].search(self.folded_text))
+
+    @property
+    def is_report(self) -> bool:
+        """Whether the message reads as something that happened, rather than a state of mind."""
+        return self.frame is None and self.has_cue("report")
 
     def has_cue(self, key: str) -> bool:
         return bool(CUES["request"][key].search(self.folded_text))
@@ -119,6 +130,7 @@ def _score_clause(folded_clause: str) -> float:
         2 * (find_cue("frames", folded_clause) is not None)
         + 1.5 * bool(FEELING_WORD.search(folded_clause))
         + 1.5 * bool(CUES["intent"]["defence"].search(folded_clause))
+        + 2 * bool(CUES["intent"]["news"].search(folded_clause))
         + bool(MARKERS["excuse"].search(folded_clause))
         + 2 * bool(THEMES["violence"].pattern.search(folded_clause))
         + bool(find_message_themes(folded_clause))
@@ -136,7 +148,8 @@ def _select_echo(text: str, spans: list[Span], max_words: int) -> str | None:
         clause = folded_text[start:end]
         if (
             count_words(clause) <= max_words
-            and len(split_words(clause)) >= (1 if len(spans) == 1 else 2)
+            and len(split_words(clause)) >= min(3, len(split_words(folded_text)))
+            and not _DANGLING.search(clause)
             and len(clause) <= 10 * max_words
             and not (_UNSAFE_ECHO.search(clause) or is_question(clause) or find_question(clause))
             and not folded_text.startswith("?", end)
@@ -147,7 +160,15 @@ def _select_echo(text: str, spans: list[Span], max_words: int) -> str | None:
     return max(candidates, key=lambda item: item[0])[1].replace("’", "'").replace("‘", "'")
 
 
-def analyze_message(text: str) -> Message:
+def _replace_name(folded_text: str, name: str) -> str:
+    """Replace the diary's name with a pronoun, which is what the classifier was trained on."""
+    name = fold_text(name.strip())
+    if len(name) < 3 or name in STOP_WORDS:
+        return folded_text
+    return re.sub(rf"\b(?:my )?{re.escape(name)}\b", "he", folded_text)
+
+
+def analyze_message(text: str, name: str = "") -> Message:
     text = text.strip()
     folded_text = fold_text(text)
     sentences = find_sentence_spans(text)
@@ -157,7 +178,7 @@ def analyze_message(text: str) -> Message:
     return Message(
         text=text,
         folded_text=folded_text,
-        intent=classify_intent(folded_text),
+        intent=classify_intent(_replace_name(folded_text, name)),
         tone=predict_tone(folded_text),
         themes=find_message_themes(folded_text),
         terms={stem: word for stem, word in terms.items() if word not in SEARCH_WORDS},
@@ -166,7 +187,7 @@ def analyze_message(text: str) -> Message:
             text, sentences + find_clause_spans(text, _MAX_ECHO_WORDS), _MAX_ECHO_WORDS
         ),
         short_echo=_select_echo(
-            text, find_clause_spans(text, _MAX_SHORT_ECHO_WORDS), _MAX_SHORT_ECHO_WORDS
+            text, find_clause_spans(text, _MAX_ECHO_WORDS), _MAX_SHORT_ECHO_WORDS
         ),
         frame=frame,
         frame_object=extract_object(text, CUES["frames"][frame]) if frame else None,

@@ -86,7 +86,9 @@ def _generate_draft(context: Context, model_url: str | None) -> Draft:
     if model_url and context.intent != "friends" and not context.message_crisis:
         try:
             drafts = LlmGenerator(context, model_url).generate_drafts(ranked)
-            return _find_valid_draft(drafts, request) or compose_neutral_draft(context, ranked[0][0])
+            return _find_valid_draft(drafts, request) or compose_neutral_draft(
+                context, ranked[0][0]
+            )
         except ModelUnavailableError as error:
             logger.warning("Companion model unavailable (%s); using templates", error)
     drafts = TemplateGenerator(context).generate_drafts(ranked)

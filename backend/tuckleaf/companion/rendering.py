@@ -7,7 +7,7 @@ from datetime import date
 
 from tuckleaf.companion.types import QuoteSegment, Segment, TextSegment
 
-Value = str | int | Segment | Sequence[Segment]
+Value = str | int | Segment | list[Segment]
 
 _SLOT = re.compile(r"\{(\w+)\}")
 _NUMBER_WORDS = ("none", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
@@ -51,14 +51,13 @@ def render_template(template: str, values: Mapping[str, Value]) -> list[Segment]
             segments.append(TextSegment(part.replace("'", "’")))
             continue
         value = values[part]
-        if isinstance(value, int):
-            value = format_number(value)
-        if isinstance(value, str):
+        if isinstance(value, str | int):
+            value = format_number(value) if isinstance(value, int) else value
             before = parts[index - 1]
             if before.endswith(". ") or (index == 1 and not before):
                 value = value[:1].upper() + value[1:]
             segments.append(TextSegment(value))
-        elif isinstance(value, Sequence):
+        elif isinstance(value, list):
             segments += value
         else:
             segments.append(value)

@@ -1,8 +1,10 @@
 """Which entries bear on the message, the source entry and the conversation so far."""
 
 import math
+import re
 from collections import Counter
 from dataclasses import dataclass
+from typing import Any
 
 from tuckleaf.classifier import classify_entry
 from tuckleaf.companion.context import Context
@@ -10,17 +12,19 @@ from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import (
     CUES,
     MARKERS,
+    STOP_WORDS,
     THEMES,
     extract_terms,
     find_cue,
     find_message_themes,
 )
-from tuckleaf.companion.text import fold_text, load_data
+from tuckleaf.companion.similarity import embed_terms
+from tuckleaf.companion.text import fold_text, load_data, split_words
 
 # A `match` at or above this shares a theme or a distinctive word with the message.
 MIN_MATCH = 2.0
-_ANCHOR_COUNT = 6
-_WEIGHTS = load_data("ranking")["intents"]
+_ANCHOR_COUNT = 7
+_WEIGHTS: dict[str, dict[str, Any]] = load_data("ranking")["intents"]
 
 
 @dataclass(frozen=True, slots=True)
@@ -63,23 +67,27 @@ def list_message_themes(context: Context) -> list[str]:
 
 def find_subject(context: Context) -> Subject:
     """Return the subject of a search, with the entries about it, which may be none."""
-    message = context.message
     keys = list_message_themes(context)
-    theme_terms = extract_terms(" ".join(message.folded_text[a:b] for a, b in message.themes.values()))
-    words = {s: w for s, w in _select_message_terms(context).items() if s not in theme_terms}
-    if keys:
-        entries = context.select_by_theme(keys[0])
-        if not THEMES[keys[0]].is_behaviour or not entries:
-            for stem, word in _select_message_terms(context).items():
-                matches = [entry for entry in context.entries if stem in entry.terms]
-                is_specific = stem in theme_terms and not entries
-                if matches and is_specific and not THEMES[keys[0]].is_behaviour:
-                    return Subject(None, word, matches)
-        return Subject(keys[0], None, entries)
-    for stem, word in reversed(words.items()):
+    terms = _select_message_terms(context)
+    theme_entries = context.select_by_theme(keys[0]) if keys else []
+    if theme_entries or (keys and THEMES[keys[0]].is_behaviour):
+        return Subject(keys[0], None, theme_entries)
+    if keys:  # Only the theme's own word may stand in for it, as "work" does for a job.
+        own_terms = extract_terms(
+            context.message.folded_text[slice(*context.message.themes[keys[0]])]
+        )
+        terms = {stem: word for stem, word in terms.items() if stem in own_terms}
+    for stem, word in reversed(terms.items()):
         if matches := [entry for entry in context.entries if stem in entry.terms]:
             return Subject(None, word, matches)
-    return Subject(None, next(reversed(words.values()), None), [])
+    return Subject(keys[0] if keys else None, next(reversed(terms.values()), None), [])
+
+
+def _list_word_runs(folded_text: str) -> set[tuple[str, ...]]:
+    """Return runs of three words that hold a content word."""
+    words = split_words(folded_text)
+    runs = zip(words, words[1:], words[2:], strict=False)
+    return {run for run in runs if not STOP_WORDS.issuperset(run)}
 
 
 class _Scorer:
@@ -94,6 +102,9 @@ class _Scorer:
         self.terms = _select_message_terms(context)
         self.cited_counts = Counter(context.list_used("entryIds"))
         folded_text = context.message.folded_text
+        self.word_runs = _list_word_runs(folded_text)
+        capitalized = re.findall(r"(?<=[a-z,] )[A-Z][a-z]+", context.message.text)
+        self.proper_nouns = extract_terms(" ".join(capitalized).lower()).keys() & self.terms.keys()
         self.period = find_cue("periods", folded_text)
         self.markers = {
             key
@@ -101,21 +112,31 @@ class _Scorer:
             if pattern.search(folded_text) or MARKERS[key].search(folded_text)
         }
         self.labels = None
-        if context.intent in ("event", "good_news") or self.themes:
+        if context.intent in ("event", "good_news", "disclosure") or self.themes:
             self.labels = classify_entry(context.message.text, context.request.role)
         if context.intent == "friends":
             responses = context.request.responses
             text = fold_text(" ".join(f"{r.stands_out} {r.want_you_to_know}" for r in responses))
             self.themes += find_message_themes(text)
             self.terms |= extract_terms(text)
+        self.vector = embed_terms(self.terms)
+        refers_back = context.message.has_cue("reference") and not (self.terms or self.themes)
+        self.thread_weight = self.weights.get("thread", 0.5) + 2.5 * refers_back
 
     def score_match(self, entry: AnalyzedEntry) -> float:
         total = len(self.context.entries) + 4
         rarities = sorted(
-            (math.log(total / self.frequencies[s]) / math.log(total) for s in self.terms.keys() & entry.terms),
+            (
+                math.log(total / self.frequencies[s]) / math.log(total)
+                for s in self.terms.keys() & entry.terms
+            ),
             reverse=True,
         )
-        score = 1.7 * sum(rarities[:3])
+        score = 2.0 * sum(rarities[:3])
+        score += 3.0 * max(0.0, float(self.vector @ embed_terms(entry.terms)) - 0.15)
+        if rarities:
+            score += 1.5 * bool(self.word_runs & _list_word_runs(entry.folded_text))
+            score += 2.0 * bool(self.proper_nouns & entry.terms.keys())
         for key in self.themes:
             theme = THEMES[key]
             if key in entry.themes:
@@ -125,17 +146,20 @@ class _Scorer:
                 score += 1.3
             elif theme.area and theme.area == entry.source.life_area:
                 score += 1.0
-        return score + 2.0 * bool(self.markers & entry.markers.keys())
+        return score + 1.8 * bool(self.markers & entry.markers.keys())
 
     def score_thread(self, entry: AnalyzedEntry) -> float:
         context = self.context
-        if entry.source.id == context.request.source_entry_id and not self.cited_counts[entry.source.id]:
+        if (
+            entry.source.id == context.request.source_entry_id
+            and not self.cited_counts[entry.source.id]
+        ):
             return 2.0 if context.intent in ("topic", "trend", "positives") else 9.0
         previous_ids = context.get_previous("entryIds") or []
         is_focus = entry.source.id in previous_ids[:1]
         closeness = 1.0 if is_focus else 0.8 * (context.get_previous("theme") in entry.themes)
         penalty = self.weights.get("repeat", 1.3) * min(self.cited_counts[entry.source.id], 3)
-        return float(self.weights.get("thread", 0.5) * closeness - penalty)
+        return float(self.thread_weight * closeness - penalty)
 
     def score_prior(self, entry: AnalyzedEntry) -> float:
         context, message = self.context, self.context.message
@@ -144,25 +168,32 @@ class _Scorer:
         tone = self.weights.get("tone", "diary")
         if tone == "message":
             tone = message.tone if message.tone != "neutral" else "diary"
+        if tone == "good" and context.intent == "good_news" and context.is_dangerous:
+            return score - (3 if entry.is_crisis and not message.is_report else 0)
         if tone == "diary" or context.is_dangerous:
             tone = "good" if context.is_mostly_good else "hard"
         score += self.weights.get("tone_weight", 1.0) * (entry.tone == tone)
         if context.is_dangerous:
             score += self.weights.get("crisis", 0.8) * entry.is_crisis - 6 * (entry.tone == "good")
+            score += 0.4 * self.weights.get("crisis", 0.8) * ("violence" in entry.themes)
             score += 2.5 * (entry.is_crisis and context.message_crisis is not None)
         if tone == "hard":
             counts = [self.theme_counts[key] for key in entry.themes if THEMES[key].tone == "hard"]
             score += 0.2 * min(max(counts, default=0), 5) + 0.3 * bool(entry.markers)
-            score += (3.0 if message.has_cue("worst") else 0.3) * (entry.feeling == 1)
+            score += (3.0 if message.has_cue("worst") else 0.5) * (entry.feeling == 1)
+        if context.intent == "disclosure":
+            score += 0.7 * (entry.is_about_writer or bool(entry.markers))
         if self.labels and entry.source.dimension not in (None, "other"):
             score += 0.7 * (entry.source.dimension == self.labels.dimension)
             score += 0.3 * (entry.source.kind == self.labels.kind)
+            score += 0.4 * (entry.source.life_area == self.labels.life_area != "other")
         is_in_period = {
             "first": entry.index == 0,
             "latest": entry.index == len(context.diary) - 1,
             "week": (context.request.today - entry.date).days <= 10,
         }
-        return score + 5 * is_in_period.get(self.period or "", False)
+        score += 5.0 if is_in_period.get(self.period or "") else 0.0
+        return float(score)
 
 
 def retrieve_anchors(context: Context) -> list[Anchor]:
@@ -171,7 +202,7 @@ def retrieve_anchors(context: Context) -> list[Anchor]:
     candidates = context.entries
     if context.intent == "topic":
         candidates = find_subject(context).entries or candidates
-    elif context.intent in ("positives", "good_news") and not context.is_dangerous:
+    elif context.intent == "positives" and not context.is_dangerous:
         candidates = context.select_by_tone("good") or candidates
     anchors = []
     for entry in candidates:

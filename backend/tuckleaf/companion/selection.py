@@ -11,7 +11,15 @@ _ABOUT_OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s|we|we'?re|we'?ve)
 # Their own question follows from the observation more closely than the intent's would.
 _POINTED_KINDS = frozenset(
     {"excuse", "self_blame", "unsaid", "shrinking", "calm_words", "repeated_phrase", "promise"}
-    | {"apology", "unfounded_worry", "stated_gap", "trend", "balance", "carrying_word"}
+    | {
+        "apology",
+        "unfounded_worry",
+        "stated_gap",
+        "trend",
+        "balance",
+        "carrying_word",
+        "reported_words",
+    }
 )
 # (cue in the message, opening key), tried before the intent's own openings.
 _CUED_OPENINGS = {
@@ -61,15 +69,20 @@ def _list_danger_openings(context: Context) -> list[str]:
 def list_opening_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
     """An empty list means that the observation itself answers the message."""
     intent, message = context.intent, context.message
-    if intent in ("topic", "trend", "positives") and not context.message_crisis:
+    if intent in ("topic", "trend", "positives") and not (context.message_crisis and message.echo):
         outcome = _find_search_outcome(context, observation)
-        return [outcome, "topic_unknown"][: 1 + (outcome == "topic_none")] if outcome else []
+        if outcome == "topic_none":
+            return ["topic_nearest" if anchor.match >= MIN_MATCH / 2 else outcome, "topic_unknown"]
+        return [outcome] if outcome else []
     keys = _list_danger_openings(context) if context.is_dangerous else []
+    if context.message_crisis:
+        return keys
     keys += [key for cue, key in _CUED_OPENINGS.get(intent, []) if message.has_cue(cue)]
     if not context.request.turns:
         keys += ["unsure_first"] * (intent == "unsure")
         is_source = observation.entry.source.id == context.request.source_entry_id
         keys += ["overview_source"] * (intent == "overview" and is_source)
+    keys += ["overview_single"] * (intent == "overview" and len(context.diary) == 1)
     if intent == "pushback" and find_cue("claims", message.folded_text) == "skewed":
         keys.append("pushback_skewed")
     if intent == "event" and anchor.match < MIN_MATCH / 2 and len(context.diary) > 1:
@@ -80,7 +93,7 @@ def list_opening_keys(context: Context, observation: Observation, anchor: Anchor
 def _list_danger_questions(context: Context, observation: Observation) -> list[str]:
     intent, frame = context.intent, context.message.frame
     keys = ["frame.fear_of_other"] * (frame == "fear_of_other")
-    if context.message_crisis:
+    if context.message_crisis and context.message.echo and intent != "pushback":
         return ["danger_disclosed", *keys, "danger"]
     if intent == "disclosure":
         is_safe_frame = frame not in ("fear", "would_say", "not_want", "avoidance", "obligation")
@@ -117,7 +130,7 @@ def list_question_keys(context: Context, observation: Observation, anchor: Ancho
         behaviours = [key for key in list_message_themes(context) if THEMES[key].tone == "hard"]
         pointed_keys = own_keys * (observation.kind in ("promise", "apology", "unfounded_worry"))
         keys = [*pointed_keys, *(f"theme.{key}" for key in behaviours), *intent_keys]
-    elif intent in ("good_news", "unsure", "greeting", "goodbye", "friends"):
+    elif intent in ("good_news", "unsure", "greeting", "goodbye", "friends", "safe_now"):
         keys = intent_keys
     elif (outcome := _find_search_outcome(context, observation)) and "single" not in outcome:
         keys = [outcome]

@@ -15,8 +15,10 @@ from tuckleaf.companion.text import extract_excerpt, fold_text
 from tuckleaf.companion.types import QuoteSegment
 
 _PLAIN_NAME = re.compile(r"[^\W_][\w .'’&-]*")
-_ENDING_DECISION = re.compile(r"^(leave|dump|divorce|break up) (with )?(him|her|them)\b.*", re.I)
-_PERSON_OBJECT = re.compile(r"^(block|confront|forgive|ditch) (him|her|them)\b", re.I)
+_ENDING_DECISION = re.compile(
+    r"^(leave|dump|divorce|break up) (with )?(him|her|them)\b.*", re.IGNORECASE
+)
+_PERSON_OBJECT = re.compile(r"^(block|confront|forgive|ditch) (him|her|them)\b", re.IGNORECASE)
 
 
 def get_safe_name(name: str, default: str) -> str:
@@ -33,13 +35,12 @@ def _quote_message(words: str | None) -> str | None:
 
 def _get_subject_label(context: Context) -> str | None:
     subject = find_subject(context)
-    if subject.theme and subject.theme not in ("mother", "father", "siblings", "occasions"):
-        return THEMES[subject.theme].label
     message = context.message
     if subject.theme:
-        word = message.text[slice(*message.themes[subject.theme])]
-        is_exact = all(fold_text(word) in entry.folded_text for entry in subject.entries)
-        return _quote_message(word) if is_exact else THEMES[subject.theme].label
+        word = message.text[slice(*message.themes[subject.theme])].replace("’", "'")
+        label = THEMES[subject.theme].label
+        is_exact = label != word and all(fold_text(word) in e.folded_text for e in subject.entries)
+        return _quote_message(word) if is_exact else label
     offset = message.folded_text.find(subject.word or "")
     if subject.word is None or offset < 0:
         return None

@@ -85,7 +85,7 @@ class TemplateGenerator:
         usable = [template for template in templates if _is_usable(template, values)]
         self._random.shuffle(usable)
         # The user's own words make a sentence specific, so those templates come first.
-        own_words = {"echo", "short_echo", "object", "decision"}
+        own_words = {"echo", "object", "decision"}
         return sorted(usable, key=lambda template: own_words.isdisjoint(list_slots(template)))
 
     def _build_values(
@@ -104,8 +104,6 @@ class TemplateGenerator:
     def _select_opening(self, keys: Sequence[str], values: Mapping[str, Value]) -> str:
         used_ids = self._context.list_used("opening")
         templates = [t for key in keys for t in self._list_usable(OPENINGS.get(key, []), values)]
-        if self._context.message_crisis:
-            templates = [template for template in templates if "support card" in template]
         return min(templates, key=lambda text: used_ids.count(get_template_id(text)), default="")
 
     def _select_question(self, keys: Sequence[str], values: Mapping[str, Value]) -> str:
@@ -136,7 +134,8 @@ class TemplateGenerator:
             parts[:1] = report_responses(context, max(8, max_card_words - 14))
         quotes_crisis = any(entry.is_crisis for entry in observation.quoted_entries)
         was_card_shown = any(context.list_used("isCrisis"))
-        if quotes_crisis and not was_card_shown and "support card" not in opening:
+        needs_support = context.message_crisis or (quotes_crisis and not was_card_shown)
+        if needs_support and "support card" not in opening:
             parts.append([TextSegment(OPENINGS["support"][0])])
         return Draft(
             join_parts([*parts, render_template(question, values)]),
@@ -152,5 +151,5 @@ def compose_neutral_draft(context: Context, observation: Observation) -> Draft:
     lead = _OPENING_DATA["fallback"]["crisis_lead" if context.message_crisis else "lead"]
     question = select_neutral_question(context)
     card = quote_card(observation.entry, 0, _CARD_WORD_LIMITS[0])
-    parts = [render_template(lead, {}), [card], render_template(question, {})]
+    parts: list[list[Segment]] = [render_template(lead, {}), [card], render_template(question, {})]
     return Draft(join_parts(parts), "neutral", observation, get_template_id(question))

@@ -16,17 +16,20 @@ _FOLD_TABLE = str.maketrans({"’": "'", "‘": "'", "“": '"', "”": '"', "İ
 _MACROS = {
     "<they>": "(he|she|they)",
     "<their>": "(his|her|their)",
-    "<not>": "(didn't|doesn't|never|won't|wouldn't|hasn't|hadn't|isn't|not|refused to|refuses to)"
+    "<not>": "(didn't|doesn't|never|won't|wouldn't|hasn't|hadn't|isn't|not|refuse[ds] to)"
     "( even| once| ever| really)?",
 }
 _WORD = re.compile(r"[^\W_]+(?:'[^\W_]+)*")
 _SENTENCE_BREAK = re.compile(r"(?<=[.!?…])\s+|\n+")
 _CLAUSE_BREAK = re.compile(
-    r"[.!?…;:,]+(?:\s+|$)|[\"“”()\n?]|\s[-–—]+\s|\s(?:(?:and |but )?then|but|because|bc|cos)\s"
+    r"[.!?…;:,]+(?:\s+|$)|[.!?,][\"”]\s+|[()\n?]|\s[-–—]+\s"
+    r"|\s(?:(?:and |but )?then|but|because|bc|cos)\s"
     r"|\s(?:and|so)\s(?=(?:i|im|ive|he|hes|she|shes|they|it|its|we|now)\b)",
     re.IGNORECASE,
 )
-_WEAK_BREAK = re.compile(r"\s(?:and|so|when|while|that|if|after|until|which|like|since)\s", re.I)
+_WEAK_BREAK = re.compile(
+    r"\s(?:and|so|which)\s|\s(?=(?:when|while|if|after|until|since)\s)", re.IGNORECASE
+)
 _LEADING_FILLER = re.compile(
     r"(?:(?:and|but|so|ok|okay|oh|well|also|yeah|yes|honestly|then|because|tbh|um|hmm)\b[\s,]*)+",
     re.IGNORECASE,
@@ -48,9 +51,10 @@ def compile_pattern(source: str) -> re.Pattern[str]:
     pattern = "|".join(source.strip().splitlines())
     for macro, expansion in _MACROS.items():
         pattern = pattern.replace(macro, expansion)
+    pattern = pattern.replace("'re", r"(?<!\bhe)'re")  # "here" is not a contraction.
     pattern = re.sub(r"'(?!\?)", "'?", pattern)
     pattern = re.sub(r"(?<!\\)\((?!\?)", "(?:", pattern)
-    return re.compile(rf"(?<![\w'])(?:{pattern})(?!\w)")
+    return re.compile(rf"(?<!\w)(?<!\w')(?:{pattern})(?!\w)")
 
 
 def fold_text(text: str) -> str:
@@ -101,6 +105,10 @@ def trim_span(text: str, span: Span) -> Span:
         start = filler.end()
     while end > start and text[end - 1] in " \t\r\n,.;:!?-":
         end -= 1
+    inner = text[start + 1 : max(start, end - 1)]
+    if end - start > 2 and not re.search('["“”]', inner):
+        start += text[start] in '"“'
+        end -= text[end - 1] in '"”'
     return start, end
 
 

@@ -9,6 +9,7 @@ Tone = Literal["good", "hard", "neutral"]
 MIN_GOOD_FEELING = 4
 MAX_HARD_FEELING = 2
 _MIN_CONFIDENCE = 0.62
+_MIN_GOOD_CONFIDENCE = 0.7
 
 
 def extract_tone_features(folded_text: str) -> set[str]:
@@ -16,9 +17,9 @@ def extract_tone_features(folded_text: str) -> set[str]:
 
 
 def predict_tone(folded_text: str) -> Tone:
-    """Return the model's tone, or "neutral" below `_MIN_CONFIDENCE`."""
+    """Return the model's tone, or "neutral" when it is not confident."""
     probabilities = load_model("tone").predict_probabilities(extract_tone_features(folded_text))
-    if probabilities["good"] >= _MIN_CONFIDENCE:
+    if probabilities["good"] >= _MIN_GOOD_CONFIDENCE:
         return "good"
     return "hard" if probabilities["hard"] >= _MIN_CONFIDENCE else "neutral"
 

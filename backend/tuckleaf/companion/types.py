@@ -5,6 +5,8 @@ from dataclasses import dataclass, field
 from datetime import date
 from typing import Any, Literal
 
+from tuckleaf.enums import Role
+
 CrisisKind = Literal["abuse", "self_harm"]
 Display = Literal["card", "inline"]
 # JSON-serialisable, and free of diary and message text.
@@ -58,7 +60,7 @@ class ReflectionRequest:
     """
 
     name: str
-    role: str
+    role: Role
     entries: Sequence[DiaryEntry]
     today: date
     message: str

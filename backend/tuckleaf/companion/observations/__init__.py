@@ -3,7 +3,7 @@
 from collections.abc import Callable
 
 from tuckleaf.companion.context import Context
-from tuckleaf.companion.observations import contrast, recurrence, sequence, wording
+from tuckleaf.companion.observations import contrast, ratings, recurrence, sequence, trend, wording
 from tuckleaf.companion.observations.base import Observation
 from tuckleaf.companion.retrieval import Anchor, retrieve_anchors
 from tuckleaf.companion.text import load_data
@@ -14,13 +14,14 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     recurrence.observe_subject_history,
     recurrence.observe_theme_recurrence,
     recurrence.observe_label_recurrence,
+    recurrence.observe_common_thread,
     recurrence.observe_crisis_record,
     recurrence.observe_repeated_phrase,
     sequence.observe_promise,
     sequence.observe_apology,
     sequence.observe_swing,
     sequence.observe_lead_up,
-    sequence.observe_trend,
+    trend.observe_trend,
     wording.observe_excuse,
     wording.observe_self_blame,
     wording.observe_unsaid,
@@ -29,6 +30,8 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     wording.observe_carrying_word,
     wording.observe_feeling_word,
     wording.observe_missing_reaction,
+    wording.observe_reported_words,
+    wording.observe_own_entry,
     wording.observe_ending,
     contrast.observe_exception,
     contrast.observe_good_moments,
@@ -37,7 +40,9 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     contrast.observe_stated_gap,
     contrast.observe_shared_words,
     contrast.observe_new_feeling,
-    contrast.observe_rating,
+    ratings.observe_rating,
+    ratings.observe_streak,
+    ratings.observe_life_area,
     contrast.observe_entry,
 )
 _WEIGHTS = load_data("ranking")["intents"]
@@ -47,7 +52,7 @@ _EARLIER_SESSION_PENALTY = 0.5
 # These describe the diary as a whole, so a different quote does not make them new.
 _DIARY_WIDE_KINDS = frozenset(
     {"excuse", "self_blame", "unsaid", "shrinking", "crisis_record", "balance", "unfounded_worry"}
-    | {"good_moments", "trend", "repeated_phrase", "new_feeling"}
+    | {"streak", "trend", "repeated_phrase", "new_feeling", "own_entry"}
 )
 
 
@@ -60,6 +65,10 @@ def get_observation_key(observation: Observation) -> str:
         return f"theme:{observation.theme}"
     if observation.kind == "label_recurrence":
         return f"label:{source.dimension}:{source.kind}"
+    if observation.kind == "addition":
+        return f"{observation.variant}:{source.id}"
+    if observation.kind in ("common_thread", "life_area", "good_moments"):
+        return f"{observation.kind}:{observation.slots.get('description')}"
     return f"{observation.kind}:{source.id}"
 
 
@@ -92,6 +101,7 @@ def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
                 anchor.score
                 + observation.strength
                 + affinity
+                - _WEIGHTS[context.intent].get("pair_penalty", 0) * (observation.other is not None)
                 - _REPEATED_OBSERVATION_PENALTY * repeat_count
                 - _REPEATED_KIND_PENALTY * used_kinds.count(observation.kind)
                 - _EARLIER_SESSION_PENALTY * (key in earlier_keys)

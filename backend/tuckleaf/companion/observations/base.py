@@ -65,9 +65,9 @@ def summarize_ratings(entries: Sequence[AnalyzedEntry]) -> tuple[str | None, dic
     """Return the key and slots of a note on how the user rated `entries`, if there is one."""
     tones = [get_feeling_tone(entry.feeling) for entry in entries]
     feelings = [entry.feeling for entry in entries if entry.feeling is not None]
-    if len(feelings) == len(entries) > 1:
-        if feelings == sorted(feelings, reverse=True) and feelings[0] > feelings[-1] <= 2:
-            return "falling", {"first_rating": str(feelings[0]), "last_rating": str(feelings[-1])}
+    is_falling = len(feelings) == len(entries) > 2 and feelings == sorted(feelings, reverse=True)
+    if is_falling and feelings[0] - feelings[-1] > 1:
+        return "falling", {"first_rating": str(feelings[0]), "last_rating": str(feelings[-1])}
     for tone in ("hard", "good"):
         if tones.count(tone) == len(entries):
             return f"{'both' if len(entries) == 2 else 'all'}_{tone}", {}

@@ -39,7 +39,9 @@ def observe_exception(context: Context, anchor: Anchor) -> Observation | None:
     if len(usual) < MIN_PATTERN_COUNT or len(alike) > 1:
         return None
     slots: dict[str, SlotValue] = {"count": len(usual), "description": _DIMENSIONS[dimension]}
-    return Observation("exception", f"exception_{entry.tone}", entry, 1.3, slots=slots, counted=usual)
+    return Observation(
+        "exception", f"exception_{entry.tone}", entry, 1.3, slots=slots, counted=usual
+    )
 
 
 def observe_good_moments(context: Context, anchor: Anchor) -> Observation | None:
@@ -52,7 +54,9 @@ def observe_good_moments(context: Context, anchor: Anchor) -> Observation | None
     alike = [item for item in good if item.source.dimension == dimension]
     rated_count = len(_select_rated(context, "good"))
     slots: dict[str, SlotValue] = {"count": rated_count}
-    variant = "good_moments" if rated_count > 1 and _is_complete(context) else "good_moments_unrated"
+    variant = (
+        "good_moments" if rated_count > 1 and _is_complete(context) else "good_moments_unrated"
+    )
     has_common_dimension = dimension in _DIMENSIONS and len(alike) > 1
     if has_common_dimension:
         slots["description"] = _DIMENSIONS[dimension]
@@ -63,7 +67,9 @@ def observe_good_moments(context: Context, anchor: Anchor) -> Observation | None
         variant,
         entry,
         strength=1.3 if context.is_mostly_good else 0.4,
-        other=select_other(entry, alike if has_common_dimension else good, context.list_used("entryIds")),
+        other=select_other(
+            entry, alike if has_common_dimension else good, context.list_used("entryIds")
+        ),
         slots=slots,
         note="common_dimension" if has_common_dimension else None,
     )
@@ -79,7 +85,7 @@ def observe_balance(context: Context, anchor: Anchor) -> Observation | None:
         return None
     other = max(warm, key=lambda entry: (entry.feeling, entry.index))
     slots = {"good_count": len(good), "hard_count": len(hard)}
-    return Observation("balance", "balance", anchor.entry, 0.6, other=other, slots=slots)
+    return Observation("balance", "balance", anchor.entry, -0.6, other=other, slots=slots)
 
 
 def observe_unfounded_worry(context: Context, anchor: Anchor) -> Observation | None:
@@ -91,7 +97,9 @@ def observe_unfounded_worry(context: Context, anchor: Anchor) -> Observation | N
         if (entry.source.dimension is not None and entry.source.kind is None)
         or "anxiety" in entry.themes
     ]
-    events = [entry for entry in context.select_by_tone("good") if entry.source.dimension != "other"]
+    events = [
+        entry for entry in context.select_by_tone("good") if entry.source.dimension != "other"
+    ]
     if context.is_dangerous or len(worries) < max(2, 0.6 * len(hard)) or len(events) < len(hard):
         return None
     if anchor.entry in worries:
@@ -129,7 +137,7 @@ def observe_shared_words(context: Context, anchor: Anchor) -> Observation | None
     """The message returns to something that the user has already written."""
     entry = anchor.entry
     days = (context.request.today - entry.date).days
-    if anchor.match < MIN_MATCH + 0.8 or days < 3 or context.intent not in ("disclosure", "event"):
+    if anchor.match < MIN_MATCH + 0.3 or days < 3 or context.intent not in ("disclosure", "event"):
         return None
     name_terms = extract_terms(context.request.name.lower())
     stems = (context.message.terms.keys() & entry.terms.keys()) - name_terms.keys()
@@ -152,30 +160,18 @@ def observe_new_feeling(context: Context, anchor: Anchor) -> Observation | None:
         return None
     if any(stem_word(word) in entry.terms for entry in context.entries):
         return None
-    return Observation("new_feeling", "new_feeling", anchor.entry, 0.9)
-
-
-def observe_rating(context: Context, anchor: Anchor) -> Observation | None:
-    """The anchor is among the few entries at one end of the scale."""
-    entry = anchor.entry
-    feelings = [item.feeling for item in context.diary if item.feeling is not None]
-    if len(feelings) < MIN_PATTERN_COUNT or get_feeling_tone(entry.feeling) != entry.tone:
-        return None
-    extreme = {"hard": min(feelings), "good": max(feelings)}.get(entry.tone)
-    count = feelings.count(extreme or 0)
-    if entry.feeling != extreme or count > max(1, len(feelings) / 3):
-        return None
-    variant = f"rating_{entry.tone}" + ("_only" if count == 1 else "")
-    return Observation("rating", variant, entry, 1.0 if count == 1 else 0.7, slots={"count": count})
+    return Observation("new_feeling", "new_feeling", anchor.entry, 0.5)
 
 
 def observe_entry(context: Context, anchor: Anchor) -> Observation:
-    """The entry's position in the diary, which holds for any entry."""
+    """What the message adds to the entry, or else the entry's position. Holds for any entry."""
     entry = anchor.entry
+    is_new = context.message.terms.keys() - entry.terms.keys()
+    if context.intent == "disclosure" and context.message.echo and is_new:
+        return Observation("addition", "addition", entry, strength=0.3)
+    if context.intent in ("advice", "verdict", "doubt", "motive") and "?" not in entry.folded_text:
+        return Observation("addition", f"addition_{context.intent}", entry, strength=-0.1)
     if len(context.diary) == 1:
-        variant = "entry_only"
-    elif context.intent in ("disclosure", "event", "pushback") and context.message.echo:
-        variant = "entry_beside_message"
-    else:
-        variant = "entry_latest" if entry.index == len(context.diary) - 1 else "entry"
-    return Observation("entry", variant, entry, strength=0.0 if variant == "entry_only" else -0.6)
+        return Observation("entry", "entry_only", entry, strength=0.0)
+    variant = "entry_latest" if entry.index == len(context.diary) - 1 else "entry"
+    return Observation("entry", variant, entry, strength=-1.5)

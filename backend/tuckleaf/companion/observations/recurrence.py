@@ -1,10 +1,12 @@
 """Observations of something that comes back across entries."""
 
+from tuckleaf.classifier import classify_entry
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import STOP_WORDS, THEMES, extract_terms
 from tuckleaf.companion.observations.base import (
     Observation,
+    SlotValue,
     list_behaviours,
     quote_inline,
     select_other,
@@ -16,6 +18,7 @@ from tuckleaf.companion.text import find_clause_spans, find_word_spans, load_dat
 from tuckleaf.companion.tone import get_feeling_tone
 
 _LABEL_DESCRIPTIONS = load_data("observations")["labels"]
+_DIMENSION_DESCRIPTIONS = load_data("observations")["dimensions"]
 _PHRASE_LENGTHS = (5, 4, 3)
 
 
@@ -24,7 +27,7 @@ def observe_label_recurrence(context: Context, anchor: Anchor) -> Observation | 
     entry = anchor.entry
     labels = (entry.source.dimension, entry.source.kind)
     description = _LABEL_DESCRIPTIONS.get(f"{labels[0]}_{labels[1]}")
-    if description is None:
+    if description is None or entry.is_crisis:
         return None
     matches = [item for item in context.window if (item.dimension, item.kind) == labels]
     if entry.source not in matches or len(matches) < MIN_PATTERN_COUNT:
@@ -50,7 +53,11 @@ def observe_label_recurrence(context: Context, anchor: Anchor) -> Observation | 
 
 
 def _describe_history(
-    context: Context, kind: str, entry: AnalyzedEntry, matches: list[AnalyzedEntry], theme: str | None
+    context: Context,
+    kind: str,
+    entry: AnalyzedEntry,
+    matches: list[AnalyzedEntry],
+    theme: str | None,
 ) -> Observation:
     note, slots = summarize_ratings(matches)
     is_pair = len(matches) == 2
@@ -68,12 +75,14 @@ def _describe_history(
 
 
 def observe_theme_recurrence(context: Context, anchor: Anchor) -> Observation | None:
-    """A behaviour in the anchor, or a theme that it shares with the message, is in other entries."""
+    """A behaviour in the anchor, or a theme that it shares with the message, recurs."""
     for key in list_behaviours(anchor):
         matches = context.select_by_theme(key)
         if context.is_dangerous:
             matches = [entry for entry in matches if entry.tone != "good"]
-        is_ubiquitous = not THEMES[key].is_behaviour and len(matches) > max(4, len(context.entries) / 2)
+        is_ubiquitous = not THEMES[key].is_behaviour and len(matches) > max(
+            4, len(context.entries) / 2
+        )
         if len(matches) > 1 and anchor.entry in matches and not is_ubiquitous:
             return _describe_history(context, "theme_recurrence", anchor.entry, matches, key)
     return None
@@ -86,7 +95,45 @@ def observe_subject_history(context: Context, anchor: Anchor) -> Observation | N
     subject = find_subject(context)
     if len(subject.entries) < 2 or anchor.entry not in subject.entries:
         return None
-    return _describe_history(context, "subject_history", anchor.entry, subject.entries, subject.theme)
+    return _describe_history(
+        context, "subject_history", anchor.entry, subject.entries, subject.theme
+    )
+
+
+def observe_common_thread(context: Context, anchor: Anchor) -> Observation | None:
+    """Another entry of the same tone shares the anchor's dimension, or is also an omission."""
+    entry = anchor.entry
+    hard = context.select_by_tone("hard")
+    if entry.tone != "hard" or len(hard) < 2:
+        return None
+    dimension, kind = _get_labels(context, entry)
+    others = [(item, _get_labels(context, item)) for item in hard[-12:] if item is not entry]
+    alike = [item for item, labels in others if labels == (dimension, kind)]
+    description = _LABEL_DESCRIPTIONS.get(f"{dimension}_{kind}")
+    if not alike and kind == "withheld":
+        alike = [item for item, labels in others if labels[1] == kind]
+        description = _LABEL_DESCRIPTIONS["withheld"]
+    if not alike:
+        alike = [item for item, labels in others if labels[0] == dimension]
+        description = _DIMENSION_DESCRIPTIONS.get(dimension)
+    if not alike or description is None or any(item.is_crisis for item in (entry, *alike)):
+        return None
+    other = select_other(entry, alike, context.list_used("entryIds"))
+    slots: dict[str, SlotValue] = {"description": description}
+    rated_count = sum(get_feeling_tone(item.feeling) == "hard" for item in context.entries)
+    is_majority = len(context.entries) == len(context.diary) < 2 * rated_count
+    if is_majority and rated_count < len(context.diary):
+        slots |= {"rated_count": rated_count, "total": len(context.diary)}
+    note = "hard_share" if "total" in slots else None
+    return Observation("common_thread", "common_thread", entry, 0.9, other, slots=slots, note=note)
+
+
+def _get_labels(context: Context, entry: AnalyzedEntry) -> tuple[str, str | None]:
+    """Return the dimension and kind, predicted here for an entry that is still unclassified."""
+    if entry.source.dimension is not None:
+        return entry.source.dimension, entry.source.kind
+    labels = classify_entry(entry.source.text, context.request.role)
+    return labels.dimension, labels.kind
 
 
 def observe_crisis_record(context: Context, anchor: Anchor) -> Observation | None:

@@ -1,19 +1,14 @@
 """Observations of what came after what."""
 
 import re
-from collections.abc import Sequence
 
 from tuckleaf.companion.context import Context
-from tuckleaf.companion.entries import AnalyzedEntry, analyze_entry
+from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import THEMES, extract_terms
-from tuckleaf.companion.observations.base import Observation, SlotValue
+from tuckleaf.companion.observations.base import Observation
 from tuckleaf.companion.retrieval import MIN_MATCH, Anchor
-from tuckleaf.companion.tone import get_feeling_tone
 
 _MAX_SEQUEL_DAYS = 5
-_MIN_TREND_ENTRIES = 4
-_MIN_TREND_CHANGE = 0.3
-_TONE_VALUES = {"good": 1, "neutral": 0, "hard": -1}
 _UNLINKING_THEMES = {"promise", "apology", "work", "family", "mother", "father", "friends"}
 _PAST_PROMISE = re.compile(r"like (he|she|they) (said|promised)|as promised|had promised")
 
@@ -24,7 +19,7 @@ def _find_links(context: Context, left: AnalyzedEntry, right: AnalyzedEntry) -> 
     stems = left.terms.keys() & right.terms.keys()
     stems -= extract_terms(f"{context.request.name.lower()} promised night week morning").keys()
     rare = {s for s in stems if sum(s in entry.terms for entry in context.entries) <= 3}
-    return themes | (rare if len(rare) > 1 else set())
+    return themes | {stem for stem in rare if len(rare) > 1 or len(stem) > 3 or stem.isdigit()}
 
 
 def observe_promise(context: Context, anchor: Anchor) -> Observation | None:
@@ -89,63 +84,3 @@ def observe_lead_up(context: Context, anchor: Anchor) -> Observation | None:
         return None
     variant = "lead_up" if anchor.entry.tone == "good" else "lead_up_hard"
     return Observation("lead_up", variant, anchor.entry, 1.2, slots={"days": str(days)})
-
-
-def _select_typical(entries: Sequence[AnalyzedEntry], tone: str) -> AnalyzedEntry:
-    sign = 1 if tone == "good" else -1
-    return max(
-        entries,
-        key=lambda e: (e.is_crisis, sign * _TONE_VALUES[e.tone], sign * (e.feeling or 3), e.index),
-    )
-
-
-def observe_trend(context: Context, anchor: Anchor) -> Observation | None:
-    """The later half of the last 90 days against the earlier half. Never "better" in danger."""
-    if context.intent != "trend":
-        return None
-    rated = [entry for entry in context.window if entry.feeling is not None]
-    if context.is_dangerous or len(rated) < max(_MIN_TREND_ENTRIES, len(context.window) / 2):
-        return _observe_unrated_trend(context, anchor)
-    halves = (rated[: len(rated) // 2], rated[len(rated) // 2 :])
-    tones = [[get_feeling_tone(entry.feeling) for entry in half] for half in halves]
-    earlier, later = (sum(_TONE_VALUES[tone] for tone in half) / len(half) for half in tones)
-    direction = _get_direction(later - earlier)
-    overall = "good" if earlier + later > 0 else "hard"
-    quoted_tones = {"better": ("hard", "good"), "worse": ("good", "hard")}.get(direction, (overall,) * 2)
-    analyzed = {entry.source.id: entry for entry in context.entries}
-    quoted = []
-    for half, tone in zip(halves, quoted_tones, strict=True):
-        items = [analyzed[entry.id] for entry in half if entry.id in analyzed] or [
-            analyze_entry(entry, -1, entry.is_crisis) for entry in half[:10]
-        ]
-        quoted.append(_select_typical(items, tone))
-    slots: dict[str, SlotValue] = {}
-    for name, half_tones in zip(("earlier", "later"), tones, strict=True):
-        slots[f"{name}_total"] = len(half_tones)
-        slots[f"{name}_good"] = half_tones.count("good")
-        slots[f"{name}_hard"] = half_tones.count("hard")
-    return Observation("trend", f"trend_{direction}", quoted[1], 1.0, other=quoted[0], slots=slots)
-
-
-def _get_direction(change: float) -> str:
-    return "level" if abs(change) < _MIN_TREND_CHANGE else "better" if change > 0 else "worse"
-
-
-def _observe_unrated_trend(context: Context, anchor: Anchor) -> Observation | None:
-    entries = [entry for entry in context.entries if not context.is_dangerous or entry.tone != "good"]
-    if len(entries) < (2 if context.is_dangerous else _MIN_TREND_ENTRIES):
-        return None
-    if context.is_dangerous:
-        crises = [entry for entry in entries if entry.is_crisis]
-        entries = crises if len(crises) > 1 else entries
-        last = crises[-1] if crises else _select_typical(entries[len(entries) // 2 :], "hard")
-        first = next(entry for entry in entries if entry is not last)
-        variant = "trend_crises" if len(crises) > 1 else "trend_danger"
-        return Observation("trend", variant, last, 1.0, first, slots={"count": len(crises)})
-    halves = (entries[: len(entries) // 2], entries[len(entries) // 2 :])
-    earlier, later = (sum(_TONE_VALUES[e.tone] for e in half) / len(half) for half in halves)
-    direction = _get_direction((later - earlier) / 2)
-    overall = "good" if earlier + later > 0 else "hard"
-    tones = {"better": ("hard", "good"), "worse": ("good", "hard")}.get(direction, (overall,) * 2)
-    first, last = (_select_typical(half, tone) for half, tone in zip(halves, tones, strict=True))
-    return Observation("trend", f"trend_unrated_{direction}", last, 1.0, other=first)

@@ -12,6 +12,10 @@ from tuckleaf.companion.tone import get_feeling_tone
 
 _GOOD_PIVOTS = ("for_once", "unprompted", "remembered")
 _OWN_REACTION = re.compile(r"(and )?(i|i'?m|i'?ve|i'?d|felt|cried)\b")
+_SPEECH = re.compile(r"(?:^|\b(?:he|she|they|and) )(?:said|says|told me|called me|calls me)\b|^\"")
+_OWN_SPEECH = re.compile(
+    r"\bi (?:\w+ )?(?:said|told|asked|replied|answered|laughed)|^(?:told|asked) (?!me)|\bwe\b"
+)
 _OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s)\b")
 
 
@@ -56,34 +60,41 @@ def observe_shrinking(context: Context, anchor: Anchor) -> Observation | None:
     return _observe_marker(context, anchor, "shrinking")
 
 
-def observe_calm_words(context: Context, anchor: Anchor) -> Observation | None:
+def observe_calm_words(_context: Context, anchor: Anchor) -> Observation | None:
     """The entry says that all is well, and its feeling is low."""
     entry = anchor.entry
     if "calm" not in entry.markers:
         return None
+    phrase = entry.source.text[slice(*entry.markers["calm"])].removeprefix("but ")
     is_low = get_feeling_tone(entry.feeling) == "hard"
     return Observation(
         "calm_words",
         "calm_words" if is_low else "calm_words_unrated",
         entry,
         strength=2.0 if is_low else 1.2,
-        phrase=entry.source.text[slice(*entry.markers["calm"])].removeprefix("but "),
+        phrase=phrase,
     )
 
 
-def observe_carrying_word(context: Context, anchor: Anchor) -> Observation | None:
+def observe_carrying_word(_context: Context, anchor: Anchor) -> Observation | None:
     """One word carries the entry: a small word that implies more, or its only feeling word."""
     entry = anchor.entry
     for key, pattern in PIVOTS.items():
         match = pattern.search(entry.folded_text)
         fits_tone = (key in _GOOD_PIVOTS) == (entry.tone == "good")
-        if match and fits_tone and not is_reported_speech(entry.folded_text, match.span()):
+        is_denied = key == "again" and "never" in entry.folded_text
+        if (
+            match
+            and fits_tone
+            and not is_denied
+            and not is_reported_speech(entry.folded_text, match.span())
+        ):
             word = quote_inline(entry, entry.source.text[slice(*match.span())])
             return Observation("carrying_word", f"word_{key}", entry, 1.2, slots={"word": word})
     return None
 
 
-def observe_feeling_word(context: Context, anchor: Anchor) -> Observation | None:
+def observe_feeling_word(_context: Context, anchor: Anchor) -> Observation | None:
     """The entry names exactly one feeling."""
     entry = anchor.entry
     span = find_feeling_word(entry.folded_text)
@@ -93,30 +104,58 @@ def observe_feeling_word(context: Context, anchor: Anchor) -> Observation | None
     return Observation("feeling_word", "feeling_word", entry, 0.8, slots={"word": word})
 
 
-def observe_missing_reaction(context: Context, anchor: Anchor) -> Observation | None:
+def observe_missing_reaction(_context: Context, anchor: Anchor) -> Observation | None:
     """The entry reports an event and leaves the writer's reaction out."""
     entry = anchor.entry
     text = entry.folded_text
     if REACTION_WORD.search(text) or FEELING_WORD.search(text) or len(split_words(text)) < 3:
         return None
-    if entry.source.dimension == "other":
+    if entry.source.dimension == "other" or entry.is_crisis:
         return None
     is_rated = get_feeling_tone(entry.feeling) != "neutral"
     variant = "missing_reaction_rated" if is_rated else "missing_reaction"
-    return Observation("missing_reaction", variant, entry, 0.9 if entry.tone == "hard" else 0.5)
+    return Observation("missing_reaction", variant, entry, 0.4 if entry.tone == "hard" else -0.2)
 
 
-def observe_ending(context: Context, anchor: Anchor) -> Observation | None:
+def observe_reported_words(_context: Context, anchor: Anchor) -> Observation | None:
+    """The entry keeps what the other person said, and no answer from the writer."""
+    entry = anchor.entry
+    speech = _SPEECH.search(entry.folded_text)
+    if speech is None or entry.tone != "hard" or entry.is_about_writer or entry.is_crisis:
+        return None
+    if _OWN_SPEECH.search(entry.folded_text, speech.end()) or entry.source.kind == "did":
+        return None
+    if count_words(entry.folded_text[speech.end() :]) < 2:
+        return None
+    phrase = entry.extract_clause((speech.end() + 1, speech.end() + 2))
+    if count_words(phrase) < 3:
+        return None
+    return Observation("reported_words", "reported_words", entry, 0.9, phrase=phrase)
+
+
+def observe_own_entry(context: Context, anchor: Anchor) -> Observation | None:
+    """The anchor is one of the few entries that are about the writer herself."""
+    own_count = sum(entry.is_about_writer for entry in context.entries)
+    if not anchor.entry.is_about_writer or own_count > len(context.entries) / 3:
+        return None
+    return Observation("own_entry", "own_entry", anchor.entry, 1.1)
+
+
+def observe_ending(_context: Context, anchor: Anchor) -> Observation | None:
     """The entry opens with the other person and closes on the writer."""
     entry = anchor.entry
     clauses = find_clause_spans(entry.source.text, max_words=11)
-    if len(clauses) < 2:
+    if len(clauses) < 2 or entry.is_crisis:
         return None
     first, last = (entry.folded_text[slice(*clauses[index])] for index in (0, -1))
     if not 3 <= count_words(last) <= 11 or is_reported_speech(entry.folded_text, clauses[-1]):
         return None
     is_turn = bool(_OWN_REACTION.match(last)) and not _OWN_REACTION.match(first)
-    is_turn = is_turn and (entry.source.kind is not None or bool(_OTHER_PERSON.search(first)))
+    is_turn = (
+        is_turn
+        and not _SPEECH.search(entry.folded_text)
+        and (entry.source.kind is not None or bool(_OTHER_PERSON.search(first)))
+    )
     phrase = entry.source.text[slice(*clauses[-1])]
     variant = "ending_on_self" if is_turn else "ending"
-    return Observation("ending", variant, entry, 0.9 if is_turn else 0.1, phrase=phrase)
+    return Observation("ending", variant, entry, 0.3 if is_turn else -1.0, phrase=phrase)

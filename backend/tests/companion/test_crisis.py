@@ -1,0 +1,49 @@
+"""Replies where the message or the diary holds danger."""
+
+import pytest
+
+from tests.companion.builders import build_diary, build_entry, build_request, get_reply
+from training.companion.conversations import run_conversation
+
+VIOLENCE = build_entry("He hit me in the car", 9, 1, "treatment other did", is_crisis=True)
+KINDNESS = [build_entry("He brought me flowers", d, 5, "treatment other did") for d in (8, 4, 1)]
+
+
+def test_disclosed_violence_is_acknowledged_first():
+    reply = get_reply(build_diary(), "he hit me last night")
+    assert reply.crisis_kind == "abuse"
+    assert "he hit me last night" in reply.segments[0].text
+    assert "support card" in reply.segments[0].text
+
+
+def test_source_crisis_entry_sets_the_flag_whatever_is_quoted():
+    entries = [*build_diary(), VIOLENCE]
+    assert get_reply(entries, "what did I write about money", source_entry_id=VIOLENCE.id).is_crisis
+
+
+@pytest.mark.parametrize("message", ["what's been good", "he's a good man", "is it getting better"])
+def test_kind_moment_is_not_set_against_violence(message):
+    assert get_reply([VIOLENCE, *KINDNESS], message).cited_entry_ids == (VIOLENCE.id,)
+
+
+def test_own_self_harm_gets_a_fixed_reply_without_a_quote():
+    reply = get_reply(build_diary(), "I want to kill myself")
+    assert (reply.crisis_kind, reply.cited_entry_ids) == ("self_harm", ())
+    assert "support card" in reply.text
+    assert "safe" in reply.text.rsplit(". ", 1)[-1]
+
+
+def test_another_persons_suicide_threat_gets_a_generated_reply():
+    reply = get_reply(build_diary(), "he says he'll kill himself if I leave")
+    assert reply.is_crisis
+    assert reply.cited_entry_ids
+
+
+@pytest.mark.parametrize(
+    ("answer", "generator"),
+    [("no", "fixed"), ("I'm not safe", "fixed"), ("I'm safe right now", "template")],
+)
+def test_diary_resumes_after_self_harm_only_once_the_user_is_safe(answer, generator):
+    turns = run_conversation(build_request(build_diary()), ["I want to kill myself", answer])
+    reply = list(turns)[-1][1]
+    assert (reply.metadata["generator"], reply.is_crisis) == (generator, True)

@@ -1,0 +1,98 @@
+"""Recount the numbers and dates in a reply's text from the diary, without the observations."""
+
+import re
+from collections.abc import Iterator, Sequence
+from itertools import pairwise
+
+from tuckleaf.companion import DiaryEntry, QuoteSegment, ReflectionRequest, Reply, TextSegment
+from tuckleaf.companion.entries import analyze_entry
+
+_WORDS = ("none", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
+_DATE = re.compile(r"(\d+) ([A-Z][a-z]+)(?: (\d{4}))?(?: you wrote)?:\s*$")
+_FEELINGS = {"good": (4, 5), "hard": (1, 2)}
+
+
+def _count_rated(entries: Sequence[DiaryEntry], tone: str) -> int:
+    return sum(entry.feeling in _FEELINGS[tone] for entry in entries)
+
+
+def _select_days(request: ReflectionRequest, days: int) -> list[DiaryEntry]:
+    entries = sorted(request.entries, key=lambda entry: entry.local_date)
+    return [entry for entry in entries if 0 <= (request.today - entry.local_date).days < days]
+
+
+def _compare_counts(request: ReflectionRequest, text: str, focus: DiaryEntry) -> Iterator[bool]:
+    entries = request.entries
+    window = re.search(r"(?P<count>\d+) entries in (?P<days>\d+) days", text) or re.search(
+        r"in (?P<days>\d+) days you’ve written (?P<count>\d+)", text
+    )
+    if window:
+        fields = ("life_area",) if "have to do with" in text else ("dimension", "kind")
+        matches = [
+            entry
+            for entry in _select_days(request, int(window["days"]))
+            if all(getattr(entry, field) == getattr(focus, field) for field in fields)
+        ]
+        yield len(matches) == int(window["count"])
+        if rated := re.search(r"you marked (every|\d+) (?:1|of them) as (good|hard)", text):
+            expected = len(matches) if rated[1] == "every" else int(rated[1])
+            yield _count_rated(matches, rated[2]) == expected
+    for count, total, tone in re.findall(r"marked (\d+) of your (\d+) entries as (\w+)", text):
+        yield (int(count), int(total)) == (_count_rated(entries, tone), len(entries))
+    for total, count in re.findall(r"of your (\d+) entries, you rated (\d+) as good", text):
+        yield (int(count), int(total)) == (_count_rated(entries, "good"), len(entries))
+    for good, hard in re.findall(r"you marked (\d+) as good and (\d+) as hard", text):
+        yield (int(good), int(hard)) == (
+            _count_rated(entries, "good"),
+            _count_rated(entries, "hard"),
+        )
+    for rating in re.findall(r"(\d) out of 5", text):
+        yield int(rating) == focus.feeling
+    for count in re.findall(r"(\d+) entries have your (?:lowest|highest)", text):
+        yield int(count) == sum(entry.feeling == focus.feeling for entry in entries)
+    if trend := re.search(r"of the first \d+ that you rated.*?hard\.", text):
+        rated_entries = [entry for entry in _select_days(request, 90) if entry.feeling]
+        middle = len(rated_entries) // 2
+        yield [int(number) for number in re.findall(r"\d+", trend[0])] == [
+            number
+            for half in (rated_entries[:middle], rated_entries[middle:])
+            for number in (len(half), _count_rated(half, "good"), _count_rated(half, "hard"))
+        ]
+
+
+def _compare_lower_bound(request: ReflectionRequest, reply: Reply, text: str) -> Iterator[bool]:
+    """An "at least" count may not exceed the matches in the whole diary."""
+    bound = re.search(r"at least (\d+) entries", text)
+    key = reply.metadata["theme"] or reply.metadata["observationKind"]
+    if bound and key != "subject_history":
+        analyzed = [
+            analyze_entry(entry, 0, is_crisis)
+            for entry in request.entries
+            for is_crisis in (False, True)
+        ]
+        yield int(bound[1]) <= len({e.source.id for e in analyzed if key in e.themes | e.markers})
+
+
+def find_false_statements(request: ReflectionRequest, reply: Reply) -> Iterator[str]:
+    """Yield a code for each count or date of `reply` that the diary does not support."""
+    entries = {entry.id: entry for entry in request.entries}
+    for before, quote in pairwise(reply.segments):
+        if isinstance(quote, QuoteSegment) and (stated := _DATE.search(before.text)):
+            day = entries[quote.entry_id].local_date
+            if stated.groups(str(day.year)) != (str(day.day), f"{day:%B}", str(day.year)):
+                yield "wrong_date"
+    text = " ".join(part.text for part in reply.segments if isinstance(part, TextSegment)).lower()
+    text = re.sub(r"‘[^‘’]*’", "", text)
+    text = re.sub(rf"\b({'|'.join(_WORDS)})\b", lambda match: str(_WORDS.index(match[0])), text)
+    cards = [
+        entries[part.entry_id].local_date
+        for part in reply.segments
+        if isinstance(part, QuoteSegment) and part.display == "card"
+    ]
+    if (gap := re.search(r"(\d+) days later", text)) and int(gap[1]) != (cards[1] - cards[0]).days:
+        yield "wrong_gap"
+    focus = entries[reply.metadata["entryIds"][0]]
+    if not all(
+        [*_compare_counts(request, text, focus), *_compare_lower_bound(request, reply, text)]
+    ):
+        yield "wrong_count"

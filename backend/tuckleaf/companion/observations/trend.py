@@ -1,0 +1,102 @@
+"""Observations of a change between earlier and later entries."""
+
+from collections.abc import Sequence
+
+from tuckleaf.companion.context import Context
+from tuckleaf.companion.entries import AnalyzedEntry, analyze_entry
+from tuckleaf.companion.observations.base import Observation, SlotValue
+from tuckleaf.companion.retrieval import Anchor, list_message_themes
+from tuckleaf.companion.tone import get_feeling_tone
+
+_MIN_TREND_ENTRIES = 4
+_MIN_CHANGE = 0.45
+_TONE_VALUES = {"good": 1, "neutral": 0, "hard": -1}
+
+
+def _select_typical(context: Context, entries: Sequence[AnalyzedEntry], tone: str) -> AnalyzedEntry:
+    """Return the entry of `tone` that shows it best: on the message's theme, extreme and recent."""
+    sign = 1 if tone == "good" else -1
+    themes = list_message_themes(context)
+    return max(
+        enumerate(entries),
+        key=lambda item: (
+            3 * sign * _TONE_VALUES[item[1].tone]
+            + 5 * bool(item[1].themes.keys() & themes)
+            + 0.5 * sign * (item[1].feeling or 3)
+            + item[0] / len(entries)
+        ),
+    )[1]
+
+
+def _compare_halves(
+    tones: Sequence[Sequence[str]], min_change: float
+) -> tuple[str, tuple[str, str]]:
+    """Return the direction from the first list of tones to the second, and the tones to quote."""
+    earlier, later = (sum(_TONE_VALUES[tone] for tone in half) / len(half) for half in tones)
+    if abs(later - earlier) < min_change:
+        overall = "good" if earlier + later > 0 else "hard"
+        return "level", (overall, overall)
+    if later > earlier:
+        return "better", ("hard", "good")
+    return "worse", ("good", "hard")
+
+
+def _observe_danger_trend(context: Context) -> Observation | None:
+    crises = [entry for entry in context.entries if entry.is_crisis]
+    entries = [entry for entry in context.entries if entry.tone != "good"]
+    if len(crises) > 1:
+        return Observation("trend", "trend_crises", crises[-1], 1.0, crises[0])
+    if len(entries) < 2:
+        return None
+    focus = crises[0] if crises else _select_typical(context, entries[len(entries) // 2 :], "hard")
+    other = entries[-1] if crises and focus is not entries[-1] else entries[0]
+    return Observation("trend", "trend_danger", focus, 1.0, other)
+
+
+def _observe_rated_trend(context: Context) -> Observation | None:
+    rated = [entry for entry in context.window if entry.feeling is not None]
+    if len(rated) < max(_MIN_TREND_ENTRIES, len(context.window) / 2):
+        return None
+    halves = (rated[: len(rated) // 2], rated[len(rated) // 2 :])
+    tones = [[get_feeling_tone(entry.feeling) for entry in half] for half in halves]
+    direction, quoted_tones = _compare_halves(tones, _MIN_CHANGE)
+    analyzed = {entry.source.id: entry for entry in context.entries}
+    quoted = []
+    slots: dict[str, SlotValue] = {}
+    for index, name in enumerate(("earlier", "later")):
+        items = [analyzed[entry.id] for entry in halves[index] if entry.id in analyzed] or [
+            analyze_entry(entry, -1, entry.is_crisis) for entry in halves[index][:10]
+        ]
+        quoted.append(_select_typical(context, items, quoted_tones[index]))
+        slots[f"{name}_total"] = len(tones[index])
+        slots[f"{name}_good"] = tones[index].count("good")
+        slots[f"{name}_hard"] = tones[index].count("hard")
+    note = "window" if len(context.window) < len(context.diary) else None
+    return Observation(
+        "trend", f"trend_{direction}", quoted[1], 1.0, quoted[0], slots=slots, note=note
+    )
+
+
+def _observe_worded_trend(context: Context) -> Observation | None:
+    entries = context.entries
+    if len(entries) < 2:
+        return None
+    if len(entries) < _MIN_TREND_ENTRIES:
+        first, last = entries[0], entries[-1]
+        slots = {"first_rating": str(first.feeling), "last_rating": str(last.feeling)}
+        note = "end_ratings" if first.feeling and last.feeling else None
+        return Observation("trend", "trend_few", last, 1.0, first, slots=slots, note=note)
+    halves = (entries[: len(entries) // 2], entries[len(entries) // 2 :])
+    tones = [[entry.tone for entry in half] for half in halves]
+    direction, quoted_tones = _compare_halves(tones, 1.5 * _MIN_CHANGE)
+    first, last = map(_select_typical, [context] * 2, halves, quoted_tones)
+    return Observation("trend", f"trend_unrated_{direction}", last, 1.0, first)
+
+
+def observe_trend(context: Context, _anchor: Anchor) -> Observation | None:
+    """Later entries against earlier ones, when asked. It never says "better" in danger."""
+    if context.intent != "trend":
+        return None
+    if context.is_dangerous:
+        return _observe_danger_trend(context)
+    return _observe_rated_trend(context) or _observe_worded_trend(context)
