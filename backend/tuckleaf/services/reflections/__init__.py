@@ -1,0 +1,1 @@
+"""Reflection sessions: their limits, the companion's input, and storing its replies."""
