@@ -1,10 +1,13 @@
 /** The fake companion, which quotes the diary's first entry and ends with a question. */
 import { v4 as createUuid } from 'uuid';
 
+import { deleteSession } from '../deletion';
 import HttpError from '../HttpError';
 import { isCrisisText } from './entries';
 
 const FREE_SESSION_COUNT = 5;
+const SESSION_DURATION_MS = 24 * 60 * 60 * 1000;
+const SUGGESTED_REPLIES = ['I’m not sure', 'What else do you notice?'];
 
 function startSession({ params, body, account, database }) {
   const { user } = account;
@@ -54,19 +57,48 @@ function createReply({ messageId, text }, entry) {
   };
 }
 
+function serializeReply({ account, database }, reply) {
+  return {
+    ...reply,
+    suggestedReplies: SUGGESTED_REPLIES,
+    userMessage: database.getRow(account, 'messages', reply.replyToMessageId),
+    session: database.getRow(account, 'sessions', reply.sessionId),
+    user: account.user,
+  };
+}
+
+function resumeSession({ body: { seededShareId }, account, database }, session) {
+  if (session.deleted || Date.now() >= Date.parse(session.startedAt) + SESSION_DURATION_MS) {
+    throw new HttpError(409, 'session_closed');
+  }
+  if (seededShareId) database.putRow(account, 'sessions', { ...session, seededShareId });
+}
+
 function sendMessage(context) {
   const { params, body, account, database } = context;
   const storedReply = database
     .listLiveRows(account, 'messages')
     .find((message) => message.replyToMessageId === body.messageId);
-  if (storedReply) return storedReply;
+  if (storedReply) return serializeReply(context, storedReply);
   const entry = database
     .listLiveRows(account, 'entries')
     .find(({ relationshipId }) => relationshipId === body.relationshipId);
   if (!entry) throw new HttpError(409, 'empty_diary');
-  if (!database.getRow(account, 'sessions', params.sessionId)) startSession(context);
-  storeMessage(context, { id: body.messageId, role: 'user', text: body.text });
-  return storeMessage(context, createReply(body, entry));
+  const session = database.getRow(account, 'sessions', params.sessionId);
+  if (session) resumeSession(context, session);
+  else startSession(context);
+  const citedEntryIds = body.entryId ? [body.entryId] : [];
+  storeMessage(context, { id: body.messageId, role: 'user', text: body.text, citedEntryIds });
+  return serializeReply(context, storeMessage(context, createReply(body, entry)));
 }
 
-export default [{ method: 'POST', path: '/reflections/{sessionId}/messages', handle: sendMessage }];
+function deleteReflection(context) {
+  const session = context.database.getRow(context.account, 'sessions', context.params.sessionId);
+  if (!session) throw new HttpError(404, 'not_found');
+  deleteSession(context, session);
+}
+
+export default [
+  { method: 'POST', path: '/reflections/{sessionId}/messages', handle: sendMessage },
+  { method: 'DELETE', path: '/reflections/{sessionId}', status: 204, handle: deleteReflection },
+];

@@ -10,12 +10,14 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
+import EntrySupportCard from '../../components/support/EntrySupportCard';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { selectEntryById } from '../../store/entries';
 import { selectRelationshipById } from '../../store/relationships';
 import { formatDayHeading, formatTime } from '../../utils/formatDate';
 import { getLocalDate } from '../../utils/localDate';
+import EntryReflections from '../reflection/EntryReflections';
 import ConflictChoice from './ConflictChoice';
 import EntryActions from './EntryActions';
 import LabelRows from './LabelRows';
@@ -65,7 +67,9 @@ export default function EntryDetailScreen({ navigation, route }) {
             )}
           </Card>
         )}
+        <EntrySupportCard entry={entry} />
         <LabelRows entry={entry} />
+        {relationship && <EntryReflections entry={entry} />}
         <EntryActions entry={entry} />
       </ScreenBody>
     </Screen>

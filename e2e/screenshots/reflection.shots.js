@@ -1,0 +1,90 @@
+import { partnerDiary } from '../../dev/seed/sampleDiaries.mjs';
+import { getControl, logMoment, openDiary, openEntry, signIn, tap } from '../support/actions.js';
+import { test } from '../support/fixtures.js';
+import { askWren, openReflection, spendSessions, writeToWren } from '../support/reflections.js';
+import { saveScreenshot } from '../support/saveScreenshot.js';
+
+const MESSAGES_URL = '**/reflections/*/messages';
+
+test('a conversation', async ({ page, account }) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+  await saveScreenshot(page, 'reflection-start');
+  await askWren(page, 'Should I leave?');
+  await saveScreenshot(page, 'reflection-reply');
+
+  const heldRoute = new Promise((resolve) => page.route(MESSAGES_URL, resolve, { times: 1 }));
+  await writeToWren(page, 'I keep telling myself it’s fine, and then I lie awake going over it.');
+  await saveScreenshot(page, 'reflection-typing');
+  await (await heldRoute).abort();
+  await saveScreenshot(page, 'reflection-failed');
+  await tap(page, 'Try again');
+  await getControl(page, /What else do you notice/).waitFor();
+  await saveScreenshot(page, 'reflection-second-reply');
+
+  await tap(page, 'More options');
+  await saveScreenshot(page, 'reflection-menu');
+  await tap(page, 'Past reflections');
+  await saveScreenshot(page, 'reflection-past');
+  await tap(page, 'Back');
+  await getControl(page, /^Open the entry/)
+    .first()
+    .click();
+  await saveScreenshot(page, 'reflection-linked');
+  await tap(page, /^Ask Wren about this/);
+  await saveScreenshot(page, 'reflection-resumed-from-entry');
+  await getControl(page, /^Open the entry/)
+    .first()
+    .click();
+  await tap(page, /^Delete/);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await saveScreenshot(page, 'reflection-deleted-quote');
+});
+
+test('a crisis message', async ({ page, account, context }) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+  await context.setOffline(true);
+  await saveScreenshot(page, 'reflection-offline');
+  await writeToWren(page, 'He hit me last night');
+  await saveScreenshot(page, 'reflection-offline-support');
+  await context.setOffline(false);
+  await page.getByText(/^Sending starts/).waitFor();
+  await askWren(page, 'He hit me last night');
+  await saveScreenshot(page, 'reflection-support');
+  await tap(page, 'More support');
+  await saveScreenshot(page, 'support');
+  await tap(page, /^Region/);
+  await saveScreenshot(page, 'support-regions');
+});
+
+test('no entries, and no sessions left', async ({ page, account }) => {
+  await account.addDiary({ name: 'Alexandra Featherstonehaugh-Montgomery' });
+  await spendSessions(account, 5);
+  await openReflection(page, account, 'Alexandra');
+  await saveScreenshot(page, 'reflection-empty');
+  await logMoment(page, 'Cancelled again');
+  await tap(page, 'Done');
+  await saveScreenshot(page, 'reflection-limit');
+});
+
+test.describe('in the United Kingdom', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('a crisis entry', async ({ page, account }) => {
+    await account.addDiary(partnerDiary);
+    await signIn(page, account);
+    await openDiary(page, 'Daniel');
+    await logMoment(page, 'He hit me when I got home late');
+    await saveScreenshot(page, 'support-after-save');
+    await tap(page, 'Scotland', 'radio');
+    await tap(page, 'Done');
+    await openEntry(page, 'He hit me');
+    await saveScreenshot(page, 'support-entry-detail');
+    await tap(page, /^Ask Wren about this/);
+    await saveScreenshot(page, 'reflection-from-entry');
+  });
+});

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import useAnnouncement from '../../hooks/useAnnouncement';
+import { strings } from '../../i18n';
+import { spacing } from '../../theme';
+import Button from '../Button';
+import Icon from '../Icon';
+import Row from '../Row';
+import RowGroup from '../RowGroup';
+import Typography from '../Typography';
+import { renderContact } from './ContactRow';
+import NationChoice from './NationChoice';
+import { CRISIS_KINDS, UNRESOLVED_REGION } from './supportResources';
+import useSupportRegion from './useSupportRegion';
+
+const CONTACT_COUNT = 2;
+
+function selectContacts(resources, crisisKind) {
+  if (crisisKind) return resources[crisisKind].slice(0, CONTACT_COUNT);
+  return [...new Set(CRISIS_KINDS.flatMap((kind) => resources[kind].slice(0, 1)))];
+}
+
+/** The region's helplines for `crisisKind`, or one of each kind when the kind is unknown. */
+export default function SupportCard({ crisisKind, onDismiss }) {
+  const text = strings.support;
+  const navigation = useNavigation();
+  const { region, resources, changeRegion } = useSupportRegion();
+  useAnnouncement(text.cardTitle);
+
+  return (
+    <RowGroup variant="support">
+      <View style={styles.section}>
+        <Row>
+          <Icon name="heart" color="kind" />
+          <Typography role="heading" variant="cardTitle" style={styles.title}>
+            {text.cardTitle}
+          </Typography>
+        </Row>
+        <Typography color="secondary">
+          {text.cardMessage} {text.emergency(resources.emergencyNumbers)}
+        </Typography>
+      </View>
+      {region === UNRESOLVED_REGION && crisisKind !== 'self_harm' && (
+        <NationChoice onChange={changeRegion} />
+      )}
+      {selectContacts(resources, crisisKind).map(renderContact)}
+      <View style={styles.footer}>
+        <Typography variant="caption" color="caption">
+          {text.historyNote}
+        </Typography>
+        <Row isWrapping style={styles.links}>
+          <Button
+            variant="link"
+            label={text.moreSupport}
+            onPress={() => navigation.navigate('Support')}
+          />
+          {onDismiss && <Button variant="link" label={text.dismiss} onPress={onDismiss} />}
+        </Row>
+      </View>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
+  title: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  links: { justifyContent: 'space-between', marginHorizontal: -spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import Typography from '../../components/Typography';
+import { strings } from '../../i18n';
+import { createStyleHook, radii, spacing } from '../../theme';
+import CompanionMark from './CompanionMark';
+
+const MARK_SIZE = 28;
+
+export function UserBubble({ text }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, styles.user]}>
+      <Typography selectable aria-label={strings.reflection.youSaid(text)} color="onPrimary">
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+export function CompanionBubble({ children, ...viewProps }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.companionRow} {...viewProps}>
+      <CompanionMark size={MARK_SIZE} />
+      <View style={[styles.bubble, styles.companion]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  bubble: {
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.md - 2,
+    borderRadius: radii.bubble,
+  },
+  user: {
+    alignSelf: 'flex-end',
+    maxWidth: '84%',
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: colors.primary,
+  },
+  companionRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  companion: {
+    flexShrink: 1,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    borderBottomLeftRadius: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,141 @@
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Notice from '../../components/Notice';
+import SupportCard from '../../components/support/SupportCard';
+import { useOpenSheet } from '../../context/SheetContext';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
+import useIsOnline from '../../hooks/useIsOnline';
+import { strings } from '../../i18n';
+import { spacing } from '../../theme';
+import { detectCrisis, isCrisisEntry } from '../../utils/crisis';
+import PaywallSheet from '../subscription/PaywallSheet';
+import Composer from './Composer';
+import Conversation from './Conversation';
+import EndedFooter from './EndedFooter';
+import Introduction from './Introduction';
+import OutgoingMessage from './OutgoingMessage';
+import QuoteCard from './QuoteCard';
+import SendingNotice from './SendingNotice';
+import useMessageSender from './useMessageSender';
+import useOrigin from './useOrigin';
+
+const NO_TURNS = [];
+
+/** The conversation or its introduction, above the composer. `view` is a useViewedReflection. */
+export default function ReflectionBody({ relationship, params, view, openers }) {
+  const { reflection, hasEnded } = view;
+  const { bottom } = useSafeAreaInsets();
+  const openSheet = useOpenSheet();
+  const isOnline = useIsOnline();
+  const isAtLimit = useFreeSessionsLeft() === 0 && !view.hasOpenReflection;
+  const origin = useOrigin(params);
+  const { entry, seededShareId } = origin;
+  const sender = useMessageSender({
+    relationshipId: relationship.id,
+    sessionId: reflection?.id,
+    isAtLimit,
+    onDelivered: origin.clear,
+  });
+  const turns = reflection?.turns ?? NO_TURNS;
+  const lastReply = turns.at(-1)?.reply;
+  const outgoing = hasEnded ? null : sender.outgoing;
+  const isEntrySupportDue = entry && (isAtLimit || !isOnline) && isCrisisEntry(entry);
+  const isSupportDue = Boolean(sender.crisisKind || isEntrySupportDue);
+  useAnnouncement(lastReply?.text);
+
+  function offerSubscription() {
+    if (isAtLimit && isOnline && !isSupportDue) openSheet(PaywallSheet);
+  }
+
+  const handleArrival = useEffectEvent(() => !reflection && offerSubscription());
+  useEffect(() => {
+    handleArrival();
+  }, []);
+
+  function send(text) {
+    origin.dropOpener();
+    sender.send(text, { entryId: entry?.id, seededShareId });
+  }
+
+  const originCard = (
+    <>
+      {entry && (
+        <QuoteCard
+          entryId={entry.id}
+          text={entry.text}
+          caption={strings.reflection.aboutEntry}
+          numberOfLines={3}
+        />
+      )}
+      {seededShareId && <Notice icon="people" message={strings.reflection.aboutResponses} />}
+    </>
+  );
+  const composerText = sender.text || origin.opener || '';
+  const replySuggestions = reflection && (origin.suggestions ?? lastReply.suggestedReplies);
+
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.body}
+    >
+      {reflection || outgoing || isSupportDue ? (
+        <Conversation
+          turns={turns}
+          hasOwnSupportCard={isSupportDue}
+          scrollKey={outgoing?.messageId ?? sender.crisisKind}
+        >
+          {originCard}
+          {outgoing && <OutgoingMessage sender={sender} />}
+          {isSupportDue && (
+            <SupportCard crisisKind={sender.crisisKind ?? detectCrisis(entry.text)} />
+          )}
+        </Conversation>
+      ) : (
+        <Introduction
+          name={relationship.name}
+          openers={composerText ? [] : (origin.suggestions ?? openers)}
+          onSend={send}
+        >
+          {originCard}
+        </Introduction>
+      )}
+      <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+        {hasEnded ? (
+          <EndedFooter
+            hasOpenReflection={view.hasOpenReflection}
+            onContinue={() => {
+              view.showCurrent();
+              offerSubscription();
+            }}
+          />
+        ) : (
+          <>
+            <SendingNotice isNewSession={!reflection && !sender.isSending} />
+            <Composer
+              text={composerText}
+              suggestions={(isOnline && !outgoing && !sender.isSending && replySuggestions) || []}
+              error={sender.inputError}
+              isBusy={sender.isSending}
+              onChangeText={(text) => {
+                origin.dropOpener();
+                sender.changeText(text);
+              }}
+              onSend={send}
+            />
+          </>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});

@@ -1,0 +1,26 @@
+import Typography from '../../components/Typography';
+import { strings } from '../../i18n';
+import { CompanionBubble } from './Bubbles';
+import layOutReply from './layOutReply';
+import QuoteCard from './QuoteCard';
+
+const BLANK_TEXTS = {
+  quote: strings.reflection.deletedEntryInline,
+  response: strings.reflection.deletedResponseInline,
+};
+
+function renderBlock({ type, segments }, index) {
+  if (type === 'card') {
+    const [{ entryId, text }] = segments;
+    return <QuoteCard key={index} entryId={entryId} text={text.replace(/^“|”$/g, '')} />;
+  }
+  return (
+    <Typography key={index} selectable variant={type === 'question' ? 'bodyStrong' : 'body'}>
+      {segments.map((segment) => segment.text || BLANK_TEXTS[segment.type]).join('')}
+    </Typography>
+  );
+}
+
+export default function ReplyBubble({ reply }) {
+  return <CompanionBubble>{layOutReply(reply.segments).map(renderBlock)}</CompanionBubble>;
+}

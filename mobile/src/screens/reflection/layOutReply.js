@@ -1,0 +1,52 @@
+/** Arranges a reply's segments as paragraphs, quote cards and the closing question. */
+
+/** Everything up to the start of the last sentence. */
+const EARLIER_SENTENCES = /^[\s\S]*[.!]\s+(?=[A-Z‘]|$)/;
+
+function trimParagraph(segments) {
+  return segments
+    .map((segment, index) => {
+      let { text } = segment;
+      if (index === 0) text = text.trimStart();
+      if (index === segments.length - 1) text = text.trimEnd();
+      return { ...segment, text };
+    })
+    .filter(({ type, text }) => text || type !== 'text');
+}
+
+/** Returns `[statement, question]`. Punctuation inside a quote ends no sentence. */
+function splitQuestion(segments) {
+  for (let index = segments.length - 1; index >= 0; index -= 1) {
+    const { type, text } = segments[index];
+    const earlierText = type === 'text' && EARLIER_SENTENCES.exec(text)?.[0];
+    if (earlierText) {
+      return [
+        [...segments.slice(0, index), { type, text: earlierText }],
+        [{ type, text: text.slice(earlierText.length) }, ...segments.slice(index + 1)],
+      ];
+    }
+  }
+  return [[], segments];
+}
+
+/** Returns blocks of `{type: 'paragraph' | 'question' | 'card', segments}`. */
+export default function layOutReply(segments) {
+  const blocks = [];
+  let paragraph = [];
+  const addText = (type, textSegments) =>
+    blocks.push({ type, segments: trimParagraph(textSegments) });
+
+  for (const segment of segments) {
+    if (segment.display === 'card') {
+      addText('paragraph', paragraph);
+      blocks.push({ type: 'card', segments: [segment] });
+      paragraph = [];
+    } else {
+      paragraph.push(segment);
+    }
+  }
+  const [statement, question] = splitQuestion(paragraph);
+  addText('paragraph', statement);
+  addText('question', question);
+  return blocks.filter((block) => block.segments.length > 0);
+}

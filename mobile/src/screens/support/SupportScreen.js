@@ -1,0 +1,75 @@
+import { Fragment } from 'react';
+
+import ListRow from '../../components/ListRow';
+import MenuSheet from '../../components/MenuSheet';
+import Notice from '../../components/Notice';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import ScreenBody from '../../components/ScreenBody';
+import ScreenHeader from '../../components/ScreenHeader';
+import SectionHeading from '../../components/SectionHeading';
+import { renderContact } from '../../components/support/ContactRow';
+import NationChoice from '../../components/support/NationChoice';
+import {
+  CHOOSABLE_REGIONS,
+  CRISIS_KINDS,
+  UNRESOLVED_REGION,
+} from '../../components/support/supportResources';
+import useSupportRegion from '../../components/support/useSupportRegion';
+import Typography from '../../components/Typography';
+import { useOpenSheet } from '../../context/SheetContext';
+import { strings } from '../../i18n';
+
+const text = strings.support;
+const REGION_OPTIONS = CHOOSABLE_REGIONS.map((value) => ({ value, title: text.regions[value] }));
+
+/** Every helpline of her region. It needs no account, vault or connection. */
+export default function SupportScreen() {
+  const openSheet = useOpenSheet();
+  const { region, resources, changeRegion } = useSupportRegion();
+
+  async function chooseRegion() {
+    const nextRegion = await openSheet(MenuSheet, {
+      title: text.regionTitle,
+      options: REGION_OPTIONS,
+      selectedValue: region,
+    });
+    if (nextRegion) changeRegion(nextRegion);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={text.title} subtitle={text.subtitle} />
+      <ScreenBody>
+        <Typography color="secondary">{text.intro}</Typography>
+        <RowGroup>
+          <ListRow
+            icon="location"
+            title={text.region}
+            value={text.regions[region]}
+            onPress={chooseRegion}
+          />
+        </RowGroup>
+        <Notice icon="eye-outline" message={text.historyNote} />
+        <SectionHeading>{text.emergencyHeading}</SectionHeading>
+        <RowGroup variant="support">
+          {resources.emergencyNumbers.map((address) =>
+            renderContact({ type: 'call', name: text.emergencyServices, address }),
+          )}
+          {resources.emergencyNumbers.length === 0 && <ListRow title={text.emergency([])} />}
+        </RowGroup>
+        {CRISIS_KINDS.map((kind) => (
+          <Fragment key={kind}>
+            <SectionHeading>{text.headings[kind]}</SectionHeading>
+            <RowGroup>
+              {region === UNRESOLVED_REGION && kind === 'abuse' && (
+                <NationChoice onChange={changeRegion} />
+              )}
+              {resources[kind].map(renderContact)}
+            </RowGroup>
+          </Fragment>
+        ))}
+      </ScreenBody>
+    </Screen>
+  );
+}
