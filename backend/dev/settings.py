@@ -24,6 +24,10 @@ def build_dev_settings(**overrides: object) -> Settings:
         "secret_key": "development-only-secret-key-never-deploy",
         "encryption_keys": base64.b64encode(b"development-only-encryption-key!").decode(),
         "public_base_url": f"http://localhost:{get_port()}",
+        "mail_from": "Tuckleaf <hello@example.com>",
+        # Required, but unused: `dev.mail` stands in for both.
+        "smtp_url": "smtp://smtp.invalid",
+        "redis_url": "redis://redis.invalid",
     }
     values = {name: os.environ.get(name.upper()) or value for name, value in defaults.items()}
     return Settings(**{**values, **overrides})  # type: ignore[arg-type]

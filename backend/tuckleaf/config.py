@@ -3,7 +3,7 @@
 import base64
 from typing import Annotated
 
-from pydantic import Field, SecretBytes, SecretStr, field_validator
+from pydantic import Field, FilePath, NameEmail, SecretBytes, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 ENCRYPTION_KEY_LENGTH = 32
@@ -21,6 +21,18 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     encryption_keys: Annotated[list[SecretBytes], NoDecode] = Field(min_length=1)
     public_base_url: str = Field(pattern=r"^https?://[^/\s]+")
+    companion_model_url: str | None = Field(default=None, pattern=r"^https?://[^/\s]+")
+
+    smtp_url: str = Field(pattern=r"^smtps?://[^/\s]+/?$", repr=False)
+    mail_from: NameEmail
+    redis_url: str = Field(pattern=r"^(rediss?|redis\+socket)://", repr=False)
+
+    store_app_id: str = "app.tuckleaf"
+    store_product_id: str = "tuckleaf_plus"
+    app_store_root_certificate_path: FilePath | None = None
+    app_store_accept_sandbox: bool = False
+    google_play_service_account_path: FilePath | None = None
+    google_play_api_url: str = "https://androidpublisher.googleapis.com"
 
     @field_validator("encryption_keys", mode="before")
     @classmethod

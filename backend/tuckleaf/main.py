@@ -19,24 +19,30 @@ from tuckleaf.routes import (
     auth,
     entries,
     health,
+    legal,
     live,
     reflections,
     share_pages,
     shares,
+    subscription,
     sync,
 )
 from tuckleaf.schemas.common import describe_errors
 from tuckleaf.services.live import ChangeListener
+from tuckleaf.services.subscriptions.verifiers import create_receipt_verifiers
+from tuckleaf.tasks.queue import CeleryMailQueue
 
 ROUTERS = [
     health.router,
     auth.router,
     account.router,
+    subscription.router,
     sync.router,
     entries.router,
     reflections.router,
     shares.router,
     share_pages.router,
+    legal.router,
     live.router,
 ]
 COMMON_ERRORS = describe_errors(
@@ -67,8 +73,7 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Build the API. Without `settings` it reads the environment, and fails if any is missing.
 
-    A service that development replaces with a stand-in is a keyword argument of this function,
-    kept on `app.state`.
+    A service that development replaces with a stand-in is kept on `app.state`.
     """
     settings = settings or Settings()
     add_log_filters()
@@ -85,6 +90,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = create_session_factory(settings)
     app.state.change_listener = ChangeListener(settings.database_url)
+    app.state.mail_queue = CeleryMailQueue(settings)
+    app.state.receipt_verifiers = create_receipt_verifiers(settings)
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(UnhandledErrorMiddleware)

@@ -14,6 +14,10 @@ def build_environment(database_url, **overrides):
         "SECRET_KEY": "s" * 32,
         "ENCRYPTION_KEYS": ENCRYPTION_KEY,
         "PUBLIC_BASE_URL": "https://tuckleaf.example",
+        "SMTP_URL": "smtp://smtp.invalid",
+        "MAIL_FROM": "Tuckleaf <hello@example.com>",
+        # Redis is down unless a test starts one.
+        "REDIS_URL": "redis+socket:///nonexistent/redis.sock",
         **overrides,
     }
 

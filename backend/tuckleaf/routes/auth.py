@@ -1,21 +1,28 @@
-"""Sign-up, sign-in and sign-out."""
+"""Sign-up, sign-in, sign-out and password reset."""
 
 from fastapi import APIRouter
 
 from tuckleaf.routes.dependencies import (
     AUTHENTICATION_ERRORS,
+    MAIL_UNAVAILABLE,
+    RATE_LIMITED,
+    AppMailQueue,
     AppSettings,
     ClientAddress,
     CurrentIdentity,
     Database,
 )
-from tuckleaf.schemas.account import AuthResponse, LoginRequest, SignupRequest
+from tuckleaf.schemas.account import (
+    AuthResponse,
+    LoginRequest,
+    PasswordReset,
+    ResetCodeRequest,
+    SignupRequest,
+)
 from tuckleaf.schemas.common import describe_errors
-from tuckleaf.services import credentials, sign_ins
+from tuckleaf.services import credentials, recovery, sign_ins
 
 router = APIRouter(prefix="/auth", tags=["auth"])
-
-RATE_LIMITED = "`rate_limited`. The `Retry-After` header gives the seconds to wait."
 
 
 @router.post("/signup", responses=describe_errors({409: "`email_taken`.", 429: RATE_LIMITED}))
@@ -42,3 +49,31 @@ def log_out(identity: CurrentIdentity, database: Database) -> None:
     """Revoke this sign-in, with every token that was issued for it."""
     with database.begin() as session:
         sign_ins.revoke_sign_in(session, identity.user_id, identity.sign_in_id)
+
+
+@router.post(
+    "/reset-code",
+    status_code=204,
+    responses=describe_errors({429: RATE_LIMITED, 503: MAIL_UNAVAILABLE}),
+)
+def send_reset_code(
+    body: ResetCodeRequest,
+    database: Database,
+    settings: AppSettings,
+    mail_queue: AppMailQueue,
+    address: ClientAddress,
+) -> None:
+    """Mail a code if the address is confirmed. Every address gets the same answer."""
+    recovery.send_reset_code(database, settings, mail_queue, body.email, address)
+
+
+@router.post(
+    "/reset-password",
+    status_code=204,
+    responses=describe_errors({403: "`invalid_code`.", 429: RATE_LIMITED}),
+)
+def reset_password(
+    body: PasswordReset, database: Database, settings: AppSettings, address: ClientAddress
+) -> None:
+    """Set a new password with a mailed code, and sign every device out."""
+    recovery.reset_password(database, settings, body, address)

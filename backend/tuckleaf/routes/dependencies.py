@@ -14,12 +14,15 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from tuckleaf.config import Settings
 from tuckleaf.database import SessionFactory
 from tuckleaf.schemas.common import describe_errors
+from tuckleaf.services.code_mail import MailQueue
 from tuckleaf.services.sign_ins import Identity, authenticate_token
 
 RENEWED_TOKEN_HEADER = "X-Renewed-Token"  # noqa: S105 (a header name)
 AUTHENTICATION_ERRORS = describe_errors(
     {401: "`unauthorized`: the token is missing, expired or revoked. `account_deleted`."}
 )
+RATE_LIMITED = "`rate_limited`. The `Retry-After` header gives the seconds to wait."
+MAIL_UNAVAILABLE = "`mail_unavailable`: no code will arrive. `database_unavailable`."
 
 bearer_scheme = HTTPBearer(
     auto_error=False,
@@ -38,12 +41,18 @@ async def get_database(connection: HTTPConnection) -> SessionFactory:
     return database
 
 
+async def get_mail_queue(connection: HTTPConnection) -> MailQueue:
+    mail_queue: MailQueue = connection.app.state.mail_queue
+    return mail_queue
+
+
 async def get_client_address(connection: HTTPConnection) -> str:
     return connection.client.host if connection.client else ""
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
 Database = Annotated[SessionFactory, Depends(get_database)]
+AppMailQueue = Annotated[MailQueue, Depends(get_mail_queue)]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 
 

@@ -1,5 +1,6 @@
 """Bodies of the sign-up, sign-in and account routes."""
 
+import unicodedata
 from datetime import date
 from functools import cache
 from typing import Annotated
@@ -25,6 +26,12 @@ def normalize_email(email: object) -> object:
     return email.strip().lower() if isinstance(email, str) else email
 
 
+def normalize_code(code: str) -> str:
+    """Keep the digits of a typed or pasted code, from any script, as ASCII."""
+    return "".join(str(unicodedata.decimal(digit)) for digit in code if digit.isdecimal())
+
+
+Code = Annotated[str, Field(min_length=1, max_length=64), AfterValidator(normalize_code)]
 Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
 Password = Annotated[StorableText, Field(min_length=1, max_length=1024)]
 NewPassword = Annotated[StorableText, Field(min_length=8, max_length=1024)]
@@ -47,6 +54,27 @@ class PasswordCheck(ApiModel):
     password: Password
 
 
+class PasswordChange(PasswordCheck):
+    new_password: NewPassword
+
+
+class EmailCodeRequest(PasswordCheck):
+    email: Email
+
+
+class EmailConfirmation(ApiModel):
+    code: Code
+
+
+class ResetCodeRequest(ApiModel):
+    email: Email
+
+
+class PasswordReset(ResetCodeRequest):
+    code: Code
+    password: NewPassword
+
+
 class AccountUpdate(ApiModel):
     """An omitted or null field keeps its value."""
 
@@ -64,6 +92,18 @@ class Account(ApiModel):
     app_lock: bool
     time_zone: str
     created_at: UtcTime
+
+
+class SignInSummary(ApiModel):
+    id: UUID
+    device_name: str | None
+    is_current: bool
+    created_at: UtcTime
+    last_used_at: UtcTime
+
+
+class SignInList(ApiModel):
+    sign_ins: list[SignInSummary]
 
 
 class AuthResponse(ApiModel):

@@ -21,6 +21,10 @@ LOGIN_FAILURES_PER_ADDRESS = RateLimit("login_address", 300, timedelta(minutes=1
 LOGIN_FAILURES_PER_EMAIL = RateLimit("login_email", 10, timedelta(minutes=15))
 
 
+def build_email_taken_error() -> ApiError:
+    return ApiError(409, "email_taken", "An account with this email already exists.")
+
+
 def sign_up(
     database: SessionFactory, settings: Settings, request: SignupRequest, client_address: str
 ) -> AuthResponse:
@@ -40,7 +44,7 @@ def sign_up(
     with database.begin() as session:
         user = session.scalar(statement)
         if user is None:
-            raise ApiError(409, "email_taken", "An account with this email already exists.")
+            raise build_email_taken_error()
         token = create_sign_in(session, settings, user.id, request.device_name)
         return AuthResponse(token=token, user=build_account(user))
 

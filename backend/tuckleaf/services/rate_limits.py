@@ -7,6 +7,7 @@ from datetime import timedelta
 
 from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
 
 from tuckleaf.clock import get_current_time
 from tuckleaf.config import Settings
@@ -19,8 +20,8 @@ from tuckleaf.models import RateLimitCounter
 class RateLimit:
     """Allows `max_attempt_count` attempts per `window` to each subject, such as an email.
 
-    The methods commit on their own, so that a failed request still counts. Call them outside
-    any open session: holding two pooled connections at once can exhaust the pool.
+    Recording and refunding commit on their own, so that a failed request still counts. Call them
+    outside any open session: holding two pooled connections at once can exhaust the pool.
     """
 
     name: str
@@ -64,6 +65,11 @@ class RateLimit:
                 update(counter).where(is_subject).values(attempt_count=counter.attempt_count - 1)
             )
             session.execute(delete(counter).where(is_subject, counter.attempt_count <= 0))
+
+    def clear_attempts(self, session: Session, settings: Settings, subject: str) -> None:
+        """Delete the counter of `subject`, as part of the caller's transaction."""
+        key_hash = self._hash_key(settings, subject)
+        session.execute(delete(RateLimitCounter).filter_by(key_hash=key_hash))
 
     def _hash_key(self, settings: Settings, subject: str) -> bytes:
         secret_key = settings.secret_key.get_secret_value().encode()

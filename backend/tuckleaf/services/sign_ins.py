@@ -1,7 +1,7 @@
 """Sign-ins and their tokens: JWTs that name a database row, so that they can be revoked."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -11,7 +11,9 @@ from sqlalchemy.orm import Session
 from tuckleaf.clock import get_current_time
 from tuckleaf.config import Settings
 from tuckleaf.database import SessionFactory
+from tuckleaf.errors import ApiError
 from tuckleaf.models import SignIn
+from tuckleaf.schemas.account import SignInSummary
 from tuckleaf.services.changes import notify_devices
 from tuckleaf.services.users import build_authentication_error
 
@@ -51,6 +53,40 @@ def create_sign_in(
 def revoke_sign_in(session: Session, user_id: UUID, sign_in_id: UUID) -> None:
     session.execute(delete(SignIn).where(SignIn.user_id == user_id, SignIn.id == sign_in_id))
     notify_devices(session, user_id)
+
+
+def revoke_sign_ins(session: Session, user_id: UUID, kept_sign_in_id: UUID | None = None) -> None:
+    """Sign every device out, except the one of `kept_sign_in_id`."""
+    session.execute(delete(SignIn).where(SignIn.user_id == user_id, SignIn.id != kept_sign_in_id))
+    notify_devices(session, user_id)
+
+
+def require_sign_in(session: Session, user_id: UUID, sign_in_id: UUID) -> None:
+    if not session.scalar(select(SignIn.id).filter_by(user_id=user_id, id=sign_in_id)):
+        raise ApiError(404, "not_found", "No such sign-in.")
+
+
+def get_sign_in_cutoff() -> datetime:
+    """Return the `last_used_at` before which every token of a sign-in has expired."""
+    return get_current_time() - TOKEN_LIFETIME - LAST_USED_RESOLUTION
+
+
+def list_sign_ins(session: Session, identity: Identity) -> list[SignInSummary]:
+    sign_ins = session.scalars(
+        select(SignIn)
+        .where(SignIn.user_id == identity.user_id, SignIn.last_used_at >= get_sign_in_cutoff())
+        .order_by(SignIn.id != identity.sign_in_id, SignIn.last_used_at.desc())
+    )
+    return [
+        SignInSummary(
+            id=sign_in.id,
+            device_name=sign_in.device_name,
+            is_current=sign_in.id == identity.sign_in_id,
+            created_at=sign_in.created_at,
+            last_used_at=sign_in.last_used_at,
+        )
+        for sign_in in sign_ins
+    ]
 
 
 def authenticate_token(database: SessionFactory, settings: Settings, token: str) -> Identity:

@@ -1,0 +1,1 @@
+"""Background jobs. The API publishes through `queue`, and Celery runs `worker`."""
