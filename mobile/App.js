@@ -7,6 +7,8 @@ import { Provider as StoreProvider } from 'react-redux';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import SessionGate from './src/navigation/SessionGate';
+import ErrorBoundary from './src/screens/startup/ErrorBoundary';
+import useDevicePrivacy from './src/screens/startup/useDevicePrivacy';
 import createAppStore from './src/store/createAppStore';
 
 /** `services` holds the device adapters: see src/services/createServices.js. */
@@ -18,6 +20,7 @@ export default function App({ services }) {
     },
     [stop],
   );
+  useDevicePrivacy(services);
 
   return (
     <ServicesContext value={services}>
@@ -26,7 +29,9 @@ export default function App({ services }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <AppearanceProvider>
-                <SessionGate />
+                <ErrorBoundary>
+                  <SessionGate />
+                </ErrorBoundary>
               </AppearanceProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

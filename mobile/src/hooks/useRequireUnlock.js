@@ -1,3 +1,10 @@
+import { useCallback } from 'react';
+import { useStore } from 'react-redux';
+
+import { requireUnlock } from '../store/lock';
+
+/** Returns a function that resolves to whether she unlocked again, or to true with the lock off. */
 export default function useRequireUnlock() {
-  return async () => true;
+  const store = useStore();
+  return useCallback(() => requireUnlock(store), [store]);
 }

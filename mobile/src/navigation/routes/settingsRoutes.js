@@ -1,1 +1,3 @@
-export default {};
+import PinSetupScreen from '../../screens/lock/PinSetupScreen';
+
+export default { PinSetup: PinSetupScreen };

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectChallenge, selectIsInForeground } from '../../store/lock';
+import LoadingScreen from '../startup/LoadingScreen';
+import LockScreen from './LockScreen';
+
+/**
+ * Covers `children` with the lock screen, or with the app's icon while the app is not in front.
+ * They stay mounted, so she returns to the same screen and the same half-typed text.
+ */
+export default function LockGate({ children }) {
+  const challenge = useSelector(selectChallenge);
+  const isInForeground = useSelector(selectIsInForeground);
+  const isCovered = challenge !== null || !isInForeground;
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={[styles.content, isCovered && styles.hidden]}
+      >
+        {children}
+      </View>
+      {isCovered && (
+        <View aria-modal style={StyleSheet.absoluteFill}>
+          {challenge ? <LockScreen key={challenge.id} challenge={challenge} /> : <LoadingScreen />}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { describeError, strings } from '../../i18n';
+import { setPin } from '../../store/lock';
+import PinPad from './PinPad';
+
+const text = strings.lock;
+
+/** Takes a new PIN twice, stores it, and calls `onSaved`. */
+export default function NewPinForm({ title, onSaved }) {
+  const dispatch = useDispatch();
+  const [firstDigits, setFirstDigits] = useState(null);
+  const [error, setError] = useState(null);
+
+  async function submitDigits(digits) {
+    setError(null);
+    if (firstDigits === null) {
+      setFirstDigits(digits);
+      return;
+    }
+    const restart = (message) => {
+      setFirstDigits(null);
+      setError(message);
+    };
+    if (digits !== firstDigits) restart(text.pinMismatch);
+    else await dispatch(setPin(digits)).then(onSaved, (cause) => restart(describeError(cause)));
+  }
+
+  return (
+    <PinPad
+      title={firstDigits ? text.repeatPin : title}
+      hint={firstDigits ? text.repeatPinHint : text.choosePinHint}
+      error={error}
+      onComplete={submitDigits}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useServices } from '../../context/ServicesContext';
+import useRunAction from '../../hooks/useRunAction';
+import { strings } from '../../i18n';
+import { enableDeviceLock } from '../../store/lock';
+
+/**
+ * Returns a function that turns the lock on once the phone's own check has passed, which shows that
+ * she can get back in. A phone without a passcode leads to choosing a PIN instead.
+ */
+export default function useEnableLock() {
+  const navigation = useNavigation();
+  const { biometrics } = useServices();
+  const runAction = useRunAction();
+  return async () => {
+    if (!(await biometrics.isAvailable())) navigation.navigate('PinSetup');
+    else if (await biometrics.authenticate(strings.lock.confirmTitle)) {
+      await runAction(enableDeviceLock(), strings.lock.enabledToast);
+    }
+  };
+}

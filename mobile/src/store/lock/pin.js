@@ -1,0 +1,28 @@
+/** How a PIN is stored, and what wrong tries cost. */
+
+export const PIN_LENGTH = 6;
+
+/** From here on only the account password unlocks, so moving the phone's clock gains few tries. */
+export const MAX_FAILURE_COUNT = 10;
+
+const DELAY_SECONDS_BY_FAILURE_COUNT = { 5: 30, 6: 60, 7: 300, 8: 900, 9: 3600 };
+
+export const NO_FAILURES = { failureCount: 0, retryAt: 0 };
+
+export function addFailure(record) {
+  const failureCount = record.failureCount + 1;
+  const delaySeconds = DELAY_SECONDS_BY_FAILURE_COUNT[failureCount];
+  return { failureCount, retryAt: delaySeconds ? Date.now() + delaySeconds * 1000 : 0 };
+}
+
+export const canTryPin = ({ failureCount, retryAt }) =>
+  failureCount < MAX_FAILURE_COUNT && Date.now() >= retryAt;
+
+export async function hashPin(services, digits) {
+  const salt = await services.cipher.generateKey();
+  return { salt, hash: await services.computeSha256(salt + digits) };
+}
+
+export async function isMatchingPin(services, { salt, hash }, digits) {
+  return (await services.computeSha256(salt + digits)) === hash;
+}
