@@ -12,8 +12,12 @@ export const MIN_PATTERN_COUNT = 3;
 
 const crisisFlagsByEntry = new WeakMap();
 
-/** Phrase matching costs more than all the counting, so it runs once per version of an entry. */
+/**
+ * Phrase matching costs more than all the counting. The server has already run it on the text of a
+ * `done` entry, and for any other it runs once per version.
+ */
 function getCrisisFlag(entry) {
+  if (entry.classStatus === 'done') return Boolean(entry.isCrisis);
   if (!crisisFlagsByEntry.has(entry)) crisisFlagsByEntry.set(entry, isCrisisEntry(entry));
   return crisisFlagsByEntry.get(entry);
 }

@@ -68,3 +68,12 @@ test('entries from both sides of the date line group by their own date', async (
   const summary = summarizeWindow(phone.select(selectDiaryEntries, diaryId), '2026-03-10', 30);
   expect(summary.dayCounts).toEqual({ good: 0, mixed: 1, hard: 1 });
 });
+
+test('a crisis entry counts both before and after its classification', async () => {
+  await phone.setOnline(false);
+  const crisisId = await phone.addEntry(phone.diaryId, 'He hit me');
+  expect(summarize().hasCrisis).toBe(true);
+  await phone.setOnline(true);
+  expect(phone.getEntry(crisisId).classStatus).toBe('done');
+  expect(summarize().hasCrisis).toBe(true);
+});

@@ -40,7 +40,7 @@ describe('the trend', () => {
     ]);
   });
 
-  test.each([{ isCrisis: true }, { text: 'He hit me' }])(
+  test.each([{ isCrisis: true }, { text: 'He hit me', classStatus: 'pending' }])(
     'is never an improvement while the window holds %j',
     (crisisFields) => {
       const summary = summarize([
