@@ -1,17 +1,23 @@
 import { useSelector } from 'react-redux';
 
+import DayLegend from '../../components/DayLegend';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
+import PendingSupportNotice from '../../components/support/PendingSupportNotice';
 import TabHeader from '../../components/TabHeader';
 import useActiveRelationships from '../../hooks/useActiveRelationships';
 import { strings } from '../../i18n';
-import { selectOrphanedEntries } from '../../store/entries';
+import { selectDiaryEntries, selectOrphanedEntries } from '../../store/entries';
 import { selectRelationships } from '../../store/relationships';
 import { selectSyncStatus } from '../../store/sync';
+import RecoveryOffer from '../account/RecoveryOffer';
+import LockButton from '../lock/LockButton';
+import LockOffer, { selectIsLockOffered } from '../lock/LockOffer';
+import UnreadResponsesBanner from '../shares/UnreadResponsesBanner';
 import BackupStatus from './BackupStatus';
 import RelationshipCard from './RelationshipCard';
 import RestoreProgress from './RestoreProgress';
@@ -29,15 +35,22 @@ export default function RelationshipsScreen({ navigation }) {
   const archivedCount = useSelector(selectRelationships).length - relationships.length;
   const orphanCount = useSelector(selectOrphanedEntries).length;
   const hasSynced = useSelector((state) => Boolean(selectSyncStatus(state).lastSyncedAt));
+  const hasEntries = useSelector((state) =>
+    relationships.some(({ id }) => selectDiaryEntries(state, id).length > 0),
+  );
+  const isLockOffered = useSelector(selectIsLockOffered);
   const addPerson = () => navigation.navigate('RelationshipEdit');
 
   return (
     <Screen>
       <TabHeader title={text.title} detail={<BackupStatus />}>
+        <LockButton />
         <IconButton icon="add" label={text.newDiary} onPress={addPerson} />
       </TabHeader>
       <ScreenBody>
+        <PendingSupportNotice />
         <RestoreProgress />
+        <UnreadResponsesBanner />
         {orphanCount > 0 && (
           <RowGroup variant="accent">
             <ListRow
@@ -58,6 +71,9 @@ export default function RelationshipsScreen({ navigation }) {
         {relationships.map((relationship) => (
           <RelationshipCard key={relationship.id} relationship={relationship} />
         ))}
+        {hasEntries && <DayLegend />}
+        <LockOffer />
+        {hasEntries && !isLockOffered && <RecoveryOffer />}
         {archivedCount > 0 && (
           <RowGroup>
             <ListRow
