@@ -1,10 +1,34 @@
+import { addDays } from 'date-fns';
+
 import { partnerDiary } from '../../dev/seed/sampleDiaries.mjs';
-import { getControl, logMoment, openDiary, openEntry, signIn, tap } from '../support/actions.js';
+import {
+  fillField,
+  getControl,
+  logMoment,
+  openDiary,
+  openEntry,
+  signIn,
+  tap,
+} from '../support/actions.js';
 import { test } from '../support/fixtures.js';
-import { askWren, openReflection, spendSessions, writeToWren } from '../support/reflections.js';
+import {
+  askWren,
+  dismissSheet,
+  openReflection,
+  spendSessions,
+  writeToWren,
+} from '../support/reflections.js';
 import { saveScreenshot } from '../support/saveScreenshot.js';
 
 const MESSAGES_URL = '**/reflections/*/messages';
+
+async function deleteQuotedEntry(page) {
+  await getControl(page, /^Open the entry/)
+    .first()
+    .click();
+  await tap(page, 'Delete entry');
+  await tap(page, 'Delete');
+}
 
 test('a conversation', async ({ page, account }) => {
   await account.addDiary(partnerDiary);
@@ -33,14 +57,7 @@ test('a conversation', async ({ page, account }) => {
   await saveScreenshot(page, 'reflection-linked');
   await tap(page, /^Ask Wren about this/);
   await saveScreenshot(page, 'reflection-resumed-from-entry');
-  await getControl(page, /^Open the entry/)
-    .first()
-    .click();
-  await tap(page, /^Delete/);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Delete/ })
-    .click();
+  await deleteQuotedEntry(page);
   await saveScreenshot(page, 'reflection-deleted-quote');
 });
 
@@ -61,14 +78,32 @@ test('a crisis message', async ({ page, account, context }) => {
   await saveScreenshot(page, 'support-regions');
 });
 
-test('no entries, and no sessions left', async ({ page, account }) => {
-  await account.addDiary({ name: 'Alexandra Featherstonehaugh-Montgomery' });
+test('no sessions left, and no entries', async ({ page, account }) => {
+  const entries = [{ text: 'Cancelled again' }];
+  await account.addDiary({ name: 'Alexandra Featherstonehaugh-Montgomery', entries });
   await spendSessions(account, 5);
-  await openReflection(page, account, 'Alexandra');
-  await saveScreenshot(page, 'reflection-empty');
-  await logMoment(page, 'Cancelled again');
-  await tap(page, 'Done');
+  await signIn(page, account);
+  await openDiary(page, 'Alexandra');
+  await openEntry(page, 'Cancelled again');
+  await tap(page, /^Ask Wren about this/);
+  await saveScreenshot(page, 'reflection-paywall');
+  await dismissSheet(page);
   await saveScreenshot(page, 'reflection-limit');
+  await deleteQuotedEntry(page);
+  await saveScreenshot(page, 'reflection-empty');
+});
+
+test('an ended reflection', async ({ page, account }) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+  await askWren(page, 'What’s been good?');
+  await page.clock.setFixedTime(addDays(new Date(), 2));
+  await fillField(page, 'Write to Wren', 'And');
+  await saveScreenshot(page, 'reflection-ended');
+  await tap(page, 'Start a new reflection');
+  await fillField(page, 'Write to Wren', 'It keeps going round in my head. '.repeat(62));
+  await tap(page, 'Send');
+  await saveScreenshot(page, 'reflection-too-long');
 });
 
 test.describe('in the United Kingdom', () => {

@@ -9,7 +9,7 @@ import Icon from '../Icon';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import Typography from '../Typography';
-import { renderContact } from './ContactRow';
+import { renderContacts } from './renderContacts';
 import NationChoice from './NationChoice';
 import { CRISIS_KINDS, UNRESOLVED_REGION } from './supportResources';
 import useSupportRegion from './useSupportRegion';
@@ -44,7 +44,7 @@ export default function SupportCard({ crisisKind, onDismiss }) {
       {region === UNRESOLVED_REGION && crisisKind !== 'self_harm' && (
         <NationChoice onChange={changeRegion} />
       )}
-      {selectContacts(resources, crisisKind).map(renderContact)}
+      {renderContacts(selectContacts(resources, crisisKind))}
       <View style={styles.footer}>
         <Typography variant="caption" color="caption">
           {text.historyNote}

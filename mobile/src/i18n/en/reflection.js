@@ -22,9 +22,9 @@ export default {
   offline: 'Reflection needs a connection; your entries are safe.',
 
   openers: {
-    diary: ['What do you notice?', 'Am I overreacting?', 'What’s been good?', 'Is it changing?'],
-    newDiary: ['What do you notice?', 'Am I overreacting?', 'I don’t know how I feel'],
-    entry: ['What do you notice about this?', 'Has this happened before?', 'Am I overreacting?'],
+    diary: ['What do you notice?', 'What keeps coming up?', 'What’s been good?', 'Is it changing?'],
+    gentle: ['What do you notice?', 'Something is bothering me', 'I don’t know how I feel'],
+    entry: ['What do you notice about this?', 'Has this happened before?'],
     share: ['What did my friends say?', 'Where do my friends disagree?'],
   },
   aboutEntry: 'About this entry',

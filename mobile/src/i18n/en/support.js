@@ -17,8 +17,10 @@ export default {
   dismiss: 'Dismiss',
 
   call: (name, number) => `Call ${name}, ${number}`,
-  text: (name, number) => `Text ${name}, ${number}`,
+  text: (name, number, keyword) => `Text ${name}, ${keyword ? `${keyword} to ` : ''}${number}`,
   visit: (name, site) => `Open ${name}, ${site}`,
+  textTitle: (keyword) => (keyword ? `Text ${keyword}` : 'Send a text'),
+  websiteTitle: 'Website',
   textDetail: (number, keyword) => (keyword ? `Text ${keyword} to ${number}` : `Text ${number}`),
 
   region: 'Region',

@@ -38,6 +38,7 @@ export default function Composer({ text, suggestions, error, isBusy, onChangeTex
       <View style={styles.box}>
         <TextInput
           multiline
+          numberOfLines={text ? undefined : 1}
           aria-label={strings.reflection.composerLabel}
           placeholder={strings.reflection.composerLabel}
           placeholderTextColor={colors.caption}

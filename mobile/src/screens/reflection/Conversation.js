@@ -38,22 +38,26 @@ function SupportLink() {
 
 /**
  * The turns of one reflection, then `children`. The list is inverted, so its end stays in view when
- * the keyboard opens. Only the latest crisis turn has the whole support card.
+ * the keyboard opens. Only the latest crisis turn has the whole support card. A change of
+ * `scrollKey` scrolls to the end.
  */
 export default function Conversation({ turns, hasOwnSupportCard, scrollKey, children }) {
   const listRef = useRef(null);
   const listHeight = useRef(0);
   const rows = useMemo(() => listRows(turns), [turns]);
+  const revealedTurnId = useRef(turns.at(-1)?.message.id);
   const supportRow = hasOwnSupportCard ? null : rows.find((row) => row.crisisKind);
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    if (scrollKey) listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
 
-  /** A turn that is taller than the list is read from its start, not from its end. */
+  /** A new turn that is taller than the list is read from its start, not from its end. */
   function revealTurnStart({ nativeEvent: { layout } }) {
+    if (revealedTurnId.current === rows[0].message.id) return;
+    revealedTurnId.current = rows[0].message.id;
     const overflow = layout.height + spacing.md - listHeight.current;
-    if (overflow > 0 && !scrollKey) listRef.current.scrollToOffset({ offset: overflow });
+    if (overflow > 0) listRef.current.scrollToOffset({ offset: overflow });
   }
 
   const renderRow = ({ item: row, index }) => (

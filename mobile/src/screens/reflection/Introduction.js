@@ -1,14 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
+import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
+import { selectDiaryReflections } from '../../store/reflections';
 import { spacing } from '../../theme';
 
 /** The start of a new reflection: what Wren does, `children`, and openers that send with a tap. */
-export default function Introduction({ name, openers, onSend, children }) {
+export default function Introduction({ relationship, openers, onSend, children }) {
+  const { id: relationshipId, name } = relationship;
+  const navigation = useNavigation();
+  const reflections = useSelector((state) => selectDiaryReflections(state, relationshipId));
+
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -35,6 +43,14 @@ export default function Introduction({ name, openers, onSend, children }) {
             />
           ))}
         </RowGroup>
+      )}
+      {reflections.length > 0 && (
+        <Button
+          variant="link"
+          icon="time-outline"
+          label={strings.reflection.pastTitle}
+          onPress={() => navigation.navigate('PastReflections', { relationshipId })}
+        />
       )}
     </ScrollView>
   );

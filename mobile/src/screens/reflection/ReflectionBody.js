@@ -98,7 +98,7 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
         </Conversation>
       ) : (
         <Introduction
-          name={relationship.name}
+          relationship={relationship}
           openers={composerText ? [] : (origin.suggestions ?? openers)}
           onSend={send}
         >

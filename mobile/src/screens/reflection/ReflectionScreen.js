@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import EmptyState from '../../components/EmptyState';
@@ -13,18 +14,25 @@ import useViewedReflection from './useViewedReflection';
 
 const MIN_ENTRY_COUNT_FOR_TRENDS = 4;
 
+/** Questions about trends or good times suit neither a new diary nor one that records danger. */
+function chooseOpeners(entries) {
+  const { diary, gentle } = strings.reflection.openers;
+  const isNew = entries.length < MIN_ENTRY_COUNT_FOR_TRENDS;
+  return isNew || entries.some((entry) => entry.isCrisis) ? gentle : diary;
+}
+
 /** Route params: `{relationshipId, sessionId?, entryId?, seededShareId?, opener?}`. */
 function ReflectionScreen({ route: { params }, relationship }) {
   const text = strings.reflection;
   const openQuickLog = useOpenQuickLog();
   const view = useViewedReflection(relationship.id, params.sessionId);
-  const entryCount = useSelector((state) => selectDiaryEntries(state, relationship.id).length);
-  const isNewDiary = entryCount < MIN_ENTRY_COUNT_FOR_TRENDS;
+  const entries = useSelector((state) => selectDiaryEntries(state, relationship.id));
+  const openers = useMemo(() => chooseOpeners(entries), [entries]);
 
   return (
     <Screen>
       <ReflectionHeader relationship={relationship} reflection={view.reflection} />
-      {entryCount === 0 && !view.reflection ? (
+      {entries.length === 0 && !view.reflection ? (
         <ScreenBody>
           <EmptyState
             icon="sparkles"
@@ -40,7 +48,7 @@ function ReflectionScreen({ route: { params }, relationship }) {
           relationship={relationship}
           params={params}
           view={view}
-          openers={isNewDiary ? text.openers.newDiary : text.openers.diary}
+          openers={openers}
         />
       )}
     </Screen>

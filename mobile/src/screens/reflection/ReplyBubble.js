@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { CompanionBubble } from './Bubbles';
@@ -21,6 +23,8 @@ function renderBlock({ type, segments }, index) {
   );
 }
 
-export default function ReplyBubble({ reply }) {
+function ReplyBubble({ reply }) {
   return <CompanionBubble>{layOutReply(reply.segments).map(renderBlock)}</CompanionBubble>;
 }
+
+export default memo(ReplyBubble);

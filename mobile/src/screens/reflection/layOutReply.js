@@ -3,6 +3,16 @@
 /** Everything up to the start of the last sentence. */
 const EARLIER_SENTENCES = /^[\s\S]*[.!]\s+(?=[A-Z‘]|$)/;
 
+/** A sentence that only dates the next card, which shows its date itself. */
+const DATE_LEAD_IN = /(^|[.!]\s)\s*On \d{1,2} [A-Z][a-z]+( \d{4})?:\s*$/;
+
+const removeDateLeadIn = (segments) =>
+  segments.map((segment, index) =>
+    index === segments.length - 1 && segment.type === 'text'
+      ? { ...segment, text: segment.text.replace(DATE_LEAD_IN, '$1') }
+      : segment,
+  );
+
 function trimParagraph(segments) {
   return segments
     .map((segment, index) => {
@@ -38,7 +48,7 @@ export default function layOutReply(segments) {
 
   for (const segment of segments) {
     if (segment.display === 'card') {
-      addText('paragraph', paragraph);
+      addText('paragraph', removeDateLeadIn(paragraph));
       blocks.push({ type: 'card', segments: [segment] });
       paragraph = [];
     } else {

@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeading from '../../components/SectionHeading';
-import { renderContact } from '../../components/support/ContactRow';
+import { renderContacts } from '../../components/support/renderContacts';
 import NationChoice from '../../components/support/NationChoice';
 import {
   CHOOSABLE_REGIONS,
@@ -22,6 +22,8 @@ import { strings } from '../../i18n';
 
 const text = strings.support;
 const REGION_OPTIONS = CHOOSABLE_REGIONS.map((value) => ({ value, title: text.regions[value] }));
+
+const toEmergencyContact = (address) => ({ type: 'call', name: text.emergencyServices, address });
 
 /** Every helpline of her region. It needs no account, vault or connection. */
 export default function SupportScreen() {
@@ -53,9 +55,7 @@ export default function SupportScreen() {
         <Notice icon="eye-outline" message={text.historyNote} />
         <SectionHeading>{text.emergencyHeading}</SectionHeading>
         <RowGroup variant="support">
-          {resources.emergencyNumbers.map((address) =>
-            renderContact({ type: 'call', name: text.emergencyServices, address }),
-          )}
+          {renderContacts(resources.emergencyNumbers.map(toEmergencyContact))}
           {resources.emergencyNumbers.length === 0 && <ListRow title={text.emergency([])} />}
         </RowGroup>
         {CRISIS_KINDS.map((kind) => (
@@ -65,7 +65,7 @@ export default function SupportScreen() {
               {region === UNRESOLVED_REGION && kind === 'abuse' && (
                 <NationChoice onChange={changeRegion} />
               )}
-              {resources[kind].map(renderContact)}
+              {renderContacts(resources[kind])}
             </RowGroup>
           </Fragment>
         ))}
