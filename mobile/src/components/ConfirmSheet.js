@@ -3,14 +3,20 @@ import Button from './Button';
 import Sheet from './Sheet';
 import Typography from './Typography';
 
-/** Asks a yes-or-no question, and closes with true when she confirms. */
+/**
+ * Asks a yes-or-no question, and closes with true when she confirms, unless `onConfirm` handles
+ * that. Children follow the message.
+ */
 export default function ConfirmSheet({
   title,
   message,
   confirmLabel,
   cancelLabel = strings.common.cancel,
   isDestructive = false,
+  isBusy = false,
   onClose,
+  onConfirm = () => onClose(true),
+  children,
 }) {
   return (
     <Sheet
@@ -21,13 +27,15 @@ export default function ConfirmSheet({
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            onPress={() => onClose(true)}
+            isBusy={isBusy}
+            onPress={onConfirm}
           />
           <Button variant="secondary" label={cancelLabel} onPress={onClose} />
         </>
       }
     >
       <Typography color="secondary">{message}</Typography>
+      {children}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
@@ -7,13 +7,21 @@ import TextField from '../../components/TextField';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
+import { selectActiveShareIdsByDiary } from '../../store/shares';
 import { foldText } from '../../utils/searchText';
+import ActiveShareWarning from '../shares/ActiveShareWarning';
+import useShareRevocation from '../shares/useShareRevocation';
 
 const text = strings.relationships;
 
 /** Closes with true once she has typed the person's name and confirmed. */
 export default function DeleteDiarySheet({ relationship, onClose }) {
   const entryCount = useSelector((state) => selectDiaryEntries(state, relationship.id).length);
+  const shareIds = useSelector(
+    (state) => selectActiveShareIdsByDiary(state, relationship.id),
+    shallowEqual,
+  );
+  const revocation = useShareRevocation(shareIds, () => onClose(true));
   const [typedName, setTypedName] = useState('');
   const isNameMatched = foldText(typedName.trim()) === foldText(relationship.name);
 
@@ -26,11 +34,16 @@ export default function DeleteDiarySheet({ relationship, onClose }) {
           variant="danger"
           label={text.deleteForever}
           disabled={!isNameMatched}
-          onPress={() => onClose(true)}
+          isBusy={revocation.isRevoking}
+          onPress={revocation.confirmDeletion}
         />
       }
     >
       <Typography color="secondary">{text.deleteMessage(entryCount)}</Typography>
+      <ActiveShareWarning
+        revocation={revocation}
+        formatWarning={strings.shares.deletion.diaryWarning}
+      />
       <TextField
         label={text.deleteConfirmation}
         hint={text.deleteHint(relationship.name)}

@@ -1,0 +1,93 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import Notice from '../../components/Notice';
+import Pill from '../../components/Pill';
+import Screen from '../../components/Screen';
+import ScreenFooter from '../../components/ScreenFooter';
+import ScreenHeader from '../../components/ScreenHeader';
+import Typography from '../../components/Typography';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useOpenSheet } from '../../context/SheetContext';
+import useIsOnline from '../../hooks/useIsOnline';
+import { strings } from '../../i18n';
+import { spacing } from '../../theme';
+import SnapshotList from '../shares/snapshot/SnapshotList';
+import HiddenWordsSheet from './HiddenWordsSheet';
+import OfflineNotice from './OfflineNotice';
+import useCreateShare from './useCreateShare';
+import useHiddenWords from './useHiddenWords';
+import useShareDraft from './useShareDraft';
+import useSharePreview from './useSharePreview';
+
+const text = strings.shares.builder;
+
+function PreviewNotice({ preview: { snapshot, hiddenNameCount }, name }) {
+  const sentences = [
+    text.exactly[snapshot.type],
+    name && hiddenNameCount > 0 && text.hiddenNameCount(name, hiddenNameCount),
+    text.tapToHide,
+  ];
+  return <Notice icon="eye" message={sentences.filter(Boolean).join(' ')} />;
+}
+
+export default function SharePreviewScreen() {
+  const { colors } = useAppearance();
+  const openSheet = useOpenSheet();
+  const isOnline = useIsOnline();
+  const { draft, relationship } = useShareDraft();
+  const { hiddenWords, hideWord } = useHiddenWords();
+  const { preview, error, isLoading, createRequest, reloadPreview } = useSharePreview(draft);
+  const { createLink, isCreating, createError } = useCreateShare({
+    onPreviewChanged: reloadPreview,
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={text.preview} subtitle={text.step(4, strings.shares.type[draft.type])}>
+        <Pill
+          icon="eye-off"
+          label={text.hiddenWords(hiddenWords.length)}
+          disabled={isCreating}
+          onPress={() => openSheet(HiddenWordsSheet)}
+        />
+      </ScreenHeader>
+      {preview ? (
+        <SnapshotList
+          snapshot={preview.snapshot}
+          header={<PreviewNotice preview={preview} name={relationship?.name} />}
+          onPressWord={isCreating ? undefined : hideWord}
+        />
+      ) : (
+        <View style={styles.placeholder}>
+          {isLoading && <ActivityIndicator size="large" color={colors.accent} />}
+          {isLoading && <Typography color="caption">{text.loadingPreview}</Typography>}
+        </View>
+      )}
+      <ScreenFooter>
+        <OfflineNotice />
+        {error?.code === 'not_found' ? (
+          <Notice variant="error" message={text.missingEntry} />
+        ) : (
+          <ErrorNotice error={error} onRetry={reloadPreview} />
+        )}
+        <ErrorNotice error={createError} />
+        <Typography variant="caption" color="caption" isCentered>
+          {text.expiryNote(draft.expiresInDays)}
+        </Typography>
+        <Button
+          icon="link"
+          label={text.create}
+          isBusy={isCreating || (isLoading && Boolean(preview))}
+          disabled={!createRequest || !isOnline}
+          onPress={() => createLink(createRequest)}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { showErrorToast } from '../../components/ToastHost';
+import { useServices } from '../../context/ServicesContext';
+import useRequireUnlock from '../../hooks/useRequireUnlock';
+import { clearShareDraft, createShare } from '../../store/shares';
+
+/** Creates the link, replaces the builder's screens with the share's, and opens the share sheet. */
+export default function useCreateShare({ onPreviewChanged }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const requireUnlock = useRequireUnlock();
+  const { sharing } = useServices();
+  const [isCreating, setIsCreating] = useState(false);
+  const [createError, setCreateError] = useState(null);
+
+  const showCreatedShare = (share) => {
+    const { routes } = navigation.getState();
+    const builderIndex = routes.map(({ name }) => name).lastIndexOf('ShareBuilder');
+    const shareRoute = { name: 'Responses', params: { shareId: share.id } };
+    navigation.reset({
+      index: builderIndex,
+      routes: [...routes.slice(0, builderIndex), shareRoute],
+    });
+    dispatch(clearShareDraft());
+    sharing.shareLink(share.url).catch(showErrorToast);
+  };
+
+  const createLink = async (request) => {
+    setIsCreating(true);
+    setCreateError(null);
+    try {
+      if (!(await requireUnlock())) return;
+      const share = await dispatch(createShare(request));
+      // If she left meanwhile, the share is in her list and no sheet opens over another screen.
+      if (navigation.isFocused()) showCreatedShare(share);
+    } catch (error) {
+      setCreateError(error);
+      if (error.code === 'preview_changed') onPreviewChanged();
+    } finally {
+      setIsCreating(false);
+    }
+  };
+
+  return { createLink, isCreating, createError };
+}

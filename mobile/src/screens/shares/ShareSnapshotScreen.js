@@ -1,0 +1,18 @@
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { strings } from '../../i18n';
+import requireShare from './requireShare';
+import SnapshotList from './snapshot/SnapshotList';
+
+const text = strings.shares.snapshot;
+
+function ShareSnapshotScreen({ share }) {
+  return (
+    <Screen>
+      <ScreenHeader title={text.title} subtitle={text.subtitle} />
+      <SnapshotList snapshot={share.snapshot} />
+    </Screen>
+  );
+}
+
+export default requireShare(ShareSnapshotScreen);

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import Card from '../../components/Card';
+import Typography from '../../components/Typography';
+import { strings } from '../../i18n';
+import { getShareStatus } from '../../store/shares';
+import { spacing } from '../../theme';
+import SplitBar from '../patterns/charts/SplitBar';
+import { READ_COLORS } from './shareAppearance';
+
+const text = strings.shares.responses;
+
+function countReads(responses) {
+  return Object.entries(READ_COLORS)
+    .map(([read, color]) => ({
+      read,
+      color,
+      count: responses.filter((response) => response.read === read).length,
+    }))
+    .filter(({ count }) => count > 0);
+}
+
+function describeResponses(share, readCounts) {
+  if (share.type === 'therapist') return text.readOnly;
+  if (readCounts.length === 0) {
+    return getShareStatus(share) === 'active' ? text.waiting : text.closed;
+  }
+  return text.spread(
+    readCounts.map(({ read, count }) => `${count} ${strings.shares.read[read].toLowerCase()}`),
+  );
+}
+
+/** What she asked, and the spread of the reads. */
+export default function ShareSummary({ share, responses }) {
+  const readCounts = countReads(responses);
+  return (
+    <Card style={styles.card}>
+      <Typography variant="overline" color="caption">
+        {share.question ? text.youAsked : text.youShared}
+      </Typography>
+      <Typography variant="cardTitle">
+        {share.question ?? strings.common.entryCount(share.entryIds.length)}
+      </Typography>
+      {readCounts.length > 0 && <SplitBar segments={readCounts} />}
+      <Typography aria-live="polite" variant="caption" color="caption">
+        {describeResponses(share, readCounts)}
+      </Typography>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});

@@ -1,0 +1,4 @@
+export * from './draft';
+export * from './limits';
+export * from './selectors';
+export * from './thunks';
