@@ -5,11 +5,11 @@ import { revokeShares } from '../../store/shares';
 
 /**
  * The offer to revoke `shareIds` before a deletion. `confirmDeletion()` calls `onConfirmed` only
- * after the server has revoked them, unless she declined the offer or closed the sheet meanwhile.
+ * after the server has revoked them, if she took the offer, and not once the sheet has closed.
  */
 export default function useShareRevocation(shareIds, onConfirmed) {
   const dispatch = useDispatch();
-  const [shouldRevoke, setShouldRevoke] = useState(true);
+  const [shouldRevoke, setShouldRevoke] = useState(false);
   const [status, setStatus] = useState('idle');
   const isMounted = useRef(false);
 
