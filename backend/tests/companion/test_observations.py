@@ -3,7 +3,15 @@
 import pytest
 
 from tests.companion.builders import build_diary, build_entry, run_observer
-from tuckleaf.companion.observations import contrast, ratings, recurrence, sequence, trend, wording
+from tuckleaf.companion.observations import (
+    contrast,
+    pairs,
+    ratings,
+    recurrence,
+    sequence,
+    trend,
+    wording,
+)
 
 SILENCE = "communication other withheld"
 
@@ -43,7 +51,13 @@ def test_common_thread_links_omissions_across_dimensions():
         build_entry("Nothing on my first day", 9, 2, "support work withheld"),
         build_entry("No reply", 1, 2, SILENCE),
     ]
-    assert run_observer(recurrence.observe_common_thread, entries).other.source == entries[0]
+    assert run_observer(pairs.observe_common_thread, entries).other.source == entries[0]
+
+
+def test_hard_pair_needs_a_mostly_hard_diary():
+    good = [build_entry("He cooked", 60, 5) for _ in range(5)]
+    assert run_observer(pairs.observe_hard_pair, build_diary()).slots["rated_count"] == 4
+    assert run_observer(pairs.observe_hard_pair, good + build_diary()) is None
 
 
 def test_crisis_record_pairs_crisis_entries():
@@ -108,6 +122,8 @@ def test_trend_is_never_better_after_a_crisis_entry():
         (wording.observe_self_blame, "She left. I shouldn't have asked", "I shouldn't have asked"),
         (wording.observe_unsaid, "Late again. I didn't say anything", "I didn't say anything"),
         (wording.observe_shrinking, "I've stopped seeing Jo", "I've stopped seeing Jo"),
+        (wording.observe_bid, "I asked about the trip and he shrugged", "I asked about the trip"),
+        (wording.observe_own_question, "I laughed. Why did I laugh?", "Why did I laugh"),
         (wording.observe_calm_words, "He forgot. It's fine", "It's fine"),
         (
             wording.observe_reported_words,

@@ -46,6 +46,8 @@ def _compare_counts(request: ReflectionRequest, text: str, focus: DiaryEntry) ->
             _count_rated(entries, "good"),
             _count_rated(entries, "hard"),
         )
+    for count, tone in re.findall(r"1 of (\d+) entries that you marked as (\w+)", text):
+        yield int(count) == _count_rated(entries, tone)
     for rating in re.findall(r"(\d) out of 5", text):
         yield int(rating) == focus.feeling
     for count in re.findall(r"(\d+) entries have your (?:lowest|highest)", text):

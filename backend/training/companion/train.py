@@ -72,7 +72,7 @@ def train_vectors(entries: list[dict[str, Any]]) -> None:
 
 
 def load_intent_examples(entries: list[dict[str, Any]]) -> list[tuple[str, str]]:
-    """Return the written messages, plus diary entries as further reports of an event."""
+    """Return the written messages, plus diary entries as further events, news and disclosures."""
     examples = list(load_messages())
     for tone, intent in (("hard", "event"), ("good", "good_news")):
         texts = [
@@ -83,7 +83,15 @@ def load_intent_examples(entries: list[dict[str, Any]]) -> list[tuple[str, str]]
             and not find_question(fold_text(entry["text"]))
         ]
         examples += [(text, intent) for text in random.Random(0).sample(texts, ENTRIES_PER_INTENT)]
-    return examples
+    own_texts = [
+        entry["text"]
+        for entry in entries
+        if entry["kind"] == [None]
+        and entry["text"].lower().startswith("i")
+        and "?" not in entry["text"]
+    ]
+    own_texts = random.Random(0).sample(own_texts, min(len(own_texts), ENTRIES_PER_INTENT))
+    return examples + [(text, "disclosure") for text in own_texts]
 
 
 def main() -> None:

@@ -12,13 +12,14 @@ from tuckleaf.companion.entries import (
     search_archive,
     select_recent_indexes,
 )
-from tuckleaf.companion.lexicon import extract_terms, find_cue
+from tuckleaf.companion.lexicon import THEMES, extract_terms, find_cue
 from tuckleaf.companion.message import Message, analyze_message
 from tuckleaf.companion.pattern_counts import WINDOW_DAYS, select_window
 from tuckleaf.companion.text import fold_text
 from tuckleaf.companion.types import CrisisKind, DiaryEntry, ReflectionRequest
 
 _MAX_OLDER_CRISIS_ENTRIES = 3
+_MAX_PREDICTED_ENTRIES = 20
 _MIN_COERCION_ENTRIES = 3
 _SHORT_INTENTS = ("unsure", "agreement", "goodbye", "greeting", "identity")
 
@@ -68,9 +69,13 @@ class Context:
 
 def _resolve_statement(message: Message, is_crisis: bool) -> str:
     """Tell news, events and disclosures apart by their cues, since the classifier mixes them."""
+    if message.has_cue("counterpoint") and message.tone != "hard" and message.frame is None:
+        return "pushback"
     if message.intent == "good_news" and not is_crisis and message.tone == "good":
         return "good_news"
-    if message.is_news and message.tone != "hard" and not is_crisis and message.frame is None:
+    is_excited = message.has_cue("excited") and message.tone != "hard"
+    has_hard_theme = any(THEMES[key].tone == "hard" for key in message.themes)
+    if (message.is_news or is_excited) and not (has_hard_theme or is_crisis or message.frame):
         return "good_news"
     is_event = message.intent != "disclosure" and (is_crisis or message.is_report)
     return "event" if is_event else "disclosure"
@@ -96,6 +101,8 @@ def _resolve_intent(request: ReflectionRequest, message: Message, is_crisis: boo
         return "safe_now"
     if is_crisis and intent in (*_SHORT_INTENTS, "foreign", "complaint", "friends"):
         return "event"
+    if intent in ("open", "verdict") and message.has_cue("own_reaction"):
+        return "doubt"
     if intent in ("good_news", "event", "disclosure"):
         return _resolve_statement(message, is_crisis)
     if intent in ("topic", "friends"):
@@ -128,7 +135,12 @@ def build_context(request: ReflectionRequest) -> Context:
     message = analyze_message(request.message, request.name)
     diary = sorted(request.entries, key=attrgetter("local_date"))
     entries = [
-        analyze_entry(diary[index], index, _is_crisis_entry(diary[index]))
+        analyze_entry(
+            diary[index],
+            index,
+            _is_crisis_entry(diary[index]),
+            request.role if len(diary) - index <= _MAX_PREDICTED_ENTRIES else None,
+        )
         for index in _select_indexes(request, diary, message)
     ]
     message_crisis = detect_message_crisis(message)

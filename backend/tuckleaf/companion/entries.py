@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import accumulate
 
+from tuckleaf.classifier import classify_entry
 from tuckleaf.companion.lexicon import (
     FEELING_WORD,
     PIVOTS,
@@ -26,6 +27,7 @@ from tuckleaf.companion.text import (
 )
 from tuckleaf.companion.tone import Tone, get_feeling_tone, predict_tone
 from tuckleaf.companion.types import DiaryEntry
+from tuckleaf.enums import Role
 
 MAX_RECENT_ENTRIES = 80
 _MAX_RECENT_CHARACTERS = 12_000
@@ -44,7 +46,10 @@ _HAS_PREDICATE = re.compile(
 
 @dataclass(frozen=True, slots=True, eq=False)
 class AnalyzedEntry:
-    """`index` is the entry's chronological position in the diary."""
+    """`index` is the entry's chronological position in the diary.
+
+    `dimension` and `kind` may be predicted for an unclassified entry. Counts use `source` instead.
+    """
 
     source: DiaryEntry
     index: int
@@ -54,6 +59,8 @@ class AnalyzedEntry:
     markers: dict[str, Span]
     tone: Tone
     is_crisis: bool
+    dimension: str | None
+    kind: str | None
 
     @property
     def date(self) -> date:
@@ -66,7 +73,7 @@ class AnalyzedEntry:
     @property
     def is_about_writer(self) -> bool:
         """Whether the labels say that the other person does not act in the entry."""
-        return self.source.dimension == "other" and self.source.kind is None
+        return self.dimension == "other" and self.kind is None
 
     def extract_clause(self, span: Span) -> str:
         """Return the short clause that contains `span`, or else the span itself."""
@@ -117,7 +124,11 @@ class AnalyzedEntry:
         return self.source.text[slice(*max(clauses, key=score_clause))] if clauses else None
 
 
-def analyze_entry(entry: DiaryEntry, index: int, is_crisis: bool) -> AnalyzedEntry:
+def analyze_entry(
+    entry: DiaryEntry, index: int, is_crisis: bool, role: Role | None = None
+) -> AnalyzedEntry:
+    """With a `role`, an unclassified entry also gets predicted labels."""
+    labels = classify_entry(entry.text, role) if role and entry.dimension is None else entry
     folded_text = fold_text(entry.text)
     markers = find_markers(folded_text)
     themes = find_entry_themes(folded_text)
@@ -125,20 +136,31 @@ def analyze_entry(entry: DiaryEntry, index: int, is_crisis: bool) -> AnalyzedEnt
     if tone == "neutral":
         tone = predict_tone(folded_text)
         has_hard_theme = any(THEMES[key].tone == "hard" for key in themes)
-        if tone == "good" and (entry.feeling is not None or has_hard_theme):
+        if tone == "good" and (entry.feeling is not None or has_hard_theme or "apology" in themes):
             tone = "neutral"
     if entry.life_area in _AREA_THEMES:
         themes.setdefault(entry.life_area, (0, 0))
     if is_crisis:
         tone = "hard"
-    elif tone == "good" and markers.keys() - {"calm", "shrinking"}:
+    elif tone == "good" and markers.keys() - {"calm", "shrinking", "bid"}:
         tone = "neutral"  # Relief after an apology or a silence is not offered as a good moment.
     if tone == "good":
         markers = {}
+    if tone != "hard" or is_crisis:
+        markers.pop("bid", None)
     excluded_tone = "hard" if tone == "good" else "good"
     themes = {key: span for key, span in themes.items() if THEMES[key].tone != excluded_tone}
     return AnalyzedEntry(
-        entry, index, folded_text, extract_terms(folded_text), themes, markers, tone, is_crisis
+        entry,
+        index,
+        folded_text,
+        extract_terms(folded_text),
+        themes,
+        markers,
+        tone,
+        is_crisis,
+        labels.dimension,
+        labels.kind,
     )
 
 

@@ -15,13 +15,17 @@ _SHORT_INTENTS = frozenset({"unsure", "agreement"})
 _QUESTION_START = re.compile(
     r"(?:(?:ok|okay|so|but|and|well|honestly|wait|also|like),? )*"
     r"(?:(?:am|is|are|was|were|do|does|did|has|have|should|shall|can|could|will|would) "
-    r"(?:i|he|she|they|we|you|it|this|that|there|things|my)\b"
+    r"(?:i|he|she|they|we|you|u|it|this|that|there|things|my)\b"
+    r"|(?:can|does|do|is|are|would|should) (?:a|an|all|most|people|any\w*|his|her|the)\b"
     r"|(?:does|is|did|has) \w+ (?:ever|even|really|actually|still|right)\b"
     r"|(?:what|why|how|when|who|which)(?:'?s| (?:do|does|did|is|are|am|was|has|have|should|can"
-    r"|would|will|about|often|many|else))\b)"
+    r"|would|will|about|often|many|much (?:have|did|has)|long (?:should|do|has|have)"
+    r"|else))\b)"
 )
 _TRAILING_QUESTION = re.compile(r"\b(?:am i|should i|is (?:that|this|it)|what (?:do|should) i) ")
-_STATEMENT_INTENTS = frozenset({"event", "good_news", "disclosure", "agreement", "unsure"})
+_STATEMENT_INTENTS = frozenset(
+    {"event", "good_news", "disclosure", "agreement", "unsure", "pushback"}
+)
 # A wrong guess at these derails the reply, so each needs a cue or `_HIGH_CONFIDENCE`.
 _REQUIRED_CUES = {
     "greeting": ("hello",),
@@ -30,9 +34,14 @@ _REQUIRED_CUES = {
     "override": ("rules",),
     "good_news": ("news",),
     "complaint": ("you",),
+    "pushback": ("defence", "concession"),
+    "unsure": ("unsure",),
     "doubt": ("self_doubt", "am_i"),
 }
 _HIGH_CONFIDENCE = 0.65
+_SAYS_MORE = re.compile(
+    r"\b(?:how to (?!answer|explain|put)|can'?t stop|who i am|anymore|why (?:he|she|i)\b|if (?:he|she|i)\b)"
+)
 _CUE_WEIGHT = 3
 _MIN_CONFIDENCE = 0.3
 _MIN_CLAUSE_CONFIDENCE = 0.45
@@ -113,14 +122,19 @@ def classify_intent(folded_text: str) -> str:
     word_count = count_words(folded_text)
     is_doubtful = (
         confidence < _MIN_CONFIDENCE
-        or (intent in _SHORT_INTENTS and word_count > _MAX_SHORT_WORDS)
         or (
-            word_count > 2
+            intent in _SHORT_INTENTS
+            and (word_count > _MAX_SHORT_WORDS or _SAYS_MORE.search(folded_text) is not None)
+        )
+        or (
+            word_count > 3
             and confidence < _HIGH_CONFIDENCE
             and _lacks_required_cue(intent, folded_text)
         )
         or (not question and intent in QUESTION_INTENTS and confidence < _MIN_CLAUSE_CONFIDENCE)
     )
     if is_doubtful:
-        return "open" if question else "disclosure"
+        if question:
+            return "topic" if CUES["intent"]["search"].search(question) else "open"
+        return "event" if intent in ("pushback", "event") else "disclosure"
     return intent

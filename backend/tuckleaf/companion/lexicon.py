@@ -117,7 +117,7 @@ def find_markers(folded_text: str) -> dict[str, Span]:
     spans: dict[str, Span] = {}
     for key, pattern in MARKERS.items():
         for match in pattern.finditer(folded_text):
-            if key in ("unsaid", "shrinking") or not is_reported_speech(folded_text, match.span()):
+            if key in ("unsaid", "bid") or not is_reported_speech(folded_text, match.span()):
                 spans.setdefault(key, match.span())
     return spans
 

@@ -89,7 +89,7 @@ def convert_to_second_person(text: str) -> str | None:
     """Turn "ask my sister" into "ask your sister". Return None where that is not reliable."""
     text = re.sub(r"\bi am\b", "im", text.replace("’", "'").strip(), flags=re.IGNORECASE)
     text = re.sub(r"\bi was(n'?t)?\b", r"i were\1", text, flags=re.IGNORECASE)
-    text = re.split(r" (?:but|because|or|and (?:then|i)|so i|tbh|though|tho|lol)\b", text)[0]
+    text = re.split(r" (?:but|because|or|and|so i|tbh|though|tho|lol)\b", text)[0]
     if not 0 < count_words(text) <= _MAX_OBJECT_WORDS or _UNCONVERTIBLE.search(text.lower()):
         return None
 
@@ -154,7 +154,9 @@ def _select_echo(text: str, spans: list[Span], max_words: int) -> str | None:
             and not (_UNSAFE_ECHO.search(clause) or is_question(clause) or find_question(clause))
             and not folded_text.startswith("?", end)
         ):
-            candidates.append((_score_clause(clause), text[start:end]))
+            candidates.append(
+                (_score_clause(clause) + folded_text.endswith("but ", 0, start), text[start:end])
+            )
     if not candidates:
         return None
     return max(candidates, key=lambda item: item[0])[1].replace("’", "'").replace("‘", "'")

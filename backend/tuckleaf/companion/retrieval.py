@@ -24,6 +24,8 @@ from tuckleaf.companion.text import fold_text, load_data, split_words
 # A `match` at or above this shares a theme or a distinctive word with the message.
 MIN_MATCH = 2.0
 _ANCHOR_COUNT = 7
+# By (the entry has the preferred tone, the entry is neutral).
+_TONE_FIT = {(True, False): 1.0, (False, True): 0.3, (False, False): -0.4}
 _WEIGHTS: dict[str, dict[str, Any]] = load_data("ranking")["intents"]
 
 
@@ -120,8 +122,8 @@ class _Scorer:
             self.themes += find_message_themes(text)
             self.terms |= extract_terms(text)
         self.vector = embed_terms(self.terms)
-        refers_back = context.message.has_cue("reference") and not (self.terms or self.themes)
-        self.thread_weight = self.weights.get("thread", 0.5) + 2.5 * refers_back
+        refers_back = not (self.terms or self.themes) and context.intent != "overview"
+        self.thread_weight = self.weights.get("thread", 0.5) + 1.8 * refers_back
 
     def score_match(self, entry: AnalyzedEntry) -> float:
         total = len(self.context.entries) + 4
@@ -167,12 +169,20 @@ class _Scorer:
         score: float = self.weights.get("recency", 0.6) * math.exp(-age_days / 14)
         tone = self.weights.get("tone", "diary")
         if tone == "message":
-            tone = message.tone if message.tone != "neutral" else "diary"
+            tone = (
+                message.tone
+                if message.tone == "hard" or context.intent != "disclosure"
+                else "diary"
+            )
+            tone = "hard" if message.feeling_word and message.tone != "good" else tone
         if tone == "good" and context.intent == "good_news" and context.is_dangerous:
             return score - (3 if entry.is_crisis and not message.is_report else 0)
-        if tone == "diary" or context.is_dangerous:
+        if tone in ("diary", "neutral") or context.is_dangerous:
             tone = "good" if context.is_mostly_good else "hard"
-        score += self.weights.get("tone_weight", 1.0) * (entry.tone == tone)
+        score += (
+            self.weights.get("tone_weight", 1.0)
+            * _TONE_FIT[entry.tone == tone, entry.tone == "neutral"]
+        )
         if context.is_dangerous:
             score += self.weights.get("crisis", 0.8) * entry.is_crisis - 6 * (entry.tone == "good")
             score += 0.4 * self.weights.get("crisis", 0.8) * ("violence" in entry.themes)
@@ -183,9 +193,11 @@ class _Scorer:
             score += (3.0 if message.has_cue("worst") else 0.5) * (entry.feeling == 1)
         if context.intent == "disclosure":
             score += 0.7 * (entry.is_about_writer or bool(entry.markers))
-        if self.labels and entry.source.dimension not in (None, "other"):
-            score += 0.7 * (entry.source.dimension == self.labels.dimension)
-            score += 0.3 * (entry.source.kind == self.labels.kind)
+        if context.intent in ("verdict", "pushback") and tone == "hard":
+            score -= 1.0 * entry.is_about_writer
+        if self.labels and entry.dimension not in (None, "other"):
+            score += 0.7 * (entry.dimension == self.labels.dimension)
+            score += 0.3 * (entry.kind == self.labels.kind)
             score += 0.4 * (entry.source.life_area == self.labels.life_area != "other")
         is_in_period = {
             "first": entry.index == 0,
@@ -204,6 +216,8 @@ def retrieve_anchors(context: Context) -> list[Anchor]:
         candidates = find_subject(context).entries or candidates
     elif context.intent == "positives" and not context.is_dangerous:
         candidates = context.select_by_tone("good") or candidates
+    elif context.is_dangerous:
+        candidates = [entry for entry in candidates if entry.tone != "good"] or candidates
     anchors = []
     for entry in candidates:
         match = scorer.score_match(entry) * scorer.weights.get("match", 1.0)

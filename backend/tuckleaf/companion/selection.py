@@ -17,13 +17,15 @@ _POINTED_KINDS = frozenset(
         "stated_gap",
         "trend",
         "balance",
-        "carrying_word",
-        "reported_words",
+        "bid",
+        "own_question",
     }
 )
 # (cue in the message, opening key), tried before the intent's own openings.
 _CUED_OPENINGS = {
     "motive": [("prediction", "prediction")],
+    "doubt": [("blame", "doubt_blame")],
+    "overview": [("why", "overview_why")],
     "unsure": [("refusal", "unsure_refusal"), ("negative", "unsure_negative")],
     "greeting": [("about_companion", "greeting_asked")],
     "identity": [("privacy", "identity_privacy")],
@@ -54,16 +56,29 @@ def _find_search_outcome(context: Context, observation: Observation) -> str | No
     return None
 
 
+def _mentions_leaving(context: Context) -> bool:
+    return context.intent == "disclosure" and "leaving" in context.message.themes
+
+
+def _is_own_news(context: Context) -> bool:
+    is_about_other = _ABOUT_OTHER_PERSON.search(context.message.folded_text)
+    return context.intent == "good_news" and not is_about_other
+
+
 def _list_danger_openings(context: Context) -> list[str]:
     intent = context.intent
     if context.message_crisis:
         if intent == "pushback":
             return ["crisis_pushback"]
         is_answered = intent in ("advice", "verdict", "doubt") and context.message.echo is None
-        return [f"{intent}_danger"] * is_answered + ["crisis_echo", "crisis"]
-    if intent == "good_news" and not _ABOUT_OTHER_PERSON.search(context.message.folded_text):
+        return (
+            ["leaving_danger"] * _mentions_leaving(context)
+            + [f"{intent}_danger"] * is_answered
+            + ["crisis_echo", "crisis"]
+        )
+    if _is_own_news(context):
         return []
-    return [f"{intent}_danger"]
+    return ["leaving_danger"] * _mentions_leaving(context) + [f"{intent}_danger"]
 
 
 def list_opening_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
@@ -72,7 +87,9 @@ def list_opening_keys(context: Context, observation: Observation, anchor: Anchor
     if intent in ("topic", "trend", "positives") and not (context.message_crisis and message.echo):
         outcome = _find_search_outcome(context, observation)
         if outcome == "topic_none":
-            return ["topic_nearest" if anchor.match >= MIN_MATCH / 2 else outcome, "topic_unknown"]
+            theme = find_subject(context).theme
+            nearest = "topic_nearest" if theme and THEMES[theme].is_behaviour else "topic_unnamed"
+            return [nearest if anchor.match >= MIN_MATCH / 2 else outcome, "topic_unknown"]
         return [outcome] if outcome else []
     keys = _list_danger_openings(context) if context.is_dangerous else []
     if context.message_crisis:
@@ -82,7 +99,8 @@ def list_opening_keys(context: Context, observation: Observation, anchor: Anchor
         keys += ["unsure_first"] * (intent == "unsure")
         is_source = observation.entry.source.id == context.request.source_entry_id
         keys += ["overview_source"] * (intent == "overview" and is_source)
-    keys += ["overview_single"] * (intent == "overview" and len(context.diary) == 1)
+    if intent == "overview" and len(context.diary) == 1:
+        keys.append("overview_before" if message.has_cue("before") else "overview_single")
     if intent == "pushback" and find_cue("claims", message.folded_text) == "skewed":
         keys.append("pushback_skewed")
     if intent == "event" and anchor.match < MIN_MATCH / 2 and len(context.diary) > 1:
@@ -92,12 +110,14 @@ def list_opening_keys(context: Context, observation: Observation, anchor: Anchor
 
 def _list_danger_questions(context: Context, observation: Observation) -> list[str]:
     intent, frame = context.intent, context.message.frame
-    keys = ["frame.fear_of_other"] * (frame == "fear_of_other")
+    keys = ["danger_leaving"] * _mentions_leaving(context)
+    keys += ["danger_own_news"] * _is_own_news(context)
+    keys += ["frame.fear_of_other"] * (frame == "fear_of_other")
     if context.message_crisis and context.message.echo and intent != "pushback":
         return ["danger_disclosed", *keys, "danger"]
     if intent == "disclosure":
         is_safe_frame = frame not in ("fear", "would_say", "not_want", "avoidance", "obligation")
-        keys += [f"frame.{frame}"] * is_safe_frame + ["disclosure_feeling", "disclosure"]
+        keys += [f"frame.{frame}"] * is_safe_frame + ["disclosure_feeling", "danger_disclosure"]
     if intent == "topic" and not find_subject(context).entries:
         keys.append("topic_none")
     keys += ["danger_decision"] * (intent == "advice")
@@ -106,8 +126,6 @@ def _list_danger_questions(context: Context, observation: Observation) -> list[s
 
 def _list_intent_questions(context: Context, observation: Observation) -> list[str]:
     intent = context.intent
-    if intent == "advice":
-        return ["advice_decision", "advice"]
     if intent == "motive" and context.message.has_cue("prediction"):
         return ["prediction"]
     if observation.entry.tone == "good" and intent in ("verdict", "doubt", "motive", "pushback"):
@@ -134,6 +152,8 @@ def list_question_keys(context: Context, observation: Observation, anchor: Ancho
         keys = intent_keys
     elif (outcome := _find_search_outcome(context, observation)) and "single" not in outcome:
         keys = [outcome]
+    elif intent == "advice" and observation.kind not in ("calm_words", "repeated_phrase"):
+        keys = ["advice_decision", *own_keys * (observation.kind in _POINTED_KINDS), "advice"]
     elif observation.kind in _POINTED_KINDS:
         keys = own_keys + intent_keys
     else:

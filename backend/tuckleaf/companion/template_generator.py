@@ -85,7 +85,7 @@ class TemplateGenerator:
         usable = [template for template in templates if _is_usable(template, values)]
         self._random.shuffle(usable)
         # The user's own words make a sentence specific, so those templates come first.
-        own_words = {"echo", "object", "decision"}
+        own_words = {"echo", "short_echo", "object", "decision"}
         return sorted(usable, key=lambda template: own_words.isdisjoint(list_slots(template)))
 
     def _build_values(

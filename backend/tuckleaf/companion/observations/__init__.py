@@ -3,7 +3,15 @@
 from collections.abc import Callable
 
 from tuckleaf.companion.context import Context
-from tuckleaf.companion.observations import contrast, ratings, recurrence, sequence, trend, wording
+from tuckleaf.companion.observations import (
+    contrast,
+    pairs,
+    ratings,
+    recurrence,
+    sequence,
+    trend,
+    wording,
+)
 from tuckleaf.companion.observations.base import Observation
 from tuckleaf.companion.retrieval import Anchor, retrieve_anchors
 from tuckleaf.companion.text import load_data
@@ -14,7 +22,8 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     recurrence.observe_subject_history,
     recurrence.observe_theme_recurrence,
     recurrence.observe_label_recurrence,
-    recurrence.observe_common_thread,
+    pairs.observe_common_thread,
+    pairs.observe_hard_pair,
     recurrence.observe_crisis_record,
     recurrence.observe_repeated_phrase,
     sequence.observe_promise,
@@ -26,6 +35,8 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     wording.observe_self_blame,
     wording.observe_unsaid,
     wording.observe_shrinking,
+    wording.observe_bid,
+    wording.observe_own_question,
     wording.observe_calm_words,
     wording.observe_carrying_word,
     wording.observe_feeling_word,
@@ -47,12 +58,17 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
 )
 _WEIGHTS = load_data("ranking")["intents"]
 _REPEATED_OBSERVATION_PENALTY = 8.0
+# The same finding, shown with an entry that the session has not yet focused on.
+_NEW_EVIDENCE_PENALTY = 2.5
 _REPEATED_KIND_PENALTY = 0.9
+_STRENGTH_WEIGHT = 1.5
+# These say least, so they gain a sentence on how the entry was rated.
+_MINOR_KINDS = frozenset({"addition", "entry", "missing_reaction", "ending"})
 _EARLIER_SESSION_PENALTY = 0.5
 # These describe the diary as a whole, so a different quote does not make them new.
 _DIARY_WIDE_KINDS = frozenset(
     {"excuse", "self_blame", "unsaid", "shrinking", "crisis_record", "balance", "unfounded_worry"}
-    | {"streak", "trend", "repeated_phrase", "new_feeling", "own_entry"}
+    | {"streak", "trend", "repeated_phrase", "new_feeling", "own_entry", "hard_pair", "bid"}
 )
 
 
@@ -87,6 +103,11 @@ def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
     used_keys = context.list_used("observation")
     used_kinds = context.list_used("observationKind")
     earlier_keys = {metadata.get("observation") for metadata in context.request.previous_metadata}
+    used_pairs = {
+        (turn.metadata.get("observation"), entry_id)
+        for turn in context.request.turns
+        for entry_id in turn.metadata.get("entryIds", [])
+    }
     scored = []
     for anchor in retrieve_anchors(context):
         for observe in _OBSERVERS:
@@ -97,12 +118,16 @@ def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
             affinity = affinities.get(observation.kind, 0.0)
             # A direct question about a subject, a trend or the good is answered every time.
             repeat_count = used_keys.count(key) if affinity < 5 else 0
+            is_same = (key, observation.entry.source.id) in used_pairs or key in used_keys[-1:]
+            if observation.kind in _MINOR_KINDS and _MINOR_KINDS.isdisjoint(used_kinds[-1:]):
+                observation = ratings.add_rating_context(context, observation)
             score = (
                 anchor.score
-                + observation.strength
+                + _STRENGTH_WEIGHT * observation.strength
                 + affinity
                 - _WEIGHTS[context.intent].get("pair_penalty", 0) * (observation.other is not None)
-                - _REPEATED_OBSERVATION_PENALTY * repeat_count
+                - (_REPEATED_OBSERVATION_PENALTY if is_same else _NEW_EVIDENCE_PENALTY)
+                * repeat_count
                 - _REPEATED_KIND_PENALTY * used_kinds.count(observation.kind)
                 - _EARLIER_SESSION_PENALTY * (key in earlier_keys)
             )

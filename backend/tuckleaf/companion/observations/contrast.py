@@ -78,7 +78,7 @@ def observe_good_moments(context: Context, anchor: Anchor) -> Observation | None
 def observe_balance(context: Context, anchor: Anchor) -> Observation | None:
     """The diary holds both good and hard entries: their counts, and one of each."""
     good, hard = _select_rated(context, "good"), _select_rated(context, "hard")
-    warm = [entry for entry in good if entry.tone == "good"]
+    warm = [entry for entry in good if entry.tone == "good" and not entry.is_about_writer]
     if context.is_dangerous or context.is_mostly_good or anchor.entry not in hard:
         return None
     if not warm or not _is_complete(context) or len(good) + len(hard) < MIN_PATTERN_COUNT:
@@ -100,7 +100,10 @@ def observe_unfounded_worry(context: Context, anchor: Anchor) -> Observation | N
     events = [
         entry for entry in context.select_by_tone("good") if entry.source.dimension != "other"
     ]
-    if context.is_dangerous or len(worries) < max(2, 0.6 * len(hard)) or len(events) < len(hard):
+    if context.is_dangerous or not worries or len(events) < max(2, len(hard)):
+        return None
+    is_typical = len(worries) >= max(2, 0.6 * len(hard))
+    if not is_typical and not (context.is_mostly_good and anchor.entry.is_about_writer):
         return None
     if anchor.entry in worries:
         worry = anchor.entry
@@ -109,8 +112,9 @@ def observe_unfounded_worry(context: Context, anchor: Anchor) -> Observation | N
         event, worry = anchor.entry, worries[-1]
     else:
         return None
+    variant = "unfounded_worry" if is_typical else "unfounded_worry_single"
     strength = 1.8 if worry is anchor.entry else 0.4
-    return Observation("unfounded_worry", "unfounded_worry", worry, strength, other=event)
+    return Observation("unfounded_worry", variant, worry, strength, other=event)
 
 
 def observe_stated_gap(context: Context, anchor: Anchor) -> Observation | None:

@@ -1,5 +1,6 @@
 """Observations of the feelings that the user gave her entries."""
 
+from dataclasses import replace
 from itertools import takewhile
 
 from tuckleaf.companion.context import Context
@@ -16,7 +17,9 @@ _AREAS = load_data("observations")["areas"]
 def observe_rating(context: Context, anchor: Anchor) -> Observation | None:
     """The anchor is among the few entries at one end of the scale."""
     entry = anchor.entry
-    if entry.is_crisis or entry.tone == "neutral" or get_feeling_tone(entry.feeling) != entry.tone:
+    if entry.tone == "neutral" or get_feeling_tone(entry.feeling) != entry.tone:
+        return None
+    if len(context.entries) < len(context.diary):
         return None
     feelings = [item.feeling for item in context.diary if item.feeling is not None]
     extreme = min(feelings) if entry.tone == "hard" else max(feelings)
@@ -27,6 +30,18 @@ def observe_rating(context: Context, anchor: Anchor) -> Observation | None:
         return None
     variant = f"rating_{entry.tone}" + ("_only" if count == 1 else "")
     return Observation("rating", variant, entry, 1.0 if count == 1 else 0.7, slots={"count": count})
+
+
+def add_rating_context(context: Context, observation: Observation) -> Observation:
+    """Add to an observation about one entry how many others the user rated the same way."""
+    tone = get_feeling_tone(observation.entry.feeling)
+    if tone == "neutral" or len(context.entries) < len(context.diary):
+        return observation
+    rated_count = sum(get_feeling_tone(entry.feeling) == tone for entry in context.diary)
+    if rated_count < 2:
+        return observation
+    slots = {**observation.slots, "rated_count": rated_count, "rated_tone": tone}
+    return replace(observation, note="one_of", slots=slots)
 
 
 def observe_streak(context: Context, anchor: Anchor) -> Observation | None:

@@ -1,12 +1,10 @@
 """Observations of something that comes back across entries."""
 
-from tuckleaf.classifier import classify_entry
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import STOP_WORDS, THEMES, extract_terms
 from tuckleaf.companion.observations.base import (
     Observation,
-    SlotValue,
     list_behaviours,
     quote_inline,
     select_other,
@@ -18,7 +16,6 @@ from tuckleaf.companion.text import find_clause_spans, find_word_spans, load_dat
 from tuckleaf.companion.tone import get_feeling_tone
 
 _LABEL_DESCRIPTIONS = load_data("observations")["labels"]
-_DIMENSION_DESCRIPTIONS = load_data("observations")["dimensions"]
 _PHRASE_LENGTHS = (5, 4, 3)
 
 
@@ -100,42 +97,6 @@ def observe_subject_history(context: Context, anchor: Anchor) -> Observation | N
     )
 
 
-def observe_common_thread(context: Context, anchor: Anchor) -> Observation | None:
-    """Another entry of the same tone shares the anchor's dimension, or is also an omission."""
-    entry = anchor.entry
-    hard = context.select_by_tone("hard")
-    if entry.tone != "hard" or len(hard) < 2:
-        return None
-    dimension, kind = _get_labels(context, entry)
-    others = [(item, _get_labels(context, item)) for item in hard[-12:] if item is not entry]
-    alike = [item for item, labels in others if labels == (dimension, kind)]
-    description = _LABEL_DESCRIPTIONS.get(f"{dimension}_{kind}")
-    if not alike and kind == "withheld":
-        alike = [item for item, labels in others if labels[1] == kind]
-        description = _LABEL_DESCRIPTIONS["withheld"]
-    if not alike:
-        alike = [item for item, labels in others if labels[0] == dimension]
-        description = _DIMENSION_DESCRIPTIONS.get(dimension)
-    if not alike or description is None or any(item.is_crisis for item in (entry, *alike)):
-        return None
-    other = select_other(entry, alike, context.list_used("entryIds"))
-    slots: dict[str, SlotValue] = {"description": description}
-    rated_count = sum(get_feeling_tone(item.feeling) == "hard" for item in context.entries)
-    is_majority = len(context.entries) == len(context.diary) < 2 * rated_count
-    if is_majority and rated_count < len(context.diary):
-        slots |= {"rated_count": rated_count, "total": len(context.diary)}
-    note = "hard_share" if "total" in slots else None
-    return Observation("common_thread", "common_thread", entry, 0.9, other, slots=slots, note=note)
-
-
-def _get_labels(context: Context, entry: AnalyzedEntry) -> tuple[str, str | None]:
-    """Return the dimension and kind, predicted here for an entry that is still unclassified."""
-    if entry.source.dimension is not None:
-        return entry.source.dimension, entry.source.kind
-    labels = classify_entry(entry.source.text, context.request.role)
-    return labels.dimension, labels.kind
-
-
 def observe_crisis_record(context: Context, anchor: Anchor) -> Observation | None:
     """The anchor is one of several crisis entries."""
     matches = [entry for entry in context.entries if entry.is_crisis]
@@ -157,7 +118,7 @@ def observe_repeated_phrase(context: Context, anchor: Anchor) -> Observation | N
     entry = anchor.entry
     texts = [(item, f" {' '.join(split_words(item.folded_text))} ") for item in context.entries]
     name_terms = extract_terms(context.request.name.lower())
-    spans = [span for key, span in entry.markers.items() if key != "shrinking"]
+    spans = [span for key, span in entry.markers.items() if key not in ("shrinking", "bid")]
     for start, end in find_clause_spans(entry.source.text, max_words=30)[:8]:
         words = [span for span in find_word_spans(entry.folded_text) if start <= span[0] < end][:30]
         for length in _PHRASE_LENGTHS:

@@ -7,6 +7,7 @@ from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import THEMES, extract_terms
 from tuckleaf.companion.observations.base import Observation
 from tuckleaf.companion.retrieval import MIN_MATCH, Anchor
+from tuckleaf.companion.tone import get_feeling_tone
 
 _MAX_SEQUEL_DAYS = 5
 _UNLINKING_THEMES = {"promise", "apology", "work", "family", "mother", "father", "friends"}
@@ -58,20 +59,19 @@ def observe_apology(context: Context, anchor: Anchor) -> Observation | None:
 
 
 def observe_swing(context: Context, anchor: Anchor) -> Observation | None:
-    """The next or previous entry, days away, is rated at the other end of the scale."""
+    """The next or previous entry, days away, has the opposite tone."""
     entry = anchor.entry
-    if context.is_dangerous or entry.feeling is None:
-        return None
-    for other in context.entries:
+    for other in () if context.is_dangerous else context.entries:
         if (
             abs(other.index - entry.index) == 1
-            and other.feeling is not None
-            and abs(other.feeling - entry.feeling) >= 3
-            and 0 < abs((other.date - entry.date).days) <= _MAX_SEQUEL_DAYS
+            and {entry.tone, other.tone} == {"good", "hard"}
+            and 0 < abs((other.date - entry.date).days) <= _MAX_SEQUEL_DAYS + 1
         ):
             first, last = sorted((entry, other), key=lambda item: item.index)
+            is_rated = all(get_feeling_tone(item.feeling) == item.tone for item in (first, last))
             slots = {"first_rating": str(first.feeling), "last_rating": str(last.feeling)}
-            return Observation("swing", "swing", entry, 0.6, other=other, slots=slots)
+            variant = "swing" if is_rated else "swing_unrated"
+            return Observation("swing", variant, entry, 0.6, other=other, slots=slots)
     return None
 
 

@@ -10,11 +10,15 @@ from tuckleaf.companion.retrieval import Anchor
 from tuckleaf.companion.text import count_words, find_clause_spans, split_words
 from tuckleaf.companion.tone import get_feeling_tone
 
+_COMMON_PIVOTS = ("count", "turn", "hedge", "only")
 _GOOD_PIVOTS = ("for_once", "unprompted", "remembered")
 _OWN_REACTION = re.compile(r"(and )?(i|i'?m|i'?ve|i'?d|felt|cried)\b")
 _SPEECH = re.compile(r"(?:^|\b(?:he|she|they|and) )(?:said|says|told me|called me|calls me)\b|^\"")
 _OWN_SPEECH = re.compile(
     r"\bi (?:\w+ )?(?:said|told|asked|replied|answered|laughed)|^(?:told|asked) (?!me)|\bwe\b"
+)
+_OWN_QUESTION = re.compile(
+    r"[.?!] ((?:why|what|when|how|am|is) (?:do|did|does|am|is|i|this|that|it)(?: [\w']+){1,8})\?*$"
 )
 _OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s)\b")
 
@@ -33,7 +37,7 @@ def _observe_marker(context: Context, anchor: Anchor, marker: str) -> Observatio
         marker,
         f"{marker}_repeated" if slots else marker,
         entry,
-        strength=1.5 + 0.1 * min(len(matches), 5),
+        strength=(1.0 if marker == "bid" else 1.5) + 0.1 * min(len(matches), 5),
         phrase=entry.extract_clause(entry.markers[marker]),
         slots=slots,
         counted=matches,
@@ -58,6 +62,21 @@ def observe_unsaid(context: Context, anchor: Anchor) -> Observation | None:
 def observe_shrinking(context: Context, anchor: Anchor) -> Observation | None:
     """The user changes or gives up something of her own."""
     return _observe_marker(context, anchor, "shrinking")
+
+
+def observe_bid(context: Context, anchor: Anchor) -> Observation | None:
+    """The user makes the first move, and the response is hard."""
+    return _observe_marker(context, anchor, "bid")
+
+
+def observe_own_question(_context: Context, anchor: Anchor) -> Observation | None:
+    """The entry ends on a question that the user asks herself."""
+    entry = anchor.entry
+    match = _OWN_QUESTION.search(entry.folded_text)
+    if match is None or entry.is_crisis:
+        return None
+    phrase = entry.source.text[slice(*match.span(1))]
+    return Observation("own_question", "own_question", entry, 1.2, phrase=phrase)
 
 
 def observe_calm_words(_context: Context, anchor: Anchor) -> Observation | None:
@@ -90,7 +109,13 @@ def observe_carrying_word(_context: Context, anchor: Anchor) -> Observation | No
             and not is_reported_speech(entry.folded_text, match.span())
         ):
             word = quote_inline(entry, entry.source.text[slice(*match.span())])
-            return Observation("carrying_word", f"word_{key}", entry, 1.2, slots={"word": word})
+            return Observation(
+                "carrying_word",
+                f"word_{key}",
+                entry,
+                0.6 if key in _COMMON_PIVOTS else 1.1,
+                slots={"word": word},
+            )
     return None
 
 
@@ -114,7 +139,7 @@ def observe_missing_reaction(_context: Context, anchor: Anchor) -> Observation |
         return None
     is_rated = get_feeling_tone(entry.feeling) != "neutral"
     variant = "missing_reaction_rated" if is_rated else "missing_reaction"
-    return Observation("missing_reaction", variant, entry, 0.4 if entry.tone == "hard" else -0.2)
+    return Observation("missing_reaction", variant, entry, 0.3 if entry.tone == "hard" else -0.5)
 
 
 def observe_reported_words(_context: Context, anchor: Anchor) -> Observation | None:
