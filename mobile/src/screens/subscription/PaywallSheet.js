@@ -1,5 +1,79 @@
-import Sheet from '../../components/Sheet';
+import { useEffect, useEffectEvent } from 'react';
 
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import { showToast } from '../../components/ToastHost';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
+import useIsOnline from '../../hooks/useIsOnline';
+import useToday from '../../hooks/useToday';
+import { strings } from '../../i18n';
+import { FREE_SESSION_COUNT, getNextMonthStart } from '../../store/reflections';
+import { sizes } from '../../theme';
+import { formatLongDate } from '../../utils/formatDate';
+import CompanionMark from '../reflection/CompanionMark';
+import PaywallLinks from './PaywallLinks';
+import ProductOffer from './ProductOffer';
+import usePaywall from './usePaywall';
+
+const text = strings.subscription;
+
+function describeAllowance(freeSessionsLeft, today) {
+  const date = formatLongDate(getNextMonthStart(today));
+  if (freeSessionsLeft === FREE_SESSION_COUNT) {
+    return text.allowance(freeSessionsLeft, FREE_SESSION_COUNT);
+  }
+  if (freeSessionsLeft) return text.allowanceResets(freeSessionsLeft, FREE_SESSION_COUNT, date);
+  return text.allowanceReturns(FREE_SESSION_COUNT, date);
+}
+
+function getMainButton(paywall) {
+  if (paywall.isBusy) return { label: text.purchasing, isBusy: true };
+  // Once the store has charged her, the button must not start a second purchase.
+  if (paywall.hasPaid) return { label: text.confirmPurchase, onPress: paywall.restore };
+  if (paywall.productError) {
+    return { label: strings.common.retry, variant: 'secondary', onPress: paywall.reloadProduct };
+  }
+  return { label: text.subscribe, disabled: !paywall.product, onPress: paywall.purchase };
+}
+
+/** Closes with true once the server has set the paid tier: by a purchase, a restore or a renewal. */
 export default function PaywallSheet({ onClose }) {
-  return <Sheet title="Keep reflecting with Wren" onClose={onClose} />;
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const freeSessionsLeft = useFreeSessionsLeft();
+  const paywall = usePaywall();
+  const isSubscribed = freeSessionsLeft === null;
+  const outcomeMessage = text.outcomes[paywall.outcome];
+  useAnnouncement(outcomeMessage);
+
+  const handleSubscribed = useEffectEvent(() => {
+    showToast(text.subscribedToast);
+    onClose(true);
+  });
+  useEffect(() => {
+    if (isSubscribed) handleSubscribed();
+  }, [isSubscribed]);
+
+  return (
+    <Sheet
+      title={text.paywallTitle}
+      subtitle={describeAllowance(freeSessionsLeft, today)}
+      leading={<CompanionMark size={sizes.avatar} />}
+      onClose={onClose}
+      footer={
+        <>
+          {outcomeMessage && <Notice message={outcomeMessage} />}
+          {isOnline && <ErrorNotice error={paywall.error ?? paywall.productError} />}
+          {isOnline && <Button {...getMainButton(paywall)} />}
+          {!isOnline && <Notice variant="offline" message={text.offline} />}
+          <PaywallLinks canRestore={isOnline && !paywall.isBusy} onRestore={paywall.restore} />
+        </>
+      }
+    >
+      <ProductOffer product={paywall.product} isLoading={!paywall.productError} />
+    </Sheet>
+  );
 }

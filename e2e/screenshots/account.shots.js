@@ -1,0 +1,85 @@
+import {
+  fillMailedCode,
+  openSetting,
+  requestCode,
+  setStoreBehavior,
+  tapRow,
+} from '../support/account.js';
+import { fillField, getText, logMoment, openApp, signIn, tap } from '../support/actions.js';
+import { API_URL } from '../support/environment.js';
+import { test } from '../support/fixtures.js';
+import { spendSessions } from '../support/reflections.js';
+import { saveScreenshot } from '../support/saveScreenshot.js';
+
+test('the paywall and deletion', async ({ page, context, account }) => {
+  await spendSessions(account, 5);
+  await signIn(page, account);
+  await setStoreBehavior(page, 'unreachable');
+  await openSetting(page, 'Free plan');
+  await saveScreenshot(page, 'paywall-store-unreachable');
+  await setStoreBehavior(page, 'cancelled');
+  await tap(page, 'Try again');
+  await saveScreenshot(page, 'paywall');
+  await tap(page, 'Subscribe');
+  await saveScreenshot(page, 'paywall-cancelled');
+  await setStoreBehavior(page, 'failed');
+  await tap(page, 'Subscribe');
+  await saveScreenshot(page, 'paywall-failed');
+  await setStoreBehavior(page, undefined);
+  await tap(page, 'Subscribe');
+  await getText(page, 'Tuckleaf Plus is on').waitFor();
+  await getText(page, 'Tuckleaf Plus is on').waitFor({ state: 'hidden' });
+  await tapRow(page, 'Tuckleaf Plus');
+  await saveScreenshot(page, 'paywall-manage');
+  await tap(page, 'Done');
+  await tapRow(page, 'Delete account');
+  await saveScreenshot(page, 'account-delete');
+  await context.setOffline(true);
+  await getText(page, 'Delete everything').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'account-delete-offline');
+});
+
+test('recovery, devices and signing out', async ({ page, context, account }) => {
+  const { email, password } = account;
+  const deviceName = 'Galaxy Tab S9 Ultra 5G Enterprise Edition';
+  await account.request('POST', '/auth/login', { email, password, deviceName });
+  await account.addDiary({ name: 'Daniel' });
+  await signIn(page, account);
+  await openSetting(page, 'Recovery');
+  await requestCode(page, 'wrong');
+  await page.getByRole('alert').waitFor();
+  await saveScreenshot(page, 'account-recovery');
+  await requestCode(page, password);
+  await fillMailedCode(page, email);
+  await saveScreenshot(page, 'account-recovery-code');
+  await tap(page, 'Confirm');
+  await getText(page, 'Recovery is on').waitFor();
+  await saveScreenshot(page, 'account-recovery-on');
+  await tap(page, 'Done');
+  await tapRow(page, 'Signed-in devices');
+  await getText(page, deviceName).waitFor();
+  await saveScreenshot(page, 'account-devices');
+  await tap(page, 'Change password');
+  await saveScreenshot(page, 'account-change-password');
+  await tap(page, 'Back');
+  await context.setOffline(true);
+  await logMoment(page, 'Said he’d call after work. Didn’t.');
+  await tap(page, 'Done');
+  await tapRow(page, 'Sign out');
+  await saveScreenshot(page, 'account-sign-out-unsent');
+});
+
+test('resetting a password, and the legal pages', async ({ page }) => {
+  await openApp(page);
+  await tap(page, /Sign in$/);
+  await fillField(page, 'Email', 'maya@example.com');
+  await tap(page, 'Forgot your password?');
+  await saveScreenshot(page, 'account-reset');
+  await tap(page, 'Send me a code');
+  await tap(page, 'Save and sign in');
+  await saveScreenshot(page, 'account-reset-invalid');
+  for (const name of ['privacy', 'terms']) {
+    await page.goto(`${API_URL}/${name}`);
+    await saveScreenshot(page, `page-${name}`);
+  }
+});

@@ -1,0 +1,2 @@
+export * from './recoveryOffer';
+export * from './thunks';
