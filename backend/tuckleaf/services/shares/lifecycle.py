@@ -92,7 +92,7 @@ def delete_share(session: Session, user_id: UUID, share_id: UUID) -> None:
     if not session.scalar(select(Share.id).where(Share.user_id == user_id, Share.id == share_id)):
         raise ApiError(404, "not_found", "No such share.")
     update_synced_rows(session, user_id, Share, Share.id == share_id, SHARE_TOMBSTONE)
-    erase_responses(session, user_id, share_id, CircleResponse.share_id == share_id)
+    erase_responses(session, user_id, CircleResponse.share_id == share_id)
 
 
 def expire_shares(session: Session) -> int:

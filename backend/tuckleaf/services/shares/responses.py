@@ -67,16 +67,15 @@ def list_responses(session: Session, user_id: UUID, share_id: UUID) -> list[Circ
     return [CircleResponseRow.model_validate(dict(row)) for row in rows]
 
 
-def erase_responses(
-    session: Session, user_id: UUID, share_id: UUID, condition: ColumnElement[bool]
-) -> None:
-    """Erase the responses that meet `condition`, and their quotes in the share's reflections."""
+def erase_responses(session: Session, user_id: UUID, condition: ColumnElement[bool]) -> None:
+    """Erase the responses that meet `condition`, and their quotes in reflections."""
     row_ids = update_synced_rows(session, user_id, CircleResponse, condition, RESPONSE_TOMBSTONE)
     erased_ids = set(map(str, row_ids))
+    # A session records only its latest share, and can still quote an earlier one.
     messages = session.scalars(
         select(Message)
         .join(ReflectionSession, ReflectionSession.id == Message.session_id)
-        .where(Message.user_id == user_id, ReflectionSession.seeded_share_id == share_id)
+        .where(Message.user_id == user_id, ReflectionSession.seeded_share_id.is_not(None))
     ).all()
     for message in messages:
         segments = [
@@ -97,4 +96,4 @@ def delete_response(session: Session, user_id: UUID, share_id: UUID, response_id
     )
     if session.scalar(statement) is None:
         raise ApiError(404, "not_found", "No such response.")
-    erase_responses(session, user_id, share_id, is_response)
+    erase_responses(session, user_id, is_response)

@@ -26,7 +26,8 @@ export default {
       circle: 'Up to 12 friends give an honest read. They don’t need the app.',
       therapist: 'A read-only page with pattern counts, made to print.',
     },
-    reassurance: 'Nothing goes out until you’ve seen exactly what they’ll see.',
+    reassurance:
+      'Nothing goes out until you’ve previewed it. Anyone who has the link can open it, so send it only to people you trust.',
     offline: 'Sharing needs a connection. Your choices are kept until you’re back online.',
     noEntriesTitle: 'Nothing to share yet',
     noEntriesMessage: 'Log a moment first. Then you can choose which ones to show.',
@@ -54,6 +55,8 @@ export default {
     moreDays: 'One day more',
     preview: 'Preview',
     loadingPreview: 'Preparing your preview',
+    noPreviewTitle: 'No preview yet',
+    noPreviewMessage: 'Nothing has been shared, and your choices are kept.',
     exactly: {
       circle: 'This is exactly what your friends will see.',
       therapist: 'This is exactly what your therapist will see.',
@@ -69,8 +72,7 @@ export default {
     showWord: (word) => `Show “${word}” again`,
     hiddenWordLimit: (limit) => `You can hide up to ${limit} words.`,
     missingEntry: 'One of these entries isn’t in your backup. Go back and choose again.',
-    expiryNote: (days) =>
-      `Anyone with the link can open it for ${pluralize(days, 'day')}, or until you turn it off.`,
+    expiryNote: (days) => `Expires in ${pluralize(days, 'day')}. You can turn it off any time.`,
     create: 'Create link',
   },
 
@@ -111,7 +113,6 @@ export default {
     send: 'Send the link again',
     view: 'See what you shared',
     revoke: 'Turn off link',
-    revokeDetail: 'Nobody can open it after that',
     revokeTitle: 'Turn off this link?',
     revokeMessage:
       'It stops working at once and can’t be turned back on. You keep any reads. Copies that people already made stay with them.',

@@ -1,10 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
+import ScreenBody from '../../components/ScreenBody';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import Typography from '../../components/Typography';
@@ -32,8 +34,21 @@ function PreviewNotice({ preview: { snapshot, hiddenNameCount }, name }) {
   return <Notice icon="eye" message={sentences.filter(Boolean).join(' ')} />;
 }
 
-export default function SharePreviewScreen() {
+function PreviewPlaceholder({ isLoading }) {
   const { colors } = useAppearance();
+  return isLoading ? (
+    <View style={styles.placeholder}>
+      <ActivityIndicator size="large" color={colors.accent} />
+      <Typography color="caption">{text.loadingPreview}</Typography>
+    </View>
+  ) : (
+    <ScreenBody>
+      <EmptyState icon="eye" title={text.noPreviewTitle} message={text.noPreviewMessage} />
+    </ScreenBody>
+  );
+}
+
+export default function SharePreviewScreen() {
   const openSheet = useOpenSheet();
   const isOnline = useIsOnline();
   const { draft, relationship } = useShareDraft();
@@ -60,10 +75,7 @@ export default function SharePreviewScreen() {
           onPressWord={isCreating ? undefined : hideWord}
         />
       ) : (
-        <View style={styles.placeholder}>
-          {isLoading && <ActivityIndicator size="large" color={colors.accent} />}
-          {isLoading && <Typography color="caption">{text.loadingPreview}</Typography>}
-        </View>
+        <PreviewPlaceholder isLoading={isLoading} />
       )}
       <ScreenFooter>
         <OfflineNotice />

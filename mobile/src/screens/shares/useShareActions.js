@@ -46,14 +46,12 @@ export default function useShareActions(share) {
     {
       icon: 'eye',
       title: text.view,
-      detail: strings.common.entryCount(share.entryIds.length),
       onPress: () => navigation.navigate('ShareSnapshot', { shareId: share.id }),
     },
     // By the server's status: a phone clock that runs ahead must not hide this action.
     share.status === 'active' && {
       icon: 'lock-closed',
       title: text.revoke,
-      detail: text.revokeDetail,
       onPress: confirmRevocation,
     },
     { icon: 'trash', title: text.delete, isDestructive: true, onPress: confirmDeletion },
