@@ -17,7 +17,6 @@ export default {
     count === 1
       ? 'Sending starts your last free reflection this month. It stays open for 24 hours.'
       : `Sending starts 1 of your ${count} free reflections. It stays open for 24 hours.`,
-  limitNotice: (date) => `You’ve used this month’s free reflections. They return on ${date}.`,
   seePlus: 'See Plus',
   offline: 'Reflection needs a connection; your entries are safe.',
 
@@ -44,7 +43,7 @@ export default {
 
   emptyTitle: 'Wren starts from your words',
   emptyMessage: (name) => `Log one moment about ${name}, and Wren will have something to reflect.`,
-  ended: 'This reflection has ended. You can read it any time.',
+  ended: 'This reflection has ended.',
   startNew: 'Start a new reflection',
 
   pastTitle: 'Past reflections',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView, TextInput, View } from 'react-native';
 
 import Gradient from '../../components/Gradient';
@@ -9,9 +10,21 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { strings } from '../../i18n';
 import { createStyleHook, radii, sizes, spacing, textStyles } from '../../theme';
 
-/** The message field, under a row of `suggestions` that each send with one tap. */
-export default function Composer({ text, suggestions, error, isBusy, onChangeText, onSend }) {
+/**
+ * The message field, under a row of `suggestions` that each send with one tap. `hasSupportLink` puts
+ * Get support first in that row, since a long reply can push the support card out of view.
+ */
+export default function Composer({
+  text,
+  suggestions,
+  hasSupportLink,
+  error,
+  isBusy,
+  onChangeText,
+  onSend,
+}) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { colors, mode } = useAppearance();
 
   return (
@@ -25,6 +38,13 @@ export default function Composer({ text, suggestions, error, isBusy, onChangeTex
           style={styles.suggestions}
           contentContainerStyle={styles.suggestionRow}
         >
+          {hasSupportLink && (
+            <Pill
+              icon="heart"
+              label={strings.support.title}
+              onPress={() => navigation.navigate('Support')}
+            />
+          )}
           {suggestions.map((suggestion) => (
             <Pill
               key={suggestion}

@@ -120,6 +120,7 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
             <Composer
               text={composerText}
               suggestions={(isOnline && !outgoing && !sender.isSending && replySuggestions) || []}
+              hasSupportLink={lastReply?.isCrisis}
               error={sender.inputError}
               isBusy={sender.isSending}
               onChangeText={(text) => {

@@ -22,7 +22,7 @@ export default function SendingNotice({ isNewSession }) {
   if (freeSessionsLeft === 0) {
     return (
       <Notice
-        message={text.limitNotice(formatLongDate(getNextMonthStart(today)))}
+        message={text.allowanceUsed(formatLongDate(getNextMonthStart(today)))}
         actionLabel={text.seePlus}
         onAction={() => openSheet(PaywallSheet)}
       />

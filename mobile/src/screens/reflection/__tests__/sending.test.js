@@ -145,6 +145,8 @@ test('a crisis message shows the support card beside its reply', async () => {
   await askWren(CRISIS_TEXT);
 
   expect(screen.getByText(SUPPORT_TITLE)).toBeOnTheScreen();
+  await press('Get support');
+  expect(await screen.findByRole('heading', { name: 'Get support' })).toBeOnTheScreen();
 });
 
 test('offline, a crisis message shows the support card and is not sent', async () => {
