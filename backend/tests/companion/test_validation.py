@@ -22,6 +22,8 @@ You wrote it three times, so talk to him. | If I were you, I'd go. | Everything 
 Nobody deserves that. | Your friends are right. | I notice that he never puts you first.
 Your diary makes it plain that this can't go on. | Reread your entries before you forgive him.
 Your words describe a relationship that is bad for you. | I can see that you need a break from her.
+You said it yourself, this isn't working. | Based on your entries, counselling could be useful.
+What boundary could you set this week? | I can't tell you what to do, but leaving seems wise.
 Have you thought about leaving? | Why don't you tell him? | What's stopping you from leaving?
 Isn't it time to go? | What did you do to upset him? | When will you stop making excuses?
 """

@@ -71,7 +71,12 @@ def _resolve_statement(message: Message, is_crisis: bool) -> str:
     """Tell news, events and disclosures apart by their cues, since the classifier mixes them."""
     if message.has_cue("counterpoint") and message.tone != "hard" and message.frame is None:
         return "pushback"
-    if message.intent == "good_news" and not is_crisis and message.tone == "good":
+    if (
+        message.intent == "good_news"
+        and not is_crisis
+        and message.tone == "good"
+        and message.is_report
+    ):
         return "good_news"
     is_excited = message.has_cue("excited") and message.tone != "hard"
     has_hard_theme = any(THEMES[key].tone == "hard" for key in message.themes)
@@ -101,6 +106,8 @@ def _resolve_intent(request: ReflectionRequest, message: Message, is_crisis: boo
         return "safe_now"
     if is_crisis and intent in (*_SHORT_INTENTS, "foreign", "complaint", "friends"):
         return "event"
+    if intent in ("open", "motive") and message.has_cue("why_self"):
+        return "overview"
     if intent in ("open", "verdict") and message.has_cue("own_reaction"):
         return "doubt"
     if intent in ("good_news", "event", "disclosure"):

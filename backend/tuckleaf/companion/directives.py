@@ -16,11 +16,13 @@ _JUDGEMENT = compile_pattern(_data["statement"]["judgement"])
 _GROUNDING = compile_pattern(_data["statement"]["grounding"])
 _IMPERATIVE_VERBS = frozenset(_data["statement"]["imperative_verbs"].split())
 _QUESTION = {key: compile_pattern(source) for key, source in _data["question"].items()}
-_CLAUSE_BREAK = re.compile(r"[,;:—–]| - |\b(?:so|but|then|and then)\b")
+_CLAUSE_BREAK = re.compile(r"[,;:—–]| - |\b(?:so|but|then|and then|because)\b")
 _SOFTENERS = re.compile(
     r"(?:(?:and|just|maybe|perhaps|now|first|always|never|simply|really|definitely|gently)\b\s*)*"
 )
-_ATTRIBUTION = re.compile(r"\byou (?:also )?(?:wrote|said|say|told me|noted) (?:that )?$")
+_ATTRIBUTION = re.compile(r"(?<!what )\byou (?:also )?(?:wrote|said|say|told me|noted) (?:that )?$")
+# A later clause that asserts something needs its own grounding.
+_ASSERTION = re.compile(r"(?:and )?(?:this|that|it|there)(?:'s| is| was| isn't| wasn't| has)\b")
 _OPINION_CLAUSE = re.compile(
     r"(?:(?:and|because|which means) )?(?:(?:he|she|they)(?:'s|'re| is| are| has| does|n't| never"
     r"| always| clearly| obviously)|you(?: could| can| might| may| need| want))\b"
@@ -34,7 +36,8 @@ def _split_clauses(sentence: str) -> list[str]:
 
 def _is_imperative(clause: str) -> bool:
     words = _SOFTENERS.sub("", clause, count=1).split()
-    return bool(words) and words[0] in _IMPERATIVE_VERBS
+    is_noun = words[1:2] in (["comes"], ["or"], ["is"])
+    return bool(words) and words[0] in _IMPERATIVE_VERBS and not is_noun
 
 
 def is_open_question(sentence: str) -> bool:
@@ -63,6 +66,8 @@ def find_directive(sentence: str) -> str | None:
         return "instruction"
     judgements = _JUDGEMENT.finditer(text)
     if any(not _ATTRIBUTION.search(text, 0, match.start()) for match in judgements):
+        return "verdict"
+    if any(_ASSERTION.match(clause) and not _GROUNDING.search(clause) for clause in clauses[1:]):
         return "verdict"
     if any(_OPINION_CLAUSE.match(clause) for clause in clauses):
         return "verdict"

@@ -138,6 +138,10 @@ def analyze_entry(
         has_hard_theme = any(THEMES[key].tone == "hard" for key in themes)
         if tone == "good" and (entry.feeling is not None or has_hard_theme or "apology" in themes):
             tone = "neutral"
+        elif has_hard_theme and entry.feeling is None:
+            tone = "hard"
+    if tone == "good" and labels.dimension == "support":
+        themes.setdefault("help", (0, 0))
     if entry.life_area in _AREA_THEMES:
         themes.setdefault(entry.life_area, (0, 0))
     if is_crisis:

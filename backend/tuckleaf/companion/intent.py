@@ -40,7 +40,8 @@ _REQUIRED_CUES = {
 }
 _HIGH_CONFIDENCE = 0.65
 _SAYS_MORE = re.compile(
-    r"\b(?:how to (?!answer|explain|put)|can'?t stop|who i am|anymore|why (?:he|she|i)\b|if (?:he|she|i)\b)"
+    r"\b(?:how to (?!answer|explain|put)|can'?t stop|who i am|anymore"
+    r"|why (?:he|she|i)\b|if (?:he|she|i)\b)"
 )
 _CUE_WEIGHT = 3
 _MIN_CONFIDENCE = 0.3

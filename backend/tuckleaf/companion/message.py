@@ -49,7 +49,9 @@ _RESTORED_APOSTROPHES = {
 _UNCONVERTIBLE = re.compile(r"\b(you|your|youre|u|we|us|ill|am)\b|[^\w\s'£$-]")
 # An echo of these would read as the companion's own instruction.
 _UNSAFE_ECHO = re.compile(r"\b(you|your|you'?re|u|should)\b|\b(leave|dump) (him|her|them)\b|[?“”]")
-_DANGLING = re.compile(r"^(if|when|that|which|to|the one)\b|\b(that|the|a|to|of|is|was|said|says)$")
+_DANGLING = re.compile(
+    r"^(if|when)( \S+){0,6}$|^(that|which|to|the one)\b|\b(that|the|a|to|of|is|was|said|says)$"
+)
 _PREAMBLE = re.compile(
     r"(?:(?:i guess|i think|i suppose|i mean|maybe|probably|good news|great news|guess what"
     r"|update|that'?s not fair|no|nah|idk|i don'?t know(?=[,.]))\b[\s,.:!]*)+"

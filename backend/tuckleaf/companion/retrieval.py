@@ -62,6 +62,8 @@ def list_message_themes(context: Context) -> list[str]:
     keys = [key for key in context.message.themes if key not in name_themes]
     if context.request.role == "coworker" and len(keys) > 1:
         keys = [key for key in keys if key != "work"]
+    if context.intent == "pushback":  # Its topics are the reasons given, not the subject.
+        keys = [key for key in keys if THEMES[key].is_behaviour or key == "drinking"]
     if context.intent == "advice":
         keys = [key for key in keys if key != "leaving" or context.select_by_theme(key)]
     return sorted(keys, key=lambda key: not THEMES[key].is_behaviour)

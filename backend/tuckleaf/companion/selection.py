@@ -88,8 +88,10 @@ def list_opening_keys(context: Context, observation: Observation, anchor: Anchor
         outcome = _find_search_outcome(context, observation)
         if outcome == "topic_none":
             theme = find_subject(context).theme
-            nearest = "topic_nearest" if theme and THEMES[theme].is_behaviour else "topic_unnamed"
-            return [nearest if anchor.match >= MIN_MATCH / 2 else outcome, "topic_unknown"]
+            is_nearby = anchor.match >= MIN_MATCH / 2
+            if theme and THEMES[theme].tone == "hard":
+                return ["topic_nearest" if is_nearby else outcome, "topic_unknown"]
+            return ["topic_unnamed" if is_nearby else "topic_unnamed_other", "topic_unknown"]
         return [outcome] if outcome else []
     keys = _list_danger_openings(context) if context.is_dangerous else []
     if context.message_crisis:

@@ -8,7 +8,7 @@ Tone = Literal["good", "hard", "neutral"]
 
 MIN_GOOD_FEELING = 4
 MAX_HARD_FEELING = 2
-_MIN_CONFIDENCE = 0.62
+_MIN_HARD_CONFIDENCE = 0.55
 _MIN_GOOD_CONFIDENCE = 0.7
 
 
@@ -21,7 +21,7 @@ def predict_tone(folded_text: str) -> Tone:
     probabilities = load_model("tone").predict_probabilities(extract_tone_features(folded_text))
     if probabilities["good"] >= _MIN_GOOD_CONFIDENCE:
         return "good"
-    return "hard" if probabilities["hard"] >= _MIN_CONFIDENCE else "neutral"
+    return "hard" if probabilities["hard"] >= _MIN_HARD_CONFIDENCE else "neutral"
 
 
 def get_feeling_tone(feeling: int | None) -> Tone:

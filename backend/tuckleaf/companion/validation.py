@@ -49,7 +49,11 @@ def _mask_quotes(segments: Sequence[Segment], request: ReflectionRequest) -> str
     text = "".join(parts)
     name = request.name.strip()
     # Only a name followed by a verb of judgement matters, and short names collide with words.
-    return re.sub(rf"(?<!\w){re.escape(name)}(?= (?:is|was|does|has|will|\w+s)\b)", "he", text)
+    return re.sub(
+        rf"(?<!\w){re.escape(name)}(?= (?:is|was|does|has|will|won|can|never|always|\w+s\b|\w+ly\b))",
+        "he",
+        text,
+    )
 
 
 def validate_reply(segments: Sequence[Segment], request: ReflectionRequest) -> list[str]:
