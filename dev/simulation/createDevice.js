@@ -42,6 +42,7 @@ export default function createDevice({ apiBaseUrl, sendRequest, login, clockOffs
     clockOffsetMs,
     getState: () => app.store.getState(),
     advanceRequest: (fault) => app.requests.advance(fault),
+    deliverDelayedRequest: () => app.requests.deliverDelayedRequest(),
 
     /** Resolves to true once `action` has finished, or to false if the app crashed first. */
     dispatch: (action) => Promise.race([app.store.dispatch(action).then(() => true), app.crash]),

@@ -9,6 +9,7 @@ const FAULT_RESPONSES = {
 /** `sendRequest` is the axios adapter that reaches the server. */
 export default function createRequestQueue(sendRequest) {
   const exchanges = [];
+  const delayedRequests = [];
   let isHolding = true;
 
   function httpAdapter(config) {
@@ -17,6 +18,7 @@ export default function createRequestQueue(sendRequest) {
   }
 
   async function sendWithFault(config, fault) {
+    if (fault === 'delayedRequest') delayedRequests.push(config);
     if (fault === 'repeatedRequest' || fault === 'lostResponse') await sendRequest(config);
     if (fault === 'none' || fault === 'repeatedRequest') return sendRequest(config);
     throw new AxiosError(fault, AxiosError.ERR_NETWORK, config, null, FAULT_RESPONSES[fault]);
@@ -34,11 +36,17 @@ export default function createRequestQueue(sendRequest) {
     }
   }
 
+  /** Lets the server receive a request that the app has already given up on. */
+  async function deliverDelayedRequest() {
+    if (delayedRequests.length > 0)
+      await Promise.allSettled([sendRequest(delayedRequests.shift())]);
+  }
+
   /** Delivers everything that is held, and holds nothing from then on. */
   async function release() {
     isHolding = false;
     while (exchanges.length > 0) await advance('none');
   }
 
-  return { httpAdapter, advance, release };
+  return { httpAdapter, advance, deliverDelayedRequest, release };
 }

@@ -33,6 +33,24 @@ function findLostTexts({ vault }, history) {
     .map((text) => `Saved text was lost: ${text}`);
 }
 
+function findLostDiaries(rows, { savedDiaryIds, possiblyDeletedIds }) {
+  return [...savedDiaryIds]
+    .filter((id) => !rows.has(id) && !possiblyDeletedIds.has(id))
+    .map((id) => `Saved diary ${id} was lost.`);
+}
+
+function findReturnedRows(rows, { deletedIds }) {
+  return [...rows.values()]
+    .filter((row) => deletedIds.has(row.id) || deletedIds.has(row.relationshipId))
+    .map(({ id }) => `Deleted row ${id} returned.`);
+}
+
+function findUnerasedTexts({ vault }) {
+  return [...listRows(vault.relationships), ...listRows(vault.entries)]
+    .filter((row) => row.deleted && (row.name || row.text || row.conflictTexts?.length))
+    .map(({ id }) => `Deleted row ${id} still holds text.`);
+}
+
 function findChangedLabels(rows, { corrections }) {
   const hasCorrectedKind = (entry) =>
     entry.classStatus === 'userSet' &&
@@ -49,7 +67,9 @@ export default function findViolations(states, history) {
     ...findDisagreements(states),
     ...findLostTexts(states[0], history),
     ...findChangedLabels(rows, history),
-    ...[...history.deletedIds].filter((id) => rows.has(id)).map((id) => `Deleted ${id} returned.`),
+    ...findLostDiaries(rows, history),
+    ...findReturnedRows(rows, history),
+    ...states.flatMap(findUnerasedTexts),
     ...[...rows.values()].filter((row) => row.isUnsent).map(({ id }) => `Row ${id} is unsent.`),
   ];
 }

@@ -16,6 +16,7 @@ const MAX_SYNC_ROUND_COUNT = 200;
 const FAULT_WEIGHTS = {
   none: 40,
   droppedRequest: 3,
+  delayedRequest: 3,
   lostResponse: 4,
   repeatedRequest: 2,
   serverError: 2,
@@ -24,6 +25,7 @@ const FAULT_WEIGHTS = {
 
 const STEP_WEIGHTS = {
   advanceRequest: 200,
+  deliverDelayedRequest: 6,
   requestSync: 15,
   toggleNetwork: 4,
   scheduleCrash: 6,
@@ -41,6 +43,7 @@ const STEP_WEIGHTS = {
 const STEPS = {
   ...userActions,
   advanceRequest: ({ device, random }) => device.advanceRequest(random.pickWeighted(FAULT_WEIGHTS)),
+  deliverDelayedRequest: ({ device }) => device.deliverDelayedRequest(),
   requestSync: ({ device }) => void device.dispatch(syncNow()).catch(() => {}),
   toggleNetwork: ({ device, random }) => device.network.setOnline(random.getInteger(0, 3) > 0),
   scheduleCrash: ({ device, random }) => device.crashAfterWrites(random.getInteger(0, 4)),
@@ -107,6 +110,12 @@ export default async function runSimulation({ seed, deviceCount, stepCount, ...c
 
     for (const device of devices) await device.endFaults();
     await syncUntilStable(devices);
+
+    // A new device shows what the server holds.
+    devices.push(createDevice({ ...connection, clockOffsetMs: 0 }));
+    await devices.at(-1).launch();
+    await devices.at(-1).endFaults();
+    await devices.at(-1).dispatch(syncNow());
     const states = devices.map((device) => device.getState());
     return { violations: findViolations(states, history), history, states };
   } finally {

@@ -14,6 +14,7 @@ export const createHistory = () => ({
   memberships: [],
   possiblyDeletedIds: new Set(),
   deletedIds: new Set(),
+  savedDiaryIds: new Set(),
   /** Each is `{id, kind, isSaved}`. */
   corrections: [],
 });
@@ -41,7 +42,9 @@ async function deleteRow({ device, history }, row, createAction) {
 
 export async function addDiary({ device, history }) {
   const relationship = { name: createText(history), role: 'friend' };
-  await device.dispatch(relationships.saveRelationship(relationship));
+  await device.dispatch(async (dispatch) => {
+    history.savedDiaryIds.add(await dispatch(relationships.saveRelationship(relationship)));
+  });
 }
 
 export async function renameDiary(context) {

@@ -75,7 +75,12 @@ export default function createEncryptedStorage({ keyValueStorage, cipher }, pref
       else names.push(name);
     }
     const decodePair = async (name) => [name, await decodeValue(name, storedValues)];
-    return new Map(await Promise.all(names.map(decodePair)));
+    const values = new Map(await Promise.all(names.map(decodePair)));
+    // The cipher reports a transient failure like a wrong tag, and a corrupt value is overwritten.
+    for (const [name, value] of values) {
+      if (value === CORRUPT_VALUE) values.set(name, await decodeValue(name, storedValues));
+    }
+    return values;
   }
 
   async function write(name, value) {

@@ -7,7 +7,7 @@ import createClassificationQueue from './createClassificationQueue';
 import createLiveConnection from './createLiveConnection';
 import createRetryingTask from './createRetryingTask';
 import pullChanges from './pullChanges';
-import pushChanges from './pushChanges';
+import pushChanges, { needsCurrentEpoch } from './pushChanges';
 import { updateSyncStatus } from './slice';
 
 export default function createSyncEngine(context) {
@@ -26,6 +26,7 @@ export default function createSyncEngine(context) {
   }
 
   async function exchangeChanges() {
+    if (await vault.read(needsCurrentEpoch)) await pullChanges(context);
     await pushChanges(context);
     const { isNewEpoch } = await pullChanges(context);
     if (isNewEpoch) await exchangeChanges();

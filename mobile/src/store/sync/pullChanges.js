@@ -41,7 +41,10 @@ function mergePage(state, page, userAtRequest) {
   };
 }
 
-/** A new epoch means that the server was restored from a backup, and may lack any row. */
+/**
+ * A new epoch means that the server was restored from a backup. It may lack any row, and no earlier
+ * link works, including those that it has no record of.
+ */
 function requeueAllRows({ vault }, epoch) {
   const requeueRow = (row) => ({ ...row, isUnsent: true, rejection: null });
   const requeueEntry = (entry) => ({
@@ -52,6 +55,9 @@ function requeueAllRows({ vault }, epoch) {
   return {
     relationships: listRows(vault.relationships).map(requeueRow),
     entries: listRows(vault.entries).map(requeueEntry),
+    shares: listRows(vault.shares)
+      .filter((share) => share.status === 'active')
+      .map((share) => ({ ...share, status: 'revoked' })),
     checkpoint: { cursor: START_CURSOR, epoch },
   };
 }

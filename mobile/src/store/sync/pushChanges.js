@@ -49,6 +49,16 @@ function listUnsentRows(state) {
   ];
 }
 
+/**
+ * Whether a pull must precede the push. Rows that are accepted before any epoch is stored would not
+ * be resent after a restore. And a restored server would delete, with a diary, the entries that
+ * were moved out of it after the backup.
+ */
+export function needsCurrentEpoch(state) {
+  if (state.vault.checkpoint.epoch === null) return listUnsentRows(state).length > 0;
+  return selectUnsentRelationships(state).some((row) => row.deleted);
+}
+
 function selectNextBatch(state) {
   const batch = [];
   let textLength = 0;

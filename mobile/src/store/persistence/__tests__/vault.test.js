@@ -32,12 +32,12 @@ function throwStorageError() {
   throw new Error('Storage failure.');
 }
 
-function addEntries(count) {
+function addEntries(count, text = 'Entry') {
   const entries = Array.from({ length: count }, (_, index) =>
     createEntryRow({
       id: createUuid(),
       relationshipId: phone.diaryId,
-      text: `Entry ${index}`,
+      text: `${text} ${index}`,
       occurredAt: '2026-01-01T10:00:00.000+01:00',
       feeling: null,
     }),
@@ -85,6 +85,26 @@ test('at 20,000 entries a save writes one chunk, and the vault loads again', asy
   await phone.addEntry(phone.diaryId, 'One more');
   expect(storage.beforeWrite.mock.calls.map(([key]) => key)).toEqual([expectedKey]);
   expect(countEntries(await phone.restart())).toBe(20_001);
+});
+
+test("a diary of more than Android's 2 MB read limit opens offline at the next start", async () => {
+  await phone.setOnline(false);
+  await addEntries(300, '🍃'.repeat(1990));
+  expect(storage.getUsedLength()).toBeGreaterThan(3e6);
+  expect(countEntries(await phone.restart())).toBe(300);
+});
+
+test('a transient failure of the cipher costs no unsent entry', async () => {
+  await phone.setOnline(false);
+  await phone.addEntry(phone.diaryId, 'Unsent');
+  await phone.stop();
+  const { cipher } = phone.services;
+  const decrypt = jest.fn(cipher.decrypt);
+  storage.values.forEach((_value, key) => {
+    if (key.startsWith('vault/')) decrypt.mockRejectedValueOnce(new Error('Out of memory.'));
+  });
+  const services = { ...phone.services, cipher: { ...cipher, decrypt } };
+  expect(countEntries(await startTestPhone(services))).toBe(1);
 });
 
 test('a record of several megabytes is stored in values under 1 MB', async () => {
