@@ -26,7 +26,11 @@ export default defineConfig({
     colorScheme: 'dark',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH },
+    // Without a GPU, emulating one costs more than drawing in software.
+    launchOptions: {
+      executablePath: CHROMIUM_PATH,
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
   projects: [{ name: 'tests', testMatch: '*.spec.js' }, ...screenshotProjects],
   webServer: [
