@@ -7,7 +7,7 @@ export default {
   appLock: 'App lock',
   pin: {
     title: 'Separate PIN',
-    subtitle: 'It replaces your face, fingerprint and phone passcode.',
+    subtitle: 'Instead of face, finger or passcode',
     change: 'Change PIN',
     remove: 'Remove PIN',
     removeDetail: 'Anyone who can unlock this phone could open Tuckleaf.',
@@ -24,7 +24,7 @@ export default {
   },
   reminder: {
     title: 'Daily reminder',
-    subtitle: 'One silent note a day. Anyone near your phone could see it.',
+    subtitle: 'Silent, but anyone near your phone could see it.',
     preview: 'It will look like this',
     notification: 'A minute for yourself?',
     time: 'Time',
@@ -39,7 +39,7 @@ export default {
     title: 'Export everything',
     format: 'JSON',
     message:
-      'One file with all your diaries, entries, reflections, shares and responses. Tuckleaf keeps no copy of it.',
+      'All your diaries, entries, reflections, shares and responses, in one file. No copy stays in the app.',
     warning:
       'The file isn’t locked: anyone who finds it can read it. Put it somewhere only you can open, not in shared storage or a shared inbox.',
     incomplete:

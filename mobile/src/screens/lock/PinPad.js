@@ -103,7 +103,11 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
   },
   filledDot: { borderColor: colors.accent, backgroundColor: colors.accent },
-  message: { minHeight: 2 * textStyles.caption.lineHeight, paddingHorizontal: spacing.sm },
+  message: {
+    minHeight: 2 * textStyles.caption.lineHeight,
+    paddingHorizontal: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   key: {
     alignItems: 'center',
     justifyContent: 'center',

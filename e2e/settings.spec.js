@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+
+import { partnerDiary } from '../dev/seed/sampleDiaries.mjs';
+import { fillField, getControl, getText, logMoment, signIn, tap } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { choosePin, enterPin, PIN, setVisibility } from './support/lockActions.js';
+
+test.beforeEach(async ({ page, account }) => {
+  await account.addDiary(partnerDiary);
+  await signIn(page, account);
+});
+
+test('a PIN locks the app at start, whatever the server says', async ({ page, account }) => {
+  await tap(page, 'Settings', 'tab');
+  await choosePin(page);
+  await expect.poll(async () => (await account.request('GET', '/account')).appLock).toBe(true);
+  await account.request('PATCH', '/account', { appLock: false });
+
+  await page.reload();
+
+  await expect(getText(page, 'Enter your PIN')).toBeVisible();
+  await expect(getControl(page, 'Diaries', 'heading')).toBeHidden();
+  await enterPin(page, PIN);
+  await expect(getControl(page, 'Diaries', 'heading')).toBeVisible();
+});
+
+test('leaving the app locks an open sheet and keeps its text', async ({ page }) => {
+  await tap(page, 'Settings', 'tab');
+  await choosePin(page);
+  await tap(page, 'Log a moment');
+  await fillField(page, 'What happened?', 'Half a thought');
+
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+
+  await expect(getControl(page, 'What happened?', 'textbox')).toBeHidden();
+  await enterPin(page, PIN);
+  await expect(getControl(page, 'What happened?', 'textbox')).toHaveValue('Half a thought');
+});
+
+test('the account password replaces a forgotten PIN', async ({ page, account }) => {
+  await tap(page, 'Settings', 'tab');
+  await choosePin(page);
+  await page.reload();
+
+  await tap(page, 'Forgot your PIN?');
+  await fillField(page, 'Account password', account.password);
+  await tap(page, 'Unlock');
+  await enterPin(page, '730164730164');
+
+  await expect(getControl(page, 'Diaries', 'heading')).toBeVisible();
+});
+
+test('an offline export holds synced and unsent entries', async ({ page, context }) => {
+  await context.setOffline(true);
+  await logMoment(page, 'Written on the “train” 🚆');
+  await tap(page, 'Done');
+  await tap(page, 'Settings', 'tab');
+  await tap(page, /^Export everything/);
+
+  const download = page.waitForEvent('download');
+  await tap(page, 'Choose where it goes');
+
+  const { entries } = JSON.parse(await readFile(await (await download).path(), 'utf8'));
+  const expectedTexts = [
+    ...partnerDiary.entries.map(({ text }) => text),
+    'Written on the “train” 🚆',
+  ];
+  expect(entries.map(({ text }) => text).sort()).toEqual(expectedTexts.sort());
+});
