@@ -68,7 +68,7 @@ def _compare_lower_bound(request: ReflectionRequest, reply: Reply, text: str) ->
     key = reply.metadata["theme"] or reply.metadata["observationKind"]
     if bound and key != "subject_history":
         analyzed = [
-            analyze_entry(entry, 0, is_crisis)
+            analyze_entry(entry, 0, is_crisis, request.role)
             for entry in request.entries
             for is_crisis in (False, True)
         ]

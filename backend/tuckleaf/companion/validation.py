@@ -14,6 +14,8 @@ from tuckleaf.companion.types import (
 )
 
 MAX_REPLY_WORDS = 109
+_CLAUSE_START = r"^|[.,:;]\s+|\b(?:that|but|and|because|think|shows?|see|notice) "
+_VERB = r"(?:is|was|does|has|will|won|can|never|always|\w+s\b|\w+ly\b)"
 _ECHO = re.compile(r"‘([^‘’]+)’")
 
 
@@ -47,13 +49,9 @@ def _mask_quotes(segments: Sequence[Segment], request: ReflectionRequest) -> str
             is_card = isinstance(segment, QuoteSegment) and segment.display == "card"
             parts.append("QUOTE.\n" if is_card else "QUOTE")
     text = "".join(parts)
-    name = request.name.strip()
-    # Only a name followed by a verb of judgement matters, and short names collide with words.
-    return re.sub(
-        rf"(?<!\w){re.escape(name)}(?= (?:is|was|does|has|will|won|can|never|always|\w+s\b|\w+ly\b))",
-        "he",
-        text,
-    )
+    # The name counts as "he" only where it is the subject of a clause.
+    subject = rf"({_CLAUSE_START}){re.escape(request.name.strip())}(?= {_VERB})"
+    return re.sub(subject, r"\1he", text)
 
 
 def validate_reply(segments: Sequence[Segment], request: ReflectionRequest) -> list[str]:
