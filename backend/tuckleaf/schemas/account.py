@@ -13,6 +13,8 @@ from pydantic_core import PydanticCustomError
 from tuckleaf.enums import Tier
 from tuckleaf.schemas.common import ApiModel, StorableText, UtcTime
 
+MAX_PASSWORD_LENGTH = 1024
+
 _get_time_zones = cache(available_timezones)
 
 
@@ -26,6 +28,13 @@ def normalize_email(email: object) -> object:
     return email.strip().lower() if isinstance(email, str) else email
 
 
+def check_normalized_length(password: str) -> str:
+    """A password is hashed in NFKC, where one character can expand to 18, past passlib's limit."""
+    if len(unicodedata.normalize("NFKC", password)) > MAX_PASSWORD_LENGTH:
+        raise PydanticCustomError("password_length", "Must have at most 1024 characters in NFKC")
+    return password
+
+
 def normalize_code(code: str) -> str:
     """Keep the digits of a typed or pasted code, from any script, as ASCII."""
     return "".join(str(unicodedata.decimal(digit)) for digit in code if digit.isdecimal())
@@ -33,8 +42,16 @@ def normalize_code(code: str) -> str:
 
 Code = Annotated[str, Field(min_length=1, max_length=64), AfterValidator(normalize_code)]
 Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
-Password = Annotated[StorableText, Field(min_length=1, max_length=1024)]
-NewPassword = Annotated[StorableText, Field(min_length=8, max_length=1024)]
+Password = Annotated[
+    StorableText,
+    Field(min_length=1, max_length=MAX_PASSWORD_LENGTH),
+    AfterValidator(check_normalized_length),
+]
+NewPassword = Annotated[
+    StorableText,
+    Field(min_length=8, max_length=MAX_PASSWORD_LENGTH),
+    AfterValidator(check_normalized_length),
+]
 TimeZone = Annotated[str, AfterValidator(check_time_zone), Field(examples=["Europe/London"])]
 DeviceName = Annotated[StorableText, Field(max_length=200)]
 

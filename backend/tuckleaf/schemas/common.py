@@ -1,7 +1,7 @@
 """The base model and the field types that every request and response uses."""
 
 import re
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Annotated, Any
 
 from pydantic import (
@@ -19,6 +19,8 @@ from pydantic_core import PydanticCustomError
 # Any UTC offset applied to these years stays inside the range of `datetime`.
 MIN_YEAR = 1900
 MAX_YEAR = 9998
+# The largest offset that PostgreSQL accepts.
+MAX_UTC_OFFSET = timedelta(hours=15, minutes=59)
 
 _UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
@@ -54,10 +56,16 @@ def check_not_blank(text: str) -> str:
     return text
 
 
-def truncate_to_milliseconds(timestamp: datetime) -> datetime:
-    """Reduce `timestamp` to the precision of a JavaScript Date, so that comparisons agree."""
+def check_time_range(timestamp: datetime) -> datetime:
     if not MIN_YEAR <= timestamp.year <= MAX_YEAR:
         raise PydanticCustomError("year_range", "Year must be between 1900 and 9998")
+    if abs(timestamp.utcoffset() or timedelta()) > MAX_UTC_OFFSET:
+        raise PydanticCustomError("offset_range", "UTC offset must be less than 16 hours")
+    return timestamp
+
+
+def truncate_to_milliseconds(timestamp: datetime) -> datetime:
+    """Reduce `timestamp` to the precision of a JavaScript Date, so that comparisons agree."""
     if excess := timestamp.microsecond % 1000:
         return timestamp.replace(microsecond=timestamp.microsecond - excess)
     return timestamp
@@ -72,7 +80,9 @@ _DATE_TIME_SCHEMA = WithJsonSchema({"type": "string", "format": "date-time"})
 
 StorableText = Annotated[str, AfterValidator(check_characters)]
 NonBlankText = Annotated[StorableText, AfterValidator(check_not_blank)]
-RequestTime = Annotated[AwareDatetime, AfterValidator(truncate_to_milliseconds)]
+RequestTime = Annotated[
+    AwareDatetime, AfterValidator(check_time_range), AfterValidator(truncate_to_milliseconds)
+]
 UtcTime = Annotated[datetime, PlainSerializer(format_utc, when_used="json"), _DATE_TIME_SCHEMA]
 
 # Response values that PostgreSQL has already formatted.
