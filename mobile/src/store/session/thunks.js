@@ -37,6 +37,16 @@ export function startApp() {
 /** Like `startApp`, it reports a failure through the status, and never rejects. */
 export const retryLoad = startApp;
 
+/** A phone can name a time zone that the server's database lacks, which must not bar sign-in. */
+async function sendCredentials(postCredentials, api, body) {
+  try {
+    return await postCredentials(api, body);
+  } catch (error) {
+    if (error.status !== 422 || !error.detail?.startsWith('timeZone:')) throw error;
+    return postCredentials(api, { ...body, timeZone: null });
+  }
+}
+
 function authenticate(postCredentials, { email, password }, getCheckpoint) {
   return changeSession(async ({ dispatch, getState, services, api, account }) => {
     if (selectSessionStatus(getState()) === 'signedIn') return;
@@ -46,7 +56,7 @@ function authenticate(postCredentials, { email, password }, getCheckpoint) {
       timeZone: services.getTimeZone(),
       deviceName: services.deviceName,
     };
-    const { token, user } = await postCredentials(api, body);
+    const { token, user } = await sendCredentials(postCredentials, api, body);
     await writeCredentials(services, { token, user });
     try {
       await account.open({ token, user });
