@@ -11,6 +11,8 @@ from tuckleaf.companion.types import FriendResponse, ResponseSegment, Segment
 _TEMPLATES = load_data("openings")["friends"]
 _MAX_NAMED_RESPONSES = 5
 _MAX_QUOTED_RESPONSES = 2
+# At this limit the reply is short of room, so it quotes one friend only.
+MIN_QUOTE_WORDS = 6
 
 
 def _get_nickname(response: FriendResponse) -> str:
@@ -55,7 +57,7 @@ def report_responses(context: Context, max_quote_words: int) -> list[list[Segmen
         for read, group in groups.items()
     ]
     used_ids = context.list_used("responseIds")
-    for response in _select_quoted(context):
+    for response in _select_quoted(context)[: 1 if max_quote_words <= MIN_QUOTE_WORDS else None]:
         texts = [text for text in (response.stands_out, response.want_you_to_know) if text.strip()]
         excerpt = extract_excerpt(
             texts[used_ids.count(response.id) % len(texts)], 0, max_quote_words

@@ -6,7 +6,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.directives import find_directive
 from tuckleaf.companion.draft import Draft
-from tuckleaf.companion.friends import report_responses
+from tuckleaf.companion.friends import MIN_QUOTE_WORDS, report_responses
 from tuckleaf.companion.observations import Observation
 from tuckleaf.companion.rendering import (
     Value,
@@ -131,7 +131,7 @@ class TemplateGenerator:
         question = self._select_question(list_question_keys(context, observation, anchor), values)
         parts = [render_template(opening, values), body]
         if context.intent == "friends":
-            parts[:1] = report_responses(context, max(8, max_card_words - 14))
+            parts[:1] = report_responses(context, max(MIN_QUOTE_WORDS, max_card_words - 14))
         quotes_crisis = any(entry.is_crisis for entry in observation.quoted_entries)
         was_card_shown = any(context.list_used("isCrisis"))
         needs_support = context.message_crisis or (quotes_crisis and not was_card_shown)
