@@ -78,7 +78,7 @@ a { color: var(--accent); }
 table { width: 100%; border-collapse: collapse; font-size: 0.875rem; font-variant-numeric: tabular-nums; overflow-wrap: normal; }
 th, td { padding: 0.5rem 0 0.5rem 0.5rem; border-top: 1px solid var(--border); text-align: end; }
 th:first-child { padding-inline-start: 0; text-align: start; }
-thead th { border: 0; color: var(--caption); font-size: 0.75rem; }
+thead th { min-width: 2rem; border: 0; vertical-align: bottom; color: var(--caption); font-size: 0.75rem; }
 .helplines a { display: flex; flex-direction: column; justify-content: center; min-height: 2.75rem; padding: 0.5rem 0; border-top: 1px solid var(--border); font-weight: 700; text-decoration: none; }
 .helplines span { font-weight: 400; }
 

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from functools import lru_cache
 from importlib.resources import files
 
@@ -62,6 +62,15 @@ def _build_term_pattern(term: str) -> str:
     return rf"(?<!\d){pattern}" if term[0].isdigit() else pattern
 
 
+def _find_matches(term: str, pattern: re.Pattern[str], text: str) -> Iterator[re.Match[str]]:
+    """Try `pattern` only where `term` starts: a leading lookbehind makes `finditer` slow."""
+    first_word = term.split()[0]
+    index = -1
+    while (index := text.find(first_word, index + 1)) >= 0:
+        if match := pattern.match(text, index):
+            yield match
+
+
 def _list_name_terms(name: str) -> set[str]:
     """Return the folded name, each of its words, and the ways in which those are run together."""
     folded_name = " ".join(_fold_text(name).split())
@@ -107,8 +116,7 @@ class Redactor:
         matches = [
             (term, match)
             for term, pattern in self._patterns.items()
-            if term.split()[0] in folded_text
-            for match in pattern.finditer(folded_text)
+            for match in _find_matches(term, pattern, folded_text)
         ]
         indexes = _list_source_indexes(text) if matches else []
         spans = []

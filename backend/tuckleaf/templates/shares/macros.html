@@ -26,7 +26,7 @@
       <li class="chip-dimension">{{ entry.dimension | capitalize }}</li>
       {% endif %}
       {% if entry.life_area %}
-      <li class="chip-life-area">{{ "Everyday" if entry.life_area == "other" else entry.life_area | capitalize }}</li>
+      <li class="chip-life-area">{{ "General" if entry.life_area == "other" else entry.life_area | capitalize }}</li>
       {% endif %}
       {% if entry.kind %}
       <li class="chip-kind">{{ entry.kind | capitalize }}</li>

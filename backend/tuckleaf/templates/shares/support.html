@@ -11,7 +11,7 @@
 <section class="card">
   <h2>Worried about your friend?</h2>
   <p>Stay in touch, and talk when they’re alone: someone else may see their messages. Don’t confront the other person or mention this page to them.</p>
-  <p><strong>If anyone is in immediate danger, call your local emergency number.</strong> These helplines talk with friends and family too.</p>
+  <p><strong>If anyone is in immediate danger, call your local emergency number.</strong> Otherwise, a helpline is a good place to start.</p>
   <ul class="plain-list helplines">
     {% for region, name, number in helplines %}
     <li><a href="tel:{{ number | replace(' ', '') }}">{{ region }} · {{ number }} <span class="caption">{{ name }}</span></a></li>

@@ -129,7 +129,7 @@ export default {
       `This entry is in ${pluralize(count, 'active share')}. People with the link can still read it after you delete it.`,
     diaryWarning: (count) =>
       `This diary is in ${pluralize(count, 'active share')}. People with the link can still read those entries after you delete it.`,
-    revoke: (count) => (count === 1 ? 'Turn off the link too' : `Turn off all ${count} links too`),
+    revoke: (count) => (count === 1 ? 'Turn off the link too' : `Turn off the ${count} links too`),
     revokeFailed:
       'We couldn’t turn the link off, so nothing was deleted. Check your connection and try again.',
   },

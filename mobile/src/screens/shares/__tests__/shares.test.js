@@ -135,3 +135,9 @@ test('deleting a shared diary warns, and can revoke its link', async () => {
   await waitFor(() => expect(listServerRows(server, 'relationships')).toEqual([]));
   expect(getStatus(server)).toBe('revoked');
 });
+
+test('the home screen counts unread responses and opens them', async () => {
+  await renderWithShare({ responses: [{ standsOut: 'The soup' }] });
+  await press('1 new read from your circle');
+  expect(await screen.findByText('The soup')).toBeOnTheScreen();
+});
