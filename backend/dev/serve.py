@@ -20,6 +20,8 @@ except ModuleNotFoundError as error:
     )
 
 DEFAULT_HOST = "127.0.0.1"
+# uvicorn's default of 5 kills a worker that is still importing on a busy machine.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 
 def check_port(host: str, port: int) -> None:
@@ -45,6 +47,7 @@ def start_server() -> None:
         host=host,
         port=port,
         workers=int(os.environ.get("WORKER_COUNT") or 1),
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
     )
 
 

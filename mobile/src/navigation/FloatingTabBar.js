@@ -1,5 +1,6 @@
 import { BlurView } from 'expo-blur';
-import { View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Gradient from '../components/Gradient';
@@ -18,10 +19,13 @@ const TAB_ICONS = {
   Settings: 'settings',
 };
 
+/** Content fades out behind the bar, so that no sliver of a row shows below it. */
+const FADE_LOCATIONS = [0, 0.6];
+
 /** The tabs, with the Log button raised between their two halves. */
 export default function FloatingTabBar({ state, navigation }) {
   const styles = useStyles();
-  const { mode } = useAppearance();
+  const { mode, colors } = useAppearance();
   const { bottom } = useSafeAreaInsets();
   const openQuickLog = useOpenQuickLog();
 
@@ -49,8 +53,14 @@ export default function FloatingTabBar({ state, navigation }) {
   return (
     <View
       pointerEvents="box-none"
-      style={[styles.container, { bottom: Math.max(bottom, spacing.lg) }]}
+      style={[styles.container, { paddingBottom: Math.max(bottom, spacing.lg) }]}
     >
+      <LinearGradient
+        pointerEvents="none"
+        colors={colors.pageFade}
+        locations={FADE_LOCATIONS}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.shadow}>
         <BlurView intensity={60} tint={mode} style={styles.blur}>
           <View role="tablist" style={styles.bar}>
@@ -74,7 +84,14 @@ export default function FloatingTabBar({ state, navigation }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, paddingTop: spacing.sm },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
   shadow: { ...shadows.floating, borderRadius: radii.sheet },
   blur: { borderRadius: radii.sheet, overflow: 'hidden' },
   bar: {

@@ -22,7 +22,7 @@ export default {
     work: 'Work',
     family: 'Family',
     money: 'Money',
-    other: 'Everyday',
+    other: 'General',
   },
   kind: { said: 'Said', did: 'Did', withheld: 'Withheld' },
   feeling: { 1: 'Hard', 2: 'Low', 3: 'Mixed', 4: 'Nice', 5: 'Good' },

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import EntryList from '../../components/entries/EntryList';
 import IconButton from '../../components/IconButton';
-import MissingRecordScreen from '../../components/MissingRecordScreen';
 import Notice from '../../components/Notice';
+import requireDiary from '../../components/requireDiary';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -15,30 +15,19 @@ import useEntrySearch from '../../hooks/useEntrySearch';
 import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
-import { saveRelationship, selectRelationshipById } from '../../store/relationships';
+import { saveRelationship } from '../../store/relationships';
 import { sizes, spacing } from '../../theme';
 import useOpenQuickLog from '../quickLog/useOpenQuickLog';
 import DiaryShortcuts from './DiaryShortcuts';
 import LogButton from './LogButton';
 
-export default function DiaryScreen({ navigation, route }) {
-  const { relationshipId } = route.params;
-  const relationship = useSelector((state) => selectRelationshipById(state, relationshipId));
+function DiaryScreen({ navigation, relationship }) {
+  const { id: relationshipId, name, role, archived } = relationship;
   const entries = useSelector((state) => selectDiaryEntries(state, relationshipId));
   const search = useEntrySearch(entries);
   const openQuickLog = useOpenQuickLog();
   const runAction = useRunAction();
 
-  if (!relationship) {
-    return (
-      <MissingRecordScreen
-        title={strings.diary.missingTitle}
-        message={strings.diary.missingMessage}
-      />
-    );
-  }
-
-  const { name, role, archived } = relationship;
   const hasEntries = entries.length > 0;
   const logMoment = () => openQuickLog(relationshipId);
   const restoreDiary = () =>
@@ -94,6 +83,8 @@ export default function DiaryScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+export default requireDiary(DiaryScreen);
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },

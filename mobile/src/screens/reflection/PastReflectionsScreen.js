@@ -11,7 +11,7 @@ import useBottomClearance from '../../hooks/useBottomClearance';
 import { strings } from '../../i18n';
 import { selectDiaryReflections } from '../../store/reflections';
 import { spacing } from '../../theme';
-import requireDiary from '../patterns/requireDiary';
+import requireDiary from '../../components/requireDiary';
 import ReflectionRow from './ReflectionRow';
 
 const getReflectionId = (reflection) => reflection.id;

@@ -6,7 +6,7 @@ import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
-import requireDiary from '../patterns/requireDiary';
+import requireDiary from '../../components/requireDiary';
 import useOpenQuickLog from '../quickLog/useOpenQuickLog';
 import ReflectionBody from './ReflectionBody';
 import ReflectionHeader from './ReflectionHeader';

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import MissingRecordScreen from '../../components/MissingRecordScreen';
-import { strings } from '../../i18n';
-import { selectRelationshipById } from '../../store/relationships';
+import MissingRecordScreen from './MissingRecordScreen';
+import { strings } from '../i18n';
+import { selectRelationshipById } from '../store/relationships';
 
 /** Wraps a screen so that it receives the `relationship` of its `relationshipId` route param. */
 export default function requireDiary(DiaryScreen) {
