@@ -1,4 +1,4 @@
-"""Fitting a `Model` to term lists and targets."""
+"""Fitting the vocabulary and the linear models."""
 
 import math
 from collections import Counter
@@ -9,7 +9,6 @@ from scipy import sparse
 from sklearn.svm import LinearSVC
 
 from tuckleaf.classifier.features import TermsByGroup
-from tuckleaf.classifier.model import Model
 from tuckleaf.classifier.vectorizer import FloatArray, Vectorizer
 
 MIN_DOCUMENT_COUNT = 2
@@ -38,28 +37,24 @@ def build_matrix(vectorizer: Vectorizer, documents: Sequence[TermsByGroup]) -> s
     )
 
 
-def fit_nb_svm(
-    matrix: sparse.csr_matrix, targets: FloatArray, regularization: float
-) -> tuple[FloatArray, float]:
-    """Return the weights and bias of an SVM on features scaled by naive Bayes log-count ratios.
+def fit_linear_model(
+    matrix: sparse.csr_matrix, targets: FloatArray, *, cost: float, ratio_exponent: float
+) -> tuple[FloatArray, FloatArray]:
+    """Return the weights and biases of one NB-SVM per column of `targets`.
 
-    `targets` holds 1, 0, or NaN for a row that is left out.
+    A target is 1, 0, or NaN to leave the row out. Each feature is scaled by its naive Bayes
+    log-count ratio to the power of `ratio_exponent`; the scale is folded into the weights.
     """
-    is_labelled = ~np.isnan(targets)
-    matrix, is_positive = matrix[is_labelled], targets[is_labelled] > 0
-    positive_counts = matrix[is_positive].getnnz(axis=0) + 1
-    negative_counts = matrix[~is_positive].getnnz(axis=0) + 1
-    ratios = np.abs(
-        np.log(positive_counts / positive_counts.sum() / (negative_counts / negative_counts.sum()))
-    )
-    svm = LinearSVC(C=regularization, dual=True, tol=0.05, random_state=0)
-    svm.fit(matrix @ sparse.diags(ratios), is_positive)
-    return svm.coef_[0] * ratios, svm.intercept_[0]
-
-
-def fit_model(documents: Sequence[TermsByGroup], targets: FloatArray) -> Model:
-    """Fit one output per column of `targets`."""
-    vectorizer = fit_vectorizer(documents)
-    matrix = build_matrix(vectorizer, documents)
-    weights, bias = zip(*(fit_nb_svm(matrix, column, 0.1) for column in targets.T), strict=True)
-    return Model(vectorizer, np.array(weights, np.float32).T, np.array(bias, np.float32))
+    weights, biases = [], []
+    for column in targets.T:
+        is_labelled = ~np.isnan(column)
+        rows, is_positive = matrix[is_labelled], column[is_labelled] > 0
+        positive_counts = rows[is_positive].getnnz(axis=0) + 1
+        negative_counts = rows[~is_positive].getnnz(axis=0) + 1
+        ratios = positive_counts / positive_counts.sum() / (negative_counts / negative_counts.sum())
+        scales = np.abs(np.log(ratios)) ** ratio_exponent
+        svm = LinearSVC(C=cost, dual=True, tol=0.05, random_state=0)
+        svm.fit(rows.multiply(scales).tocsr(), is_positive)
+        weights.append(svm.coef_[0] * scales)
+        biases.append(svm.intercept_[0])
+    return np.array(weights, np.float32).T, np.array(biases, np.float32)

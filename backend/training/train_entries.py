@@ -1,35 +1,57 @@
-"""Training the entry classifier."""
+"""Training the entry classifier: an NB-SVM per label, summed with a small network."""
 
-import math
 from collections.abc import Sequence
 
 import numpy as np
 
-from training.datasets import FIELD_BY_AXIS, Row, load_rows
-from training.fitting import fit_model
-from tuckleaf.classifier.entries import LABELS_BY_AXIS, MODEL_PATH
+from training.datasets import FIELD_BY_AXIS, Row
+from training.fitting import build_matrix, fit_linear_model, fit_vectorizer
+from training.network import fit_network
+from tuckleaf.classifier.entries import LABELS_BY_AXIS
 from tuckleaf.classifier.features import extract_entry_terms
 from tuckleaf.classifier.model import Model
+from tuckleaf.classifier.vectorizer import FloatArray
+
+SECOND_LABEL_WEIGHT = 2 / 3
+NETWORK_WEIGHT = np.float32(0.6)
+# The life area "other" is the largest training class, and is predicted too often without this.
+OTHER_AREA_PENALTY = 0.7
 
 
-def _encode_targets(row: Row) -> list[float]:
-    """Return 1 for each first label, 0 for a wrong label, and NaN where either is acceptable."""
-    targets = []
-    for axis, labels in LABELS_BY_AXIS.items():
-        first_label, *other_labels = row[FIELD_BY_AXIS[axis]]
-        targets += [
-            math.nan
-            if first_label is None or label in other_labels
-            else float(label == first_label)
-            for label in labels
-        ]
-    return targets
+def _encode_labels(rows: Sequence[Row], axis: str) -> FloatArray:
+    """Return 1 for each row's first label, `SECOND_LABEL_WEIGHT` for a second, and 0 elsewhere."""
+    labels = LABELS_BY_AXIS[axis]
+    weights = np.zeros((len(rows), len(labels)), np.float32)
+    for row_index, row in enumerate(rows):
+        for rank, label in enumerate(row[FIELD_BY_AXIS[axis]]):
+            if label is not None:
+                weights[row_index, labels.index(label)] = SECOND_LABEL_WEIGHT if rank else 1
+    return weights
+
+
+def _build_binary_targets(weights: FloatArray) -> FloatArray:
+    """Return NaN, which leaves a row out, for second labels and for rows with no first label."""
+    is_decided = np.isin(weights, (0, 1)) & (weights.max(axis=1, keepdims=True) == 1)
+    return np.where(is_decided, weights, np.float32(np.nan))
 
 
 def train_entry_model(rows: Sequence[Row]) -> Model:
     documents = [extract_entry_terms(row["text"], row.get("role")) for row in rows]
-    return fit_model(documents, np.array([_encode_targets(row) for row in rows], np.float32))
+    vectorizer = fit_vectorizer(documents)
+    matrix = build_matrix(vectorizer, documents)
+    label_weights = [_encode_labels(rows, axis) for axis in LABELS_BY_AXIS]
 
+    binary_targets = np.hstack([_build_binary_targets(weights) for weights in label_weights])
+    linear_weights, linear_bias = fit_linear_model(
+        matrix, binary_targets, cost=0.15, ratio_exponent=1
+    )
+    distributions = [
+        weights / np.maximum(weights.sum(axis=1, keepdims=True), 1) for weights in label_weights
+    ]
+    hidden_weights, output_weights, network_bias = fit_network(matrix, distributions)
 
-if __name__ == "__main__":
-    train_entry_model(load_rows("entries/*.jsonl")).save(MODEL_PATH)
+    bias = linear_bias + NETWORK_WEIGHT * network_bias
+    outputs = [(axis, label) for axis, labels in LABELS_BY_AXIS.items() for label in labels]
+    bias[outputs.index(("life_area", "other"))] -= OTHER_AREA_PENALTY
+    weights = np.hstack([linear_weights, hidden_weights])
+    return Model(vectorizer, weights, NETWORK_WEIGHT * output_weights, bias)

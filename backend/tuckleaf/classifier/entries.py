@@ -6,6 +6,7 @@ from typing import Any, get_args
 
 import numpy as np
 
+from tuckleaf.classifier.corrections import find_similar_correction
 from tuckleaf.classifier.features import extract_entry_terms
 from tuckleaf.classifier.labels import Classification, Correction, RunnerUpLabels
 from tuckleaf.classifier.model import Model
@@ -40,8 +41,9 @@ def rank_labels(scores: FloatArray) -> dict[str, list[Any]]:
 
 def classify_entry(text: str, role: Role, corrections: Sequence[Correction] = ()) -> Classification:
     """Label `text`. A similar entry in `corrections`, given newest first, overrides the model."""
-    rankings = rank_labels(load_entry_model().compute_scores(extract_entry_terms(text, role)))
-    correction = next((row for row in corrections if row.text.casefold() == text.casefold()), None)
+    model = load_entry_model()
+    rankings = rank_labels(model.compute_scores(extract_entry_terms(text, role)))
+    correction = find_similar_correction(text, corrections, model.vectorizer)
     for axis, ranking in rankings.items():
         if correction and (label := getattr(correction, axis)):
             ranking.insert(0, ranking.pop(ranking.index(label)))

@@ -10,10 +10,53 @@ from tuckleaf.classifier.text import stem_word, tokenize_text
 
 TermsByGroup = dict[str, list[str]]
 
+_MAX_PAIR_DISTANCE = 11
+_WORDS_BY_SYMBOL = {
+    "HE": "he she hes shes hed shed hell they husband boyfriend girlfriend wife partner ex dad",
+    "HIS": "his her him",
+    "I": "i im ive id",
+    "ME": "me us",
+    "MY": "my",
+    "IT": "it this that",
+    "SAY": "say says said told tells saying",
+    "IF": "if unless until or",
+    "WILL": "will would could going",
+    "NOT": " ".join(NEGATIONS),
+}
+_SYMBOL_BY_WORD = {
+    word: symbol for symbol, words in _WORDS_BY_SYMBOL.items() for word in words.split()
+}
+
 
 @cache
 def load_entry_lexicon() -> Lexicon:
     return Lexicon("behaviour_lexicon.toml", "area_lexicon.toml")
+
+
+@cache
+def load_crisis_lexicon() -> Lexicon:
+    return Lexicon("crisis_lexicon.toml")
+
+
+def extract_crisis_terms(words: Sequence[str]) -> TermsByGroup:
+    """Return the terms of the crisis model, which add word order between concepts."""
+    stems = [stem_word(word) for word in words]
+    symbols = [
+        [*names, _SYMBOL_BY_WORD[word]] if word in _SYMBOL_BY_WORD else names
+        for word, names in zip(words, load_crisis_lexicon().find_concepts(stems), strict=True)
+    ]
+    return extract_terms(words, load_crisis_lexicon()) | {
+        "concept_order": [
+            f"{first} {second}"
+            for index, first_symbols in enumerate(symbols)
+            for first in first_symbols
+            for second_symbols in symbols[index + 1 : index + 1 + _MAX_PAIR_DISTANCE]
+            for second in second_symbols
+        ],
+        "entry_concept": [
+            name for names in load_entry_lexicon().find_concepts(stems) for name in names
+        ],
+    }
 
 
 def extract_entry_terms(text: str, role: str | None) -> TermsByGroup:

@@ -9,24 +9,36 @@ import numpy as np
 from tuckleaf.classifier.features import TermsByGroup
 from tuckleaf.classifier.vectorizer import FloatArray, Vectorizer
 
+# Weights are stored as integer multiples of this step, which compress well.
+WEIGHT_STEP = 1 / 128
+
 
 @dataclass(frozen=True)
 class Model:
+    """The sum of a linear model and a network with one hidden ReLU layer, which may be empty.
+
+    `weights` has one row per feature: a column per output, then a column per hidden unit.
+    """
+
     vectorizer: Vectorizer
     weights: FloatArray
+    output_weights: FloatArray
     bias: FloatArray
 
     def compute_scores(self, terms: TermsByGroup) -> FloatArray:
-        return self.vectorizer.vectorize(terms).multiply(self.weights) + self.bias
+        activations = self.vectorizer.vectorize(terms).multiply(self.weights)
+        linear_scores, hidden = np.split(activations, [len(self.bias)])
+        scores: FloatArray = linear_scores + np.maximum(hidden, 0) @ self.output_weights + self.bias
+        return scores
 
     def save(self, path: Path) -> None:
+        feature_names = "\t".join(self.vectorizer.feature_names).encode()
         np.savez_compressed(
             path,
-            feature_names=np.frombuffer(
-                "\t".join(self.vectorizer.feature_names).encode(), np.uint8
-            ),
+            feature_names=np.frombuffer(feature_names, np.uint8),
             idf=np.array(self.vectorizer.idf, dtype=np.float16),
-            weights=self.weights.astype(np.float16),
+            weights=np.round(self.weights / WEIGHT_STEP).astype(np.int16),
+            output_weights=self.output_weights,
             bias=self.bias,
         )
 
@@ -34,5 +46,9 @@ class Model:
     def load(cls, path: Path) -> Self:
         with np.load(path) as arrays:
             feature_names = arrays["feature_names"].tobytes().decode().split("\t")
-            vectorizer = Vectorizer(feature_names, arrays["idf"].tolist())
-            return cls(vectorizer, arrays["weights"].astype(np.float32), arrays["bias"])
+            return cls(
+                Vectorizer(feature_names, arrays["idf"].tolist()),
+                arrays["weights"] * np.float32(WEIGHT_STEP),
+                arrays["output_weights"],
+                arrays["bias"],
+            )

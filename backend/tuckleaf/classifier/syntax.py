@@ -7,8 +7,32 @@ Subject = Literal["writer", "other", "both"]
 
 SENTENCE_ENDS = frozenset(".!?\n")
 NEGATIONS = frozenset(
-    "not no never didnt doesnt dont wont wouldnt hasnt havent hadnt isnt wasnt werent arent cant "
-    "couldnt aint without nothing nobody barely hardly rarely".split()
+    [
+        "not",
+        "no",
+        "never",
+        "didnt",
+        "doesnt",
+        "dont",
+        "wont",
+        "wouldnt",
+        "hasnt",
+        "havent",
+        "hadnt",
+        "isnt",
+        "wasnt",
+        "werent",
+        "arent",
+        "cant",
+        "couldnt",
+        "aint",
+        "without",
+        "nothing",
+        "nobody",
+        "barely",
+        "hardly",
+        "rarely",
+    ]
 )
 _SUBJECTS: dict[str, Subject] = {
     **dict.fromkeys(("i", "im", "ive", "id"), "writer"),
@@ -18,11 +42,39 @@ _SUBJECTS: dict[str, Subject] = {
     ),
 }
 _SUBORDINATORS = frozenset(
-    "when whenever while because after before since if although though until unless as".split()
+    [
+        "when",
+        "whenever",
+        "while",
+        "because",
+        "after",
+        "before",
+        "since",
+        "if",
+        "although",
+        "though",
+        "until",
+        "unless",
+        "as",
+    ]
 )
 _COORDINATORS = frozenset({"and", "but", "then", "so", "yet", ",", ";"})
 _REPORTING_VERBS = frozenset(
-    "said says say told tells telling saying asked asks promised swore claims claimed".split()
+    [
+        "said",
+        "says",
+        "say",
+        "told",
+        "tells",
+        "telling",
+        "saying",
+        "asked",
+        "asks",
+        "promised",
+        "swore",
+        "claims",
+        "claimed",
+    ]
 )
 
 

@@ -12,7 +12,7 @@ from tuckleaf.classifier.features import TermsByGroup
 
 FloatArray = NDArray[np.float32]
 
-# The L2 norm of each feature group, chosen by cross-validation.
+# The L2 norm of each feature group.
 GROUP_NORMS = {
     "word": 1.0,
     "bigram": 0.8,
@@ -24,6 +24,8 @@ GROUP_NORMS = {
     "scoped_concept": 0.6,
     "main_clause": 0.4,
     "role": 0.4,
+    "concept_order": 0.8,
+    "entry_concept": 0.4,
 }
 
 
@@ -46,6 +48,10 @@ class Vectorizer:
         for index, name in enumerate(feature_names):
             group, term = name.split(":", 1)
             self._indexes[group][term] = index
+
+    def get_idf(self, group: str, term: str, default: float) -> float:
+        index = self._indexes[group].get(term)
+        return default if index is None else self.idf[index]
 
     def vectorize(self, terms_by_group: TermsByGroup) -> SparseVector:
         """Return the sublinear TF-IDF vector. Terms outside the vocabulary are dropped."""
