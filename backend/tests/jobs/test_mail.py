@@ -1,4 +1,5 @@
 import socket
+import ssl
 from types import SimpleNamespace
 
 import pytest
@@ -11,6 +12,7 @@ from tuckleaf.routes.dependencies import get_mail_queue
 from tuckleaf.services.code_mail import Mail, deliver_code
 from tuckleaf.services.recovery import CODES_PER_USER
 from tuckleaf.services.smtp import SmtpError, build_connection_config, send_smtp_mail
+from tuckleaf.tasks.queue import create_celery_app
 
 MAIL = Mail("maya@example.com", "Your code", "12345678")
 MAIL_UNAVAILABLE = (503, "mail_unavailable")
@@ -72,3 +74,11 @@ def test_unresponsive_redis_gives_503(device, configure_broker):
         configure_broker(f"redis://127.0.0.1:{listener.getsockname()[1]}")
 
         assert read_error(request_confirmation_code(device)) == MAIL_UNAVAILABLE
+
+
+def test_redis_over_tls_requires_a_valid_certificate(database_url):
+    settings = build_test_settings(database_url, REDIS_URL="rediss://redis.invalid")
+
+    connection = create_celery_app(settings).connection_for_write()
+
+    assert connection.ssl["ssl_cert_reqs"] == ssl.CERT_REQUIRED

@@ -1,6 +1,7 @@
 """Publishing jobs to Celery's Redis broker."""
 
 import logging
+import ssl
 
 from celery import Celery
 from kombu.exceptions import OperationalError
@@ -17,7 +18,11 @@ logger = logging.getLogger(__name__)
 
 def create_celery_app(settings: Settings) -> Celery:
     """Configure Celery. It connects on first use."""
-    return Celery("tuckleaf", broker=settings.redis_url, set_as_current=False)
+    app = Celery("tuckleaf", broker=settings.redis_url, set_as_current=False)
+    if settings.redis_url.startswith("rediss://"):
+        # Celery's default accepts any certificate.
+        app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
+    return app
 
 
 class CeleryMailQueue:

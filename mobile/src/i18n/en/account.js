@@ -65,7 +65,7 @@ export default {
     loading: 'Loading devices',
     unnamed: 'Unknown device',
     current: 'This device',
-    activity: (lastUsed, signedIn) => `Last used: ${lastUsed}\nSigned in: ${signedIn}`,
+    activity: (lastUsed, signedIn) => `Used: ${lastUsed}\nAdded: ${signedIn}`,
     onlyThis: 'No other device is signed in.',
     unknownAdvice:
       'Don’t recognise one? Someone may know your password. Changing it signs the others out too.',

@@ -12,7 +12,7 @@ export default {
   renews: { month: 'Renews monthly', year: 'Renews yearly' },
   renewalTerms: ({ price, period }) =>
     `${price} a ${period} until you cancel in the store, at least 24 hours before it renews.`,
-  receiptNote: 'It shows in the store’s receipts, which a shared account or card may reveal.',
+  receiptNote: 'Anyone who shares your store account or card may see the charge.',
   subscribe: 'Subscribe',
   purchasing: 'Waiting for the store',
   restore: 'Restore purchase',

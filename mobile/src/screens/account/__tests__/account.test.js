@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
 
 import {
   CREDENTIALS,
@@ -53,6 +54,22 @@ const signInOtherDevice = (_store, { server }) =>
   });
 
 describe('recovery', () => {
+  test('the home screen offers it in her first week, after the offer of the lock', async () => {
+    await renderSignedInApp({
+      diaries: DIARIES,
+      prepare(_store, services) {
+        getAccount(services).user.createdAt = subDays(new Date(), 2).toISOString();
+      },
+    });
+    await press('Don’t lock');
+
+    await press('Set up recovery');
+
+    expect(await screen.findByLabelText('Recovery and sign-in email')).toHaveDisplayValue(
+      CREDENTIALS.email,
+    );
+  });
+
   test('a mailed code, typed with a space, turns it on', async () => {
     const services = await openSetting(/^Recovery/);
     await requestCode();
