@@ -65,7 +65,10 @@ def run_module(arguments, environment):
 @contextmanager
 def start_live_server(database_url, log_path):
     port = find_free_port()
-    arguments = f"uvicorn tuckleaf.main:create_app --factory --port {port} --workers {WORKER_COUNT}"
+    arguments = (
+        f"uvicorn tuckleaf.main:create_app --factory --port {port} --workers {WORKER_COUNT} "
+        f"--timeout-worker-healthcheck {TIMEOUT_SECONDS}"
+    )
     with log_path.open("w") as log_file:
         process = subprocess.Popen(
             [sys.executable, "-m", *arguments.split()],
