@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { CoveredContext } from '../../context/CoveredContext';
 import { selectChallenge, selectIsInForeground } from '../../store/lock';
 import LoadingScreen from '../startup/LoadingScreen';
 import LockScreen from './LockScreen';
@@ -20,7 +21,7 @@ export default function LockGate({ children }) {
         aria-hidden={isCovered}
         style={[styles.content, isCovered && styles.hidden]}
       >
-        {children}
+        <CoveredContext value={isCovered}>{children}</CoveredContext>
       </View>
       {isCovered && (
         <View aria-modal style={StyleSheet.absoluteFill}>

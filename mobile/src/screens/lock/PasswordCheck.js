@@ -35,7 +35,7 @@ export default function PasswordCheck({ onPassed }) {
         enterKeyHint="done"
         onSubmitEditing={submit}
       />
-      <ErrorNotice error={submitError} onRetry={submit} />
+      <ErrorNotice error={submitError} />
       <Button label={text.unlock} isBusy={isSubmitting} onPress={submit} />
     </Card>
   );

@@ -31,6 +31,10 @@ beforeEach(() => {
   sendRequest.mockClear();
 });
 
+// `Sentry.init` starts intervals too.
+const startInterval = jest.spyOn(globalThis, 'setInterval');
+afterAll(() => startInterval.mock.results.forEach(({ value }) => clearInterval(value)));
+
 test('without a DSN the SDK is not started', async () => {
   createCrashReports({ ...SETTINGS, dsn: undefined }).reportError(new Error('Failure'));
 
