@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it changes. iOS has no live regions. */
+import { CoveredContext } from '../context/CoveredContext';
+
+/** Has the screen reader speak `message` whenever it changes, but never behind the lock. */
 export default function useAnnouncement(message) {
+  const isCovered = use(CoveredContext);
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && !isCovered) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isCovered]);
 }

@@ -4,6 +4,7 @@ import PatternsScreen from '../screens/patterns/PatternsScreen';
 import RelationshipsScreen from '../screens/relationships/RelationshipsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import SharesScreen from '../screens/shares/SharesScreen';
+import useSubscriptionRefresh from '../screens/subscription/useSubscriptionRefresh';
 import FloatingTabBar from './FloatingTabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -11,6 +12,7 @@ const Tabs = createBottomTabNavigator();
 const renderTabBar = (tabBarProps) => <FloatingTabBar {...tabBarProps} />;
 
 export default function HomeTabs() {
+  useSubscriptionRefresh();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Diaries" component={RelationshipsScreen} />

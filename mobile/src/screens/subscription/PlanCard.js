@@ -12,7 +12,6 @@ import { FREE_SESSION_COUNT } from '../../store/reflections';
 import { radii, spacing } from '../../theme';
 import PaywallSheet from './PaywallSheet';
 import useOpenStoreSubscriptions from './useOpenStoreSubscriptions';
-import useSubscriptionRefresh from './useSubscriptionRefresh';
 
 const text = strings.subscription;
 
@@ -29,7 +28,6 @@ export default function PlanCard() {
   const openStoreSubscriptions = useOpenStoreSubscriptions();
   const freeSessionsLeft = useFreeSessionsLeft();
   const isSubscribed = freeSessionsLeft === null;
-  useSubscriptionRefresh();
 
   async function openPlan() {
     if (!isSubscribed) await openSheet(PaywallSheet);
