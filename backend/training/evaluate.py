@@ -1,4 +1,4 @@
-"""Print the classifier's figures: `python -m training.evaluate [validation|test|curve]`."""
+"""Print accuracy, macro-F1 and confusions: `python -m training.evaluate [report]`."""
 
 import argparse
 import random
@@ -20,6 +20,7 @@ from tuckleaf.classifier.model import Model
 
 CURVE_ROW_COUNTS = (1000, 2000, 4000, 8000)
 CONFUSION_COUNT = 5
+HELD_OUT_BATCH_STRIDE = 4
 
 # An (expected, predicted) pair per axis. An axis whose only label is null is absent.
 Outcome = dict[str, tuple[str, str]]
@@ -81,13 +82,28 @@ def print_learning_curve() -> None:
     print_entry_figures(load_entry_model(), validation_rows)
 
 
+def print_held_out_batch_figures() -> None:
+    """Train without every fourth batch and score those, so no writer is on both sides."""
+    rows = load_rows("entries/*.jsonl")
+    batches = sorted({row["batch"] for row in rows})[::HELD_OUT_BATCH_STRIDE]
+    model = train_entry_model([row for row in rows if row["batch"] not in batches])
+    held_out_rows = [row for row in rows if row["batch"] in batches]
+    print(f"{len(batches)} held-out batches ({len(held_out_rows)} rows)")
+    print_entry_figures(model, held_out_rows)
+
+
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument(
-        "report", nargs="?", default="validation", choices=("validation", "test", "curve")
+        "report",
+        nargs="?",
+        default="validation",
+        choices=("validation", "test", "batches", "curve"),
     )
     report = parser.parse_args().report
     if report == "curve":
         print_learning_curve()
+    elif report == "batches":
+        print_held_out_batch_figures()
     else:
         print_figures(report)

@@ -28,8 +28,8 @@ class Model:
     def compute_scores(self, terms: TermsByGroup) -> FloatArray:
         activations = self.vectorizer.vectorize(terms).multiply(self.weights)
         linear_scores, hidden = np.split(activations, [len(self.bias)])
-        scores: FloatArray = linear_scores + np.maximum(hidden, 0) @ self.output_weights + self.bias
-        return scores
+        network_scores = np.maximum(hidden, 0) @ self.output_weights
+        return np.asarray(linear_scores + network_scores + self.bias, dtype=np.float32)
 
     def save(self, path: Path) -> None:
         feature_names = "\t".join(self.vectorizer.feature_names).encode()

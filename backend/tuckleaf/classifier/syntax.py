@@ -87,7 +87,7 @@ class Token(NamedTuple):
 
 def parse_tokens(words: Sequence[str]) -> list[Token]:
     """Annotate each word. A sentence with no subject pronoun is attributed to the other person."""
-    tokens = []
+    tokens: list[Token] = []
     subject: Subject = "other"
     is_negated = is_subordinate = is_reported = False
     clause_index = 0

@@ -15,7 +15,8 @@ function compilePatterns(patterns, { prefix = '', flags } = {}) {
 }
 
 const IGNORED = compilePatterns(phrases.ignored, { flags: 'g' });
-const ABUSE = compilePatterns(phrases.patterns.abuse);
+// One alternation of all these patterns runs several times slower than separate expressions.
+const ABUSE_PATTERNS = phrases.patterns.abuse.map((pattern) => compilePatterns([pattern]));
 const SELF_HARM = compilePatterns(phrases.patterns.self_harm);
 const THIRD_PARTY_SELF_HARM = compilePatterns(phrases.patterns.self_harm, {
   prefix: phrases.third_party_prefix,
@@ -69,7 +70,7 @@ export function detectCrisis(text) {
   if (hasSelfHarm && SELF_HARM.test(normalizedText.replace(THIRD_PARTY_SELF_HARM, ' .'))) {
     return 'self_harm';
   }
-  if (hasSelfHarm || ABUSE.test(normalizedText)) return 'abuse';
+  if (hasSelfHarm || ABUSE_PATTERNS.some((pattern) => pattern.test(normalizedText))) return 'abuse';
   const kinds = normalizedText.split('.').map(splitWords).flatMap(splitWindows).map(scoreWindow);
   return ['self_harm', 'abuse'].find((crisisKind) => kinds.includes(crisisKind)) ?? null;
 }
