@@ -16,6 +16,7 @@ from tests.support.rows import build_relationship, push_entry
 
 EXAMPLE_COUNT = int(os.environ.get("GENERATED_REQUEST_COUNT", "12"))
 UNCONFIGURED_SERVICE_CODES = ("mail_unavailable", "store_unavailable")
+JSON_HEADERS = {"Content-Type": "application/json"}
 SCHEMA = schemathesis.openapi.from_dict(
     json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
 )
@@ -52,6 +53,11 @@ class Account:
             return {k: self.values.get(k) or self.substitute_values(v) for k, v in value.items()}
         return value
 
+    def substitute_digest(self, body):
+        content = json.dumps(body, default=repr)
+        preview = self.device.post("/shares/preview", content=content, headers=JSON_HEADERS)
+        body["previewDigest"] = preview.json().get("previewDigest", "")
+
     def send_case(self, case, has_real_values):
         if has_real_values:
             case.body = self.substitute_values(case.body)
@@ -59,13 +65,15 @@ class Account:
             if "id" in (case.path_parameters or {}):
                 resource_name = case.path.split("/")[1]
                 case.path_parameters["id"] = self.resource_ids.get(resource_name, str(uuid4()))
+            if case.path == "/shares" and isinstance(case.body, dict):
+                self.substitute_digest(case.body)
         options = case.as_transport_kwargs(base_url="http://testserver")
         has_body = case.media_type is not None and not isinstance(case.body, bytes)
         return self.device.request(
             case.method,
             options["url"],
             params=options.get("params"),
-            headers={"Content-Type": "application/json"},
+            headers=JSON_HEADERS,
             # The standard encoder can escape a lone surrogate.
             content=json.dumps(case.body, default=repr) if has_body else None,
         )
