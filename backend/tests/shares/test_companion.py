@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 
 from tests.support.devices import read_json
-from tests.support.shares import submit_response
+from tests.support.shares import list_responses, submit_response
+from tuckleaf.services.reflections import replies
 
 
 def reflect_on_share(device, share):
@@ -52,3 +53,59 @@ def test_twelve_long_responses_fit_in_one_reply(client, device, share):
 
     assert all(read in reply["text"] for read in reads)
     assert len(reply["text"].split()) < 110
+
+
+def delete_first_response(device, share):
+    device.delete(f"/shares/{share['id']}/responses/{list_responses(device, share)[0]['id']}")
+
+
+@pytest.mark.parametrize("read", ["mixed", "unsure"])
+@pytest.mark.parametrize("nickname", ["Josie", "josie", "Josie 💜", "Dr. Josie", "Josie and Sam"])
+def test_a_deleted_response_leaves_no_nickname_in_a_reply(client, device, share, nickname, read):
+    submit_response(client, share, nickname=nickname, read=read, standsOut="The soup")
+    submit_response(client, share, nickname="Ana", read=read)
+    reply = reflect_on_share(device, share)
+    assert "Josie" in reply["text"]
+
+    delete_first_response(device, share)
+
+    text = device.pull_rows("messages")[reply["id"]]["text"]
+    assert text.startswith("A friend and Ana ")
+    assert "A friend wrote" in text
+    assert not re.search("Josie|The soup", text)
+
+
+def test_a_deleted_share_leaves_no_nickname_in_a_reply(client, device, share):
+    for nickname in ("Josie", "Ana", "Priya"):
+        submit_response(client, share, nickname=nickname, standsOut="The soup")
+    reply = reflect_on_share(device, share)
+
+    device.delete(f"/shares/{share['id']}")
+
+    text = device.pull_rows("messages")[reply["id"]]["text"]
+    assert text.startswith("A friend, a friend and a friend read it as mixed.")
+    assert not re.search("Josie|Ana|Priya", text)
+
+
+def test_a_deleted_nickname_that_is_also_a_word_changes_no_other_sentence(client, device, share):
+    submit_response(client, share, nickname="I")
+    reply = reflect_on_share(device, share)
+
+    delete_first_response(device, share)
+
+    expected_text = reply["text"].replace("I read it as", "A friend read it as")
+    assert device.pull_rows("messages")[reply["id"]]["text"] == expected_text
+
+
+def test_a_response_deleted_during_generation_is_not_named(client, device, share, monkeypatch):
+    submit_response(client, share, nickname="Josie")
+    generate_reply = replies.generate_reply
+
+    def generate_and_delete(request, model_url):
+        if request.responses:
+            delete_first_response(device, share)
+        return generate_reply(request, model_url)
+
+    monkeypatch.setattr(replies, "generate_reply", generate_and_delete)
+
+    assert "Josie" not in reflect_on_share(device, share)["text"]

@@ -100,3 +100,13 @@ def test_a_friend_never_sees_another_friends_answer(client, share):
     assert not re.search(
         "Priyanka|A private answer", answered_page + client.get(share["path"]).text
     )
+
+
+@pytest.mark.parametrize("path", ["/s/", "/s/unknown/", "/s/unknown/more"])
+def test_a_malformed_link_gets_the_unavailable_page(client, path):
+    page = client.get(path)
+    assert (page.status_code, page.text) == (404, client.get("/s/unknown").text)
+
+
+def test_a_link_with_a_trailing_slash_opens(client, share):
+    assert "Is it me?" in client.get(f"{share['path']}/").text

@@ -117,3 +117,12 @@ def show_thanks(token: str, database: Database) -> Response:
 async def redirect_to_share(token: str) -> Response:
     """A form error leaves this path in the address bar, from which it can be opened again."""
     return RedirectResponse(f"/s/{quote(token, safe='')}", 303, PAGE_HEADERS)
+
+
+@router.get("/s/{path:path}")
+async def show_unknown_path(path: str) -> Response:
+    """Answer a truncated or extended link with a page, instead of the API's JSON error."""
+    token = path.removesuffix("/")
+    if token != path and token.isalnum():
+        return await redirect_to_share(token)
+    return render_unavailable_page()

@@ -14,7 +14,6 @@ from tuckleaf.companion import (
     ReflectionRequest,
     Reply,
     ReplyMetadata,
-    ResponseSegment,
     Turn,
 )
 from tuckleaf.errors import ApiError
@@ -129,10 +128,7 @@ def are_quotes_current(
     entries = load_entries(session, submission, Entry.id.in_(list(map(UUID, entry_ids))))
     if {entry.id: entry.text for entry in entries} != quoted_texts:
         return False
-    response_ids = {
-        UUID(segment.response_id)
-        for segment in reply.segments
-        if isinstance(segment, ResponseSegment)
-    }
+    # A reply names friends whom it does not quote, so every response counts as a source.
+    response_ids = [UUID(response.id) for response in request.responses]
     responses = load_responses(session, submission.user_id, CircleResponse.id.in_(response_ids))
     return len(responses) == len(response_ids)

@@ -7,11 +7,13 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from tuckleaf.errors import ApiError
-from tuckleaf.models import CircleResponse, Message, ReflectionSession, Share, User
+from tuckleaf.models import CircleResponse, Share, User
 from tuckleaf.schemas.rows import CircleResponseRow
 from tuckleaf.schemas.shares import ValidatedResponse
 from tuckleaf.services.changes import allocate_change_numbers, update_synced_rows
 from tuckleaf.services.shares.links import find_open_share
+from tuckleaf.services.shares.response_mentions import erase_mentions
+from tuckleaf.services.users import lock_user
 
 MAX_RESPONSE_COUNT = 12
 RESPONSE_TOMBSTONE = {
@@ -68,24 +70,16 @@ def list_responses(session: Session, user_id: UUID, share_id: UUID) -> list[Circ
 
 
 def erase_responses(session: Session, user_id: UUID, condition: ColumnElement[bool]) -> None:
-    """Erase the responses that meet `condition`, and their quotes in reflections."""
-    row_ids = update_synced_rows(session, user_id, CircleResponse, condition, RESPONSE_TOMBSTONE)
-    erased_ids = set(map(str, row_ids))
-    # A session records only its latest share, and can still quote an earlier one.
-    messages = session.scalars(
-        select(Message)
-        .join(ReflectionSession, ReflectionSession.id == Message.session_id)
-        .where(Message.user_id == user_id, ReflectionSession.seeded_share_id.is_not(None))
-    ).all()
-    for message in messages:
-        segments = [
-            {**segment, "text": ""} if segment.get("responseId") in erased_ids else segment
-            for segment in message.segments
-        ]
-        if segments != message.segments:
-            message.change_number = next(allocate_change_numbers(session, user_id))
-            message.segments = segments
-            message.text = "".join(segment["text"] for segment in segments)
+    """Erase the responses that meet `condition`, and their mentions in reflections."""
+    lock_user(session, user_id)
+    rows = session.execute(
+        select(CircleResponse.id, CircleResponse.nickname).where(
+            CircleResponse.user_id == user_id, ~CircleResponse.deleted, condition
+        )
+    )
+    if nicknames_by_id := {str(response_id): nickname for response_id, nickname in rows}:
+        update_synced_rows(session, user_id, CircleResponse, condition, RESPONSE_TOMBSTONE)
+        erase_mentions(session, user_id, nicknames_by_id)
 
 
 def delete_response(session: Session, user_id: UUID, share_id: UUID, response_id: UUID) -> None:
