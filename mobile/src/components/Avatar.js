@@ -14,7 +14,6 @@ export default function Avatar({ name = '', icon, size = sizes.avatar }) {
   const fontSize = Math.max(12, Math.round(size * 0.4));
   return (
     <Gradient
-      aria-hidden
       stops={avatarGradients[codePointSum % avatarGradients.length]}
       style={[styles.circle, { width: size, height: size }]}
     >
@@ -22,6 +21,7 @@ export default function Avatar({ name = '', icon, size = sizes.avatar }) {
         <Icon name={icon} size={size * 0.55} color="onPrimary" />
       ) : (
         <Typography
+          aria-hidden
           variant="heading"
           color="onPrimary"
           allowFontScaling={false}

@@ -6,7 +6,7 @@ import Row from './Row';
 /** A radio group of pills over `options` of `{ value, label }`. `isStretched` fills the row. */
 export default function ChoicePills({ label, options, value, onChange, isStretched = false }) {
   return (
-    <Row role="radiogroup" aria-label={label} isWrapping>
+    <Row collapsable={false} role="radiogroup" aria-label={label} isWrapping>
       {options.map((option) => (
         <Pill
           key={option.value}

@@ -11,7 +11,7 @@ export const STRIP_DAY_COUNT = 14;
 export default function DayStrip({ ratings, label }) {
   const styles = useStyles();
   return (
-    <View role="img" aria-label={label} style={styles.strip}>
+    <View collapsable={false} role="img" aria-label={label} style={styles.strip}>
       {ratings.map((rating, index) => (
         <View key={index} style={styles.cell}>
           <DayMark rating={rating} />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useOpenSheet } from '../context/SheetContext';
 import useActiveRelationships from '../hooks/useActiveRelationships';
+import useIsNarrow from '../hooks/useIsNarrow';
 import { strings } from '../i18n';
 import { sizes } from '../theme';
 import Avatar from './Avatar';
@@ -23,6 +24,7 @@ export function PersonSheet({ title = strings.common.choosePerson, selectedId, o
 /** Shows the chosen diary's person, and calls `onChange` with the id of another. */
 export default function PersonPicker({ relationship, onChange }) {
   const openSheet = useOpenSheet();
+  const isNarrow = useIsNarrow();
   const choosePerson = async () => {
     const relationshipId = await openSheet(PersonSheet, { selectedId: relationship.id });
     if (relationshipId) onChange(relationshipId);
@@ -32,7 +34,7 @@ export default function PersonPicker({ relationship, onChange }) {
       hasMenu
       label={relationship.name}
       aria-label={strings.common.changePerson(relationship.name)}
-      leading={<Avatar name={relationship.name} size={26} />}
+      leading={!isNarrow && <Avatar name={relationship.name} size={26} />}
       onPress={choosePerson}
       style={styles.picker}
     />

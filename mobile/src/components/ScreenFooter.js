@@ -1,11 +1,14 @@
-import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../theme';
+import { createStyleHook, spacing } from '../theme';
 
-/** Holds a screen's main button at the bottom edge, and above the keyboard when it is open. */
+/**
+ * Holds a screen's main button at the bottom edge. With the keyboard open it moves up over the
+ * content, so it is opaque.
+ */
 export default function ScreenFooter({ children }) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView
@@ -17,6 +20,13 @@ export default function ScreenFooter({ children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-});
+const useStyles = createStyleHook((colors) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.page,
+  },
+}));

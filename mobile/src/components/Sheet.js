@@ -13,6 +13,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import useAnnouncement from '../hooks/useAnnouncement';
+import useBackButton from '../hooks/useBackButton';
 import { strings } from '../i18n';
 import { createStyleHook, motion, radii, sizes, spacing } from '../theme';
 import Row from './Row';
@@ -24,7 +26,8 @@ const SLIDE_OUT = SlideOutDown.duration(motion.durationMs);
 
 /**
  * The frame of every bottom sheet; open one with `useOpenSheet`. The children scroll, and `footer`
- * stays above the keyboard. `leading` and `trailing` sit beside the title.
+ * stays above the keyboard. `leading` and `trailing` sit beside the title. The scrim, a drag and
+ * the back button all call `onClose`.
  */
 export default function Sheet({ title, subtitle, leading, trailing, footer, onClose, children }) {
   const styles = useStyles();
@@ -38,8 +41,10 @@ export default function Sheet({ title, subtitle, leading, trailing, footer, onCl
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) dismiss();
-      else dragOffset.set(withTiming(0, { duration: motion.durationMs }));
+      dragOffset.set(withTiming(0, { duration: motion.durationMs }));
     });
+  useBackButton(dismiss);
+  useAnnouncement(title);
 
   return (
     <View
@@ -57,13 +62,19 @@ export default function Sheet({ title, subtitle, leading, trailing, footer, onCl
           style={styles.root}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
+      {/* A slide targets the position at mount, so it runs on a view that the keyboard never moves. */}
+      <Animated.View
+        entering={SLIDE_IN}
+        exiting={SLIDE_OUT}
         pointerEvents="box-none"
-        style={[styles.positioner, { paddingTop: top + spacing.lg }]}
+        style={styles.root}
       >
-        <Animated.View entering={SLIDE_IN} exiting={SLIDE_OUT} style={styles.shrinking}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          pointerEvents="box-none"
+          style={[styles.positioner, { paddingTop: top + spacing.lg }]}
+        >
           <Animated.View style={[styles.panel, { paddingBottom: bottom + spacing.lg }, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
@@ -89,8 +100,8 @@ export default function Sheet({ title, subtitle, leading, trailing, footer, onCl
             </ScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </View>
   );
 }

@@ -21,6 +21,7 @@ export default function TextField({
   trailing,
   hint,
   error,
+  onFocus,
   onBlur,
   inputStyle,
   ...inputProps
@@ -48,7 +49,10 @@ export default function TextField({
           selectionColor={colors.accent}
           secureTextEntry={isSecret && !isRevealed}
           {...(isSecret && { autoCapitalize: 'none', autoCorrect: false })}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
@@ -105,8 +109,8 @@ const useStyles = createStyleHook((colors) => ({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 2 * sizes.control,
-    maxHeight: 4 * sizes.control,
+    minHeight: sizes.minMultilineInput,
+    maxHeight: sizes.maxMultilineInput,
     lineHeight: textStyles.entry.lineHeight,
     textAlignVertical: 'top',
   },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 import { retryClassification } from '../store/entries';
 import useRunAction from './useRunAction';
@@ -10,6 +11,7 @@ export default function useOpenEntry() {
   const runAction = useRunAction();
   return useCallback(
     (entry) => {
+      Keyboard.dismiss();
       if (entry.classStatus === 'failed') runAction(retryClassification(entry.id));
       navigation.navigate('EntryDetail', { entryId: entry.id });
     },

@@ -63,7 +63,7 @@ export default function FloatingTabBar({ state, navigation }) {
       />
       <View style={styles.shadow}>
         <BlurView intensity={60} tint={mode} style={styles.blur}>
-          <View role="tablist" style={styles.bar}>
+          <View collapsable={false} role="tablist" style={styles.bar}>
             {tabs.slice(0, middleIndex)}
             <View style={styles.logButtonGap} />
             {tabs.slice(middleIndex)}

@@ -1,11 +1,14 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SheetContext } from '../context/SheetContext';
 
 /**
  * Keeps the stack of open sheets. They are ordinary views rather than native modals, so that the
  * lock screen and toasts can cover them. Navigating to another screen dismisses them all.
+ *
+ * Without `collapsable={false}`, each change of `aria-hidden` would flatten or unflatten a wrapper,
+ * which detaches and reattaches the native views under it, the screen stack included.
  */
 export default function SheetHost({ navigationRef, children }) {
   const [sheets, setSheets] = useState([]);
@@ -25,28 +28,25 @@ export default function SheetHost({ navigationRef, children }) {
 
   useEffect(() => {
     if (sheets.length === 0) return undefined;
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheets.at(-1).close();
-      return true;
-    });
     const routeKey = navigationRef.getCurrentRoute()?.key;
-    const removeStateListener = navigationRef.addListener('state', () => {
+    return navigationRef.addListener('state', () => {
       if (navigationRef.getCurrentRoute()?.key === routeKey) return;
       sheets.forEach((sheet) => sheet.close());
     });
-    return () => {
-      backSubscription.remove();
-      removeStateListener();
-    };
   }, [navigationRef, sheets]);
 
   return (
     <SheetContext value={openSheet}>
-      <View style={styles.content} aria-hidden={sheets.length > 0}>
+      <View collapsable={false} style={styles.content} aria-hidden={sheets.length > 0}>
         {children}
       </View>
       {sheets.map(({ id, Component, props, close }, index) => (
-        <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < sheets.length - 1}>
+        <View
+          key={id}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          aria-hidden={index < sheets.length - 1}
+        >
           <Component {...props} onClose={close} />
         </View>
       ))}

@@ -5,6 +5,8 @@ export const radii = { small: 10, control: 14, card: 18, bubble: 20, sheet: 28, 
 export const sizes = {
   touchTarget: 44,
   control: 52,
+  minMultilineInput: 104,
+  maxMultilineInput: 208,
   iconTile: 34,
   avatar: 48,
   logButton: 58,

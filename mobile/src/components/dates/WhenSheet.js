@@ -44,6 +44,7 @@ export default function WhenSheet({ occurredAt, onClose }) {
       footer={
         <>
           {error && <Notice variant="error" message={error.issues[0].message} />}
+          <TimeStepper value={date} onChange={setDate} />
           <Button
             label={when.use}
             disabled={Boolean(error)}
@@ -63,7 +64,6 @@ export default function WhenSheet({ occurredAt, onClose }) {
         ))}
       </Row>
       <MonthCalendar value={format(date, 'yyyy-MM-dd')} maxDate={today} onChange={changeDay} />
-      <TimeStepper value={date} onChange={setDate} />
     </Sheet>
   );
 }

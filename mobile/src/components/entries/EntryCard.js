@@ -40,7 +40,7 @@ function EntryCard({ entry, query, isSelected, onPress }) {
           style={styles.text}
         />
         {entry.feeling && (
-          <View role="img" aria-label={strings.labels.feeling[entry.feeling]}>
+          <View collapsable={false} role="img" aria-label={strings.labels.feeling[entry.feeling]}>
             <FeelingFace feeling={entry.feeling} />
           </View>
         )}

@@ -1,5 +1,8 @@
+import { useSelector } from 'react-redux';
+
 import useIsOnline from '../../hooks/useIsOnline';
 import { strings } from '../../i18n';
+import { selectRelationshipById } from '../../store/relationships';
 import Chip from '../Chip';
 import LabelChips from './LabelChips';
 
@@ -11,13 +14,17 @@ function PendingChip() {
 
 /** An entry's labels, or why it has none yet, and anything about it that needs her attention. */
 export default function EntryChips({ entry }) {
+  const hasDiary = useSelector((state) =>
+    Boolean(selectRelationshipById(state, entry.relationshipId)),
+  );
+  const isLocalOnly = Boolean(entry.rejection) || !hasDiary;
   return (
     <LabelChips labels={entry}>
-      {entry.classStatus === 'pending' && !entry.rejection && <PendingChip />}
+      {entry.classStatus === 'pending' && !isLocalOnly && <PendingChip />}
       {entry.classStatus === 'failed' && (
         <Chip icon="refresh" label={status.failed} color="accent" />
       )}
-      {entry.rejection && <Chip icon="cloud-offline-outline" label={status.rejected} />}
+      {isLocalOnly && <Chip icon="cloud-offline-outline" label={status.rejected} />}
       {entry.conflictTexts?.length > 0 && <Chip icon="copy-outline" label={status.conflict} />}
     </LabelChips>
   );

@@ -5,7 +5,7 @@ import FormField from '../FormField';
 import FeelingPicker from './FeelingPicker';
 
 /** The `text` and `feeling` fields of an entry form. */
-export default function EntryFields({ control }) {
+export default function EntryFields({ control, inputStyle }) {
   const { field: feeling } = useController({ control, name: 'feeling' });
   return (
     <>
@@ -15,6 +15,7 @@ export default function EntryFields({ control }) {
         isLabelHidden
         control={control}
         name="text"
+        inputStyle={inputStyle}
         label={strings.entries.prompt}
         placeholder={strings.entries.placeholder}
       />

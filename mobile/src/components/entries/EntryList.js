@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import useBottomClearance from '../../hooks/useBottomClearance';
@@ -14,15 +14,17 @@ import EntryCard from './EntryCard';
 const getEntryId = (entry) => entry.id;
 
 /** Without this, an entry saved at the top of the list would stay scrolled out of view. */
-const FOLLOW_TOP = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 /**
  * A virtualised list of `entries`, newest first, under day headings. A tap opens the entry unless
- * `onPressEntry` is given; with a `selectedIds` Set the cards are checkboxes.
+ * `onPressEntry` is given; with a `selectedIds` Set the cards are checkboxes. A new `query` or new
+ * `filters` scroll it to the top.
  */
 export default function EntryList({
   entries,
   query,
+  filters,
   selectedIds,
   onPressEntry,
   header,
@@ -31,6 +33,11 @@ export default function EntryList({
   const today = useToday();
   const openEntry = useOpenEntry();
   const paddingBottom = useBottomClearance() + footerClearance;
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [query, filters]);
 
   const renderEntry = useCallback(
     ({ item: entry, index }) => {
@@ -54,11 +61,12 @@ export default function EntryList({
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={getEntryId}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={FOLLOW_TOP}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}

@@ -20,7 +20,7 @@ export default function FeelingPicker({ value, onChange }) {
   };
 
   return (
-    <Row role="radiogroup" aria-label={strings.entries.feeling} gap="xs">
+    <Row collapsable={false} role="radiogroup" aria-label={strings.entries.feeling} gap="xs">
       {FEELINGS.map((feeling) => {
         const isSelected = feeling === value;
         const color = isSelected ? getFeelingColor(feeling) : 'caption';

@@ -56,6 +56,15 @@ export default {
   missingMessage: 'It was deleted, here or on another device.',
   rejectedNotice:
     'This entry is safe on this phone, but couldn’t be backed up. Editing or moving it tries again.',
+  orphanedNotice:
+    'This entry is safe on this phone, but its diary was deleted on another device. Move it to another diary to back it up.',
+  addPersonToMove: 'Then you can move this entry to their diary',
+  diaryDeleted: 'That diary was deleted on another device.',
+  chooseDiary: 'Choose another diary',
+  deletedDuringEdit:
+    'This entry was just deleted on another device. Saving keeps your words as a new entry.',
+  changedDuringEdit: (text) =>
+    `Another device just changed this entry to “${text}”. If you change the words here, yours replace those.`,
   conflictMessage: 'This entry was edited on two devices. Choose the version to keep.',
   keepVersion: 'Keep this one',
 };

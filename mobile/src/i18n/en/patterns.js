@@ -79,10 +79,14 @@ export default {
   countsHeading: 'What you logged',
   mostFrequent: (names) => `${names.join(', ').replace(/, (?=[^,]*$)/, ' and ')} came up most`,
   equallyFrequent: 'These came up equally often',
-  kindTitles: {
-    said: 'Most often, something they said',
-    did: 'Most often, something they did',
-    withheld: 'Most often, something withheld',
+  leaderTitles: {
+    dimension: { other: 'Most often, a feeling or a note' },
+    lifeArea: { other: 'Most often, no area in particular' },
+    kind: {
+      said: 'Most often, something they said',
+      did: 'Most often, something they did',
+      withheld: 'Most often, something withheld',
+    },
   },
 
   monthsHeading: 'Month by month',

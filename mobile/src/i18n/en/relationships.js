@@ -11,6 +11,7 @@ export default {
     backedUp: 'Private · backed up',
     backingUp: 'Private · backing up',
     offline: 'Offline · saved on this phone',
+    partial: 'Some entries are only on this phone',
     failed: 'Saved on this phone · backup will retry',
   },
   restoringTitle: (percent) => `Bringing your diaries back · ${percent}%`,
@@ -40,7 +41,7 @@ export default {
   deleteDetail: 'Erase it and all its entries',
   deleteTitle: 'Delete this diary?',
   deleteMessage: (entryCount) =>
-    `This erases its ${pluralize(entryCount, 'entry', 'entries')} and its reflections, on this phone and in your backup. It can’t be undone.`,
+    `This erases ${entryCount > 0 ? `its ${pluralize(entryCount, 'entry', 'entries')} and its reflections` : 'the diary'} from this phone and from your backup. It can’t be undone.`,
   deleteConfirmation: 'Their name',
   deleteHint: (name) => `Type “${name}” to confirm.`,
   deleteForever: 'Delete forever',

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { press, renderSignedInApp } from '../../../../dev/testing/renderApp';
+import SheetHost from '../SheetHost';
 
 test('the back button closes only the top sheet', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -22,4 +23,22 @@ test('a screen reader cannot reach the screen under a sheet', async () => {
   await press('Log a moment');
 
   expect(screen.queryByRole('heading', { name: 'Diaries' })).toBeNull();
+});
+
+test('a screen reader announces the title of a sheet', async () => {
+  await renderSignedInApp({ diaries: [{ name: 'Daniel' }] });
+
+  await press('Log a moment');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('What happened?');
+});
+
+test('the views that a sheet hides from screen readers are never flattened', async () => {
+  await renderSignedInApp({ diaries: [{ name: 'Daniel' }] });
+  await press('Log a moment');
+  await press('When: Now');
+
+  const wrappers = screen.UNSAFE_getByType(SheetHost).children;
+
+  expect(wrappers.map(({ props }) => props.collapsable)).toEqual([false, false, false]);
 });

@@ -9,6 +9,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import Typography from '../../components/Typography';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { strings } from '../../i18n';
 import { selectIsReturningUser, selectSignOutReason } from '../../store/session';
 import { spacing } from '../../theme';
@@ -23,6 +24,7 @@ const PROMISES = [
 ];
 
 function FirstLaunch({ navigation }) {
+  const isNarrow = useIsNarrow();
   return (
     <>
       <WelcomeHero />
@@ -37,7 +39,7 @@ function FirstLaunch({ navigation }) {
       </Typography>
       <Row isWrapping style={styles.promises}>
         {PROMISES.map(({ icon, label }) => (
-          <Row key={icon} gap="xs">
+          <Row key={icon} gap="xs" style={isNarrow && styles.stackedPromise}>
             <IconTile icon={icon} />
             <Typography variant="captionStrong" color="caption" style={styles.promiseLabel}>
               {label}
@@ -92,6 +94,7 @@ export default function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'flex-end', paddingHorizontal: spacing.xl },
   promises: { justifyContent: 'space-between', marginVertical: spacing.md },
+  stackedPromise: { flexDirection: 'column', flexGrow: 1 },
   promiseLabel: { marginLeft: 2 },
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
 });

@@ -32,7 +32,7 @@ function DiaryScreen({ navigation, relationship }) {
   const logMoment = () => openQuickLog(relationshipId);
   const restoreDiary = () =>
     runAction(
-      saveRelationship({ ...relationship, archived: false }),
+      saveRelationship({ id: relationshipId, archived: false }),
       strings.relationships.restoredToast,
     );
 
@@ -76,6 +76,7 @@ function DiaryScreen({ navigation, relationship }) {
         <EntryList
           entries={search.results}
           query={search.appliedQuery}
+          filters={search.filters}
           footerClearance={sizes.logButton + spacing.lg}
         />
       )}

@@ -11,7 +11,7 @@ import { strings } from '../../i18n';
 import { deleteEntry, editEntry } from '../../store/entries';
 import DeleteEntrySheet from './DeleteEntrySheet';
 
-export default function EntryActions({ entry }) {
+export default function EntryActions({ entry, hasDiary }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
@@ -39,6 +39,14 @@ export default function EntryActions({ entry }) {
       <RowGroup>
         {canMove && (
           <ListRow icon="swap-horizontal" title={strings.entries.move} onPress={moveEntry} />
+        )}
+        {!canMove && !hasDiary && (
+          <ListRow
+            icon="person-add"
+            title={strings.relationships.add}
+            detail={strings.entries.addPersonToMove}
+            onPress={() => navigation.navigate('RelationshipEdit')}
+          />
         )}
         <ListRow
           isDestructive

@@ -1,17 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import Card from '../../components/Card';
-import FeelingFace from '../../components/entries/FeelingFace';
 import IconButton from '../../components/IconButton';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
 import EntrySupportCard from '../../components/support/EntrySupportCard';
-import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { selectEntryById } from '../../store/entries';
 import { selectRelationshipById } from '../../store/relationships';
@@ -20,6 +15,7 @@ import { getLocalDate } from '../../utils/localDate';
 import EntryReflections from '../reflection/EntryReflections';
 import ConflictChoice from './ConflictChoice';
 import EntryActions from './EntryActions';
+import EntryText from './EntryText';
 import LabelRows from './LabelRows';
 
 export default function EntryDetailScreen({ navigation, route }) {
@@ -49,33 +45,22 @@ export default function EntryDetailScreen({ navigation, route }) {
         />
       </ScreenHeader>
       <ScreenBody>
-        {entry.rejection && <Notice variant="offline" message={strings.entries.rejectedNotice} />}
+        {!relationship && (
+          <Notice variant="offline" icon="file-tray" message={strings.entries.orphanedNotice} />
+        )}
+        {relationship && entry.rejection && (
+          <Notice variant="offline" message={strings.entries.rejectedNotice} />
+        )}
         {entry.conflictTexts?.length > 0 ? (
           <ConflictChoice entry={entry} />
         ) : (
-          <Card>
-            <Typography selectable variant="lead">
-              {entry.text}
-            </Typography>
-            {entry.feeling && (
-              <Row>
-                <FeelingFace feeling={entry.feeling} />
-                <Typography variant="captionStrong" color="caption" style={styles.feeling}>
-                  {strings.entries.felt(strings.labels.feeling[entry.feeling])}
-                </Typography>
-              </Row>
-            )}
-          </Card>
+          <EntryText key={entryId} entry={entry} />
         )}
         <EntrySupportCard entry={entry} />
         <LabelRows entry={entry} />
         {relationship && <EntryReflections entry={entry} />}
-        <EntryActions entry={entry} />
+        <EntryActions entry={entry} hasDiary={Boolean(relationship)} />
       </ScreenBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  feeling: { flex: 1 },
-});

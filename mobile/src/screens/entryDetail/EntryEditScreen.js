@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import WhenPicker from '../../components/dates/WhenPicker';
 import EntryFields from '../../components/entries/EntryFields';
 import ErrorNotice from '../../components/ErrorNotice';
+import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
@@ -17,6 +18,7 @@ import { createEntry, editEntry, selectEntryById } from '../../store/entries';
 import { formatOccurredAt } from '../../utils/localDate';
 import { entrySchema } from '../../utils/validation';
 
+/** If another device deletes the entry meanwhile, what she typed is saved as a new one. */
 export default function EntryEditScreen({ navigation, route }) {
   const { entryId } = route.params;
   const dispatch = useDispatch();
@@ -33,15 +35,16 @@ export default function EntryEditScreen({ navigation, route }) {
       const changedFields = Object.fromEntries(
         Object.entries(fields).filter(([name, value]) => value !== defaultValues[name]),
       );
-      // If another device deleted the entry meanwhile, what she typed becomes a new one.
-      await dispatch(
-        entry ? editEntry(entryId, changedFields) : createEntry({ ...fields, relationshipId }),
-      );
+      let savedId = entryId;
+      if (entry) await dispatch(editEntry(entryId, changedFields));
+      else savedId = await dispatch(createEntry({ ...fields, relationshipId }));
       disableGuard();
-      navigation.pop(entry ? 1 : 2);
+      navigation.popTo('EntryDetail', { entryId: savedId });
     },
   });
   const disableGuard = useDiscardGuard(isDirty);
+  const typedText = useWatch({ control, name: 'text' }).trim();
+  const isEditedElsewhere = entry && entry.text !== text && entry.text !== typedText;
 
   return (
     <Screen>
@@ -54,6 +57,8 @@ export default function EntryEditScreen({ navigation, route }) {
             onChange={(value) => setValue('occurredAt', value, { shouldDirty: true })}
           />
         </Row>
+        {!entry && <Notice message={strings.entries.deletedDuringEdit} />}
+        {isEditedElsewhere && <Notice message={strings.entries.changedDuringEdit(entry.text)} />}
         <ErrorNotice error={submitError} />
         <Button label={strings.common.save} isBusy={isSubmitting} onPress={submit} />
       </ScreenBody>

@@ -22,8 +22,8 @@ const describeCount = (name, count) => `${name}: ${strings.common.entryCount(cou
 function describeLeader(axis, groups) {
   const leaders = groups.filter(({ entries }) => entries.length === groups[0].entries.length);
   if (leaders.length > 1 && leaders.length === groups.length) return text.equallyFrequent;
-  if (axis === 'kind' && leaders.length === 1) return text.kindTitles[leaders[0].label];
-  return text.mostFrequent(leaders.map(({ label }) => strings.labels[axis][label]));
+  const title = leaders.length === 1 ? text.leaderTitles[axis][leaders[0].label] : undefined;
+  return title ?? text.mostFrequent(leaders.map(({ label }) => strings.labels[axis][label]));
 }
 
 function LabelBars({ axis, groups, range, onOpenEntries }) {

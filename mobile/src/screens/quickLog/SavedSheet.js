@@ -4,11 +4,11 @@ import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import EntryChips from '../../components/entries/EntryChips';
 import Icon from '../../components/Icon';
+import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import EntrySupportCard from '../../components/support/EntrySupportCard';
 import Typography from '../../components/Typography';
-import useAnnouncement from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
 import { selectEntryById } from '../../store/entries';
 import { selectRelationshipById } from '../../store/relationships';
@@ -19,7 +19,6 @@ export default function SavedSheet({ entryId, onClose }) {
   const entry = useSelector((state) => selectEntryById(state, entryId));
   const relationship = useSelector((state) => selectRelationshipById(state, entry?.relationshipId));
   const title = relationship ? strings.entries.savedTo(relationship.name) : strings.entries.saved;
-  useAnnouncement(title);
 
   return (
     <Sheet
@@ -50,7 +49,11 @@ export default function SavedSheet({ entryId, onClose }) {
           <Typography color="secondary" numberOfLines={3}>
             {entry.text}
           </Typography>
-          <EntryChips entry={entry} />
+          {relationship ? (
+            <EntryChips entry={entry} />
+          ) : (
+            <Notice variant="offline" icon="file-tray" message={strings.entries.orphanedNotice} />
+          )}
           <EntrySupportCard entry={entry} />
           {relationship && <SuggestionList entry={entry} relationship={relationship} />}
         </>

@@ -14,7 +14,7 @@ import useShareRevocation from '../shares/useShareRevocation';
 
 const text = strings.relationships;
 
-/** Closes with true once she has typed the person's name and confirmed. */
+/** Closes with true once she has typed the name. The field is in the footer, above the keyboard. */
 export default function DeleteDiarySheet({ relationship, onClose }) {
   const entryCount = useSelector((state) => selectDiaryEntries(state, relationship.id).length);
   const shareIds = useSelector(
@@ -30,27 +30,29 @@ export default function DeleteDiarySheet({ relationship, onClose }) {
       title={text.deleteTitle}
       onClose={onClose}
       footer={
-        <Button
-          variant="danger"
-          label={text.deleteForever}
-          disabled={!isNameMatched}
-          isBusy={revocation.isRevoking}
-          onPress={revocation.confirmDeletion}
-        />
+        <>
+          <TextField
+            label={text.deleteConfirmation}
+            hint={text.deleteHint(relationship.name)}
+            value={typedName}
+            onChangeText={setTypedName}
+            autoCorrect={false}
+            autoComplete="off"
+          />
+          <Button
+            variant="danger"
+            label={text.deleteForever}
+            disabled={!isNameMatched}
+            isBusy={revocation.isRevoking}
+            onPress={revocation.confirmDeletion}
+          />
+        </>
       }
     >
       <Typography color="secondary">{text.deleteMessage(entryCount)}</Typography>
       <ActiveShareWarning
         revocation={revocation}
         formatWarning={strings.shares.deletion.diaryWarning}
-      />
-      <TextField
-        label={text.deleteConfirmation}
-        hint={text.deleteHint(relationship.name)}
-        value={typedName}
-        onChangeText={setTypedName}
-        autoCorrect={false}
-        autoComplete="off"
       />
     </Sheet>
   );

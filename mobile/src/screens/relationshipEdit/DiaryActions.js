@@ -5,6 +5,7 @@ import useRequireUnlock from '../../hooks/useRequireUnlock';
 import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
 import { deleteRelationship, saveRelationship } from '../../store/relationships';
+import { eraseQuickLogDraft } from '../quickLog/quickLogDraft';
 import DeleteDiarySheet from './DeleteDiarySheet';
 
 const text = strings.relationships;
@@ -25,7 +26,8 @@ export default function DiaryActions({ relationship, onLeave }) {
     if (!(await openSheet(DeleteDiarySheet, { relationship }))) return;
     if (!(await requireUnlock())) return;
     onLeave();
-    runAction(deleteRelationship(id), text.deletedToast);
+    if (await runAction(deleteRelationship(id), text.deletedToast))
+      runAction(eraseQuickLogDraft(id));
   };
 
   return (

@@ -39,11 +39,12 @@ export default function RelationshipEditScreen({ navigation, route }) {
       else navigation.replace('Diary', { relationshipId: savedId });
     },
   });
-  const disableGuard = useDiscardGuard(isDirty);
+  const isMissing = Boolean(relationshipId) && !relationship;
+  const disableGuard = useDiscardGuard(isDirty && !isMissing);
   const { field: role } = useController({ control, name: 'role' });
   const name = useWatch({ control, name: 'name' }).trim();
 
-  if (relationshipId && !relationship) {
+  if (isMissing) {
     return (
       <MissingRecordScreen
         title={strings.diary.missingTitle}

@@ -5,20 +5,25 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
+import { isOrphaned, selectUnsentEntries } from '../../store/entries/selectors';
 import { selectSyncStatus } from '../../store/sync';
 
 const ICONS = {
   offline: 'cloud-offline',
   failed: 'time',
+  partial: 'cloud-offline',
   backingUp: 'sync',
   backedUp: 'lock-closed',
 };
 
 function selectBackupState(state) {
-  const { isOnline, isSyncing, hasFailed, unsentCount } = selectSyncStatus(state);
+  const { isOnline, hasFailed, unsentCount } = selectSyncStatus(state);
   if (!isOnline) return 'offline';
-  if (unsentCount === 0 && !hasFailed) return 'backedUp';
-  return isSyncing && !hasFailed ? 'backingUp' : 'failed';
+  if (hasFailed) return 'failed';
+  if (unsentCount === 0) return 'backedUp';
+  // No retry sends these: each waits for her to edit, move or delete it.
+  const isBlocked = (entry) => entry.rejection || isOrphaned(entry, state.vault.relationships);
+  return selectUnsentEntries(state).some(isBlocked) ? 'partial' : 'backingUp';
 }
 
 export default function BackupStatus() {

@@ -15,6 +15,8 @@ import { countRatings, listRecentRatings } from '../../store/patterns';
 import { formatRecentDate } from '../../utils/formatDate';
 import { getLocalDate } from '../../utils/localDate';
 
+const preventLineBreaks = (phrase) => phrase.replaceAll(' ', '\u00A0');
+
 export default function RelationshipCard({ relationship }) {
   const { id, name, role } = relationship;
   const navigation = useNavigation();
@@ -38,7 +40,7 @@ export default function RelationshipCard({ relationship }) {
             {name}
           </Typography>
           <Typography variant="caption" color="caption">
-            {[strings.labels.role[role], ...activity].join(' · ')}
+            {[strings.labels.role[role], ...activity].map(preventLineBreaks).join(' · ')}
           </Typography>
         </View>
         <Icon name="chevron-forward" color="caption" />

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { press, renderSignedInApp, typeInto } from '../../../../../dev/testing/renderApp';
 
@@ -68,4 +69,18 @@ test('a search without matches says so', async () => {
   await typeInto('Search this diary', 'holiday');
 
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
+test.each([
+  ['query', () => typeInto('Search this diary', 'e')],
+  ['filter', () => press('Filters').then(() => press('Withheld', 'checkbox'))],
+])('a new %s scrolls the results to the top', async (_name, changeSearch) => {
+  await openDiary();
+  await screen.findByText('Yesterday');
+  const { scrollTo } = ScrollView.prototype;
+  scrollTo.mockClear();
+
+  await changeSearch();
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false }));
 });

@@ -98,3 +98,11 @@ test('keeping one version of a conflict drops the other', async () => {
   await waitForElementToBeRemoved(() => screen.getByText(TEXT));
   expect(screen.getByText('Forgot it twice')).toBeOnTheScreen();
 });
+
+test('one tap adds a missing feeling', async () => {
+  await openEntry();
+
+  await press('Low', 'radio');
+
+  expect(await screen.findByRole('radio', { name: 'Low', checked: true })).toBeOnTheScreen();
+});
