@@ -6,6 +6,8 @@ from collections.abc import Iterable, Iterator
 from functools import lru_cache
 from importlib.resources import files
 
+from tuckleaf.services.shares.sequence_matcher import build_matcher
+
 HIDDEN_WORD_PLACEHOLDER = "[hidden]"
 
 # Names that are also everyday English words.
@@ -26,9 +28,11 @@ _UNSPACED_SCRIPTS = r"\u0e00-\u0eff\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff"
 _INDIC_SCRIPTS = r"\u0900-\u0963\u0970-\u0dff"
 _LETTER = rf"(?:[^\W\d_{_UNSPACED_SCRIPTS}]|[{_INDIC_SCRIPTS}])"
 _WORD = re.compile(rf"{_LETTER}+(?:'{_LETTER}+)*|[{_UNSPACED_SCRIPTS}]+")
+# A run of letters, a run of digits, or any other character. A term matches only whole tokens.
+_TOKEN = re.compile(rf"{_LETTER}+|(?:(?!{_LETTER})\d)+|.")
 # The endings of "don't" and "he'd" belong to those words, so "Don" and "D" do not match them.
-_WORD_START = rf"(?<!{_LETTER})(?!(?<={_LETTER}')(?:s|d|m|t|ll|re|ve)(?!{_LETTER}))"
-_WORD_END = rf"(?!{_LETTER}|(?<=n)'t(?!{_LETTER}))"
+_CONTRACTION_ENDING = re.compile(rf"(?<={_LETTER}')(?:s|d|m|t|ll|re|ve)(?!{_LETTER})")
+_NEGATION_ENDING = re.compile(rf"(?<=n)'t(?!{_LETTER})")
 
 
 @lru_cache(maxsize=4096)
@@ -40,40 +44,26 @@ def _fold_character(character: str) -> str:
 
 
 def _fold_text(text: str) -> str:
-    return "".join(map(_fold_character, text))
+    """Also reduce each run of whitespace to one space, and remove it from both ends."""
+    return " ".join("".join(map(_fold_character, text)).split())
 
 
 def _list_source_indexes(text: str) -> list[int]:
     """Map each index of `_fold_text(text)`, and its end, to an index of `text`."""
-    indexes = [index for index, character in enumerate(text) for _ in _fold_character(character)]
+    indexes = []
+    is_after_space = True
+    for index, character in enumerate(text):
+        for folded in _fold_character(character):
+            is_space = folded.isspace()
+            if not (is_space and is_after_space):
+                indexes.append(index)
+            is_after_space = is_space
     return [*indexes, len(text)]
-
-
-def _build_term_pattern(term: str) -> str:
-    """Match `term` as a whole word, also before a possessive "s" that has no apostrophe."""
-    pattern = r"\s+".join(map(re.escape, term.split()))
-    if re.match(_LETTER, term[-1]):
-        has_possessive = len(term) >= _MIN_STEM_LENGTH
-        pattern += f"(?=s?{_WORD_END})" if has_possessive else _WORD_END
-    elif term[-1].isdigit():
-        pattern += r"(?!\d)"
-    if re.match(_LETTER, term[0]):
-        return _WORD_START + pattern
-    return rf"(?<!\d){pattern}" if term[0].isdigit() else pattern
-
-
-def _find_matches(term: str, pattern: re.Pattern[str], text: str) -> Iterator[re.Match[str]]:
-    """Try `pattern` only where `term` starts: a leading lookbehind makes `finditer` slow."""
-    first_word = term.split()[0]
-    index = -1
-    while (index := text.find(first_word, index + 1)) >= 0:
-        if match := pattern.match(text, index):
-            yield match
 
 
 def _list_name_terms(name: str) -> set[str]:
     """Return the folded name, each of its words, and the ways in which those are run together."""
-    folded_name = " ".join(_fold_text(name).split())
+    folded_name = _fold_text(name)
     words = [word.removesuffix("'s") for word in _WORD.findall(folded_name)]
     terms = {folded_name, "".join(words), *words}
     for word in words:
@@ -89,12 +79,9 @@ class Redactor:
         self.hidden_name_count = 0
         self._role_placeholder = f"[{role.capitalize()}]"
         self._name_terms = _list_name_terms(name) if name else set()
-        folded_words = (_fold_text(word).strip().removesuffix("'s") for word in hidden_words)
+        folded_words = (_fold_text(word).removesuffix("'s") for word in hidden_words)
         self._hidden_terms = {word.strip() for word in folded_words} - {""}
-        self._patterns = {
-            term: re.compile(_build_term_pattern(term))
-            for term in self._name_terms | self._hidden_terms
-        }
+        self._matcher = build_matcher(map(_TOKEN.findall, self._name_terms | self._hidden_terms))
 
     def redact_text(self, text: str) -> str:
         parts: list[str] = []
@@ -110,26 +97,40 @@ class Redactor:
             self.hidden_name_count += is_name
         return "".join(parts) + text[position:]
 
-    def _find_spans(self, text: str) -> list[tuple[int, int, str]]:
-        """Return the start, end and placeholder of every match in `text`. They can overlap."""
+    def _find_terms(self, folded_text: str) -> Iterator[tuple[int, Iterator[str]]]:
+        """Yield each index at which terms end, with those terms, longest first."""
+        state, end = self._matcher, 0
+        for token in _TOKEN.findall(folded_text):
+            end += len(token)
+            previous_state, state = state, state.read_token(token)
+            if state is not self._matcher and not _NEGATION_ENDING.match(folded_text, end):
+                yield end, state.list_terms()
+            # A possessive "s" without its apostrophe.
+            if len(token) > 1 and token.endswith("s"):
+                terms = previous_state.read_token(token[:-1]).list_terms()
+                yield end - 1, (term for term in terms if len(term) >= _MIN_STEM_LENGTH)
+
+    def _choose_placeholder(self, term: str, is_lowercase: bool, has_suffix_s: bool) -> str | None:
+        word = f"{term}s" if has_suffix_s else term
+        is_common = len(term) == 1 or not _COMMON_WORDS.isdisjoint({term, word})
+        if term in self._name_terms and not (is_common and is_lowercase):
+            return self._role_placeholder
+        return HIDDEN_WORD_PLACEHOLDER if term in self._hidden_terms else None
+
+    def _find_spans(self, text: str) -> Iterator[tuple[int, int, str]]:
+        """Yield the start, end and placeholder of the matches in `text`. They can overlap."""
         folded_text = _fold_text(text)
-        matches = [
-            (term, match)
-            for term, pattern in self._patterns.items()
-            for match in _find_matches(term, pattern, folded_text)
-        ]
-        indexes = _list_source_indexes(text) if matches else []
-        spans = []
-        for term, match in matches:
-            start = indexes[match.start()]
-            end = max(indexes[match.end()], indexes[match.end() - 1] + 1)
-            word = f"{term}s" if folded_text.startswith("s", match.end()) else term
-            is_common = len(term) == 1 or not _COMMON_WORDS.isdisjoint({term, word})
-            if term in self._name_terms and not (is_common and text[start].islower()):
-                spans.append((start, end, self._role_placeholder))
-            elif term in self._hidden_terms:
-                spans.append((start, end, HIDDEN_WORD_PLACEHOLDER))
-        return spans
+        indexes = _list_source_indexes(text)
+        for folded_end, terms in self._find_terms(folded_text):
+            has_suffix_s = folded_text.startswith("s", folded_end)
+            for term in terms:
+                folded_start = folded_end - len(term)
+                start = indexes[folded_start]
+                placeholder = self._choose_placeholder(term, text[start].islower(), has_suffix_s)
+                if placeholder and not _CONTRACTION_ENDING.match(folded_text, folded_start):
+                    yield start, max(indexes[folded_end], indexes[folded_end - 1] + 1), placeholder
+                    # The shorter terms lie within this span.
+                    break
 
 
 def _get_span_order(span: tuple[int, int, str]) -> tuple[int, int, str]:
