@@ -1,12 +1,11 @@
-/** Shares and responses on the in-memory server, for screen tests. */
+/** Shares and responses on the in-memory server, for tests. */
 import { selectDiaryEntries } from '@tuckleaf/mobile/src/store/entries';
 import { selectRelationships } from '@tuckleaf/mobile/src/store/relationships';
 import { createShare, previewShare } from '@tuckleaf/mobile/src/store/shares';
 import { v4 as createUuid } from 'uuid';
 
-import { CREDENTIALS } from './renderApp';
-
-const getAccount = (server) => server.database.accountsByEmail.get(CREDENTIALS.email);
+/** The only account of `server`. */
+const getAccount = (server) => [...server.database.accountsByEmail.values()][0];
 
 export const listServerRows = (server, tableName) =>
   server.database.listLiveRows(getAccount(server), tableName);

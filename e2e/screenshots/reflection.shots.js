@@ -93,6 +93,16 @@ test('no sessions left, and no entries', async ({ page, account }) => {
   await saveScreenshot(page, 'reflection-empty');
 });
 
+test('a subscriber', async ({ page, account }) => {
+  await account.addDiary(partnerDiary);
+  await spendSessions(account, 5);
+  await openReflection(page, account, 'Daniel');
+  await tap(page, /^Subscribe/);
+  await getControl(page, 'What do you notice?').waitFor();
+  await askWren(page, 'What keeps coming up?');
+  await saveScreenshot(page, 'reflection-subscribed');
+});
+
 test('an ended reflection', async ({ page, account }) => {
   await account.addDiary(partnerDiary);
   await openReflection(page, account, 'Daniel');
@@ -115,7 +125,6 @@ test.describe('in the United Kingdom', () => {
     await openDiary(page, 'Daniel');
     await logMoment(page, 'He hit me when I got home late');
     await saveScreenshot(page, 'support-after-save');
-    await tap(page, 'Scotland', 'radio');
     await tap(page, 'Done');
     await openEntry(page, 'He hit me');
     await saveScreenshot(page, 'support-entry-detail');

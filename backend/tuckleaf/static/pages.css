@@ -94,7 +94,8 @@ input[aria-invalid], textarea[aria-invalid] { border: 2px solid var(--error); }
 .choices { display: grid; grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr)); gap: 0.5rem; }
 .choices label { display: flex; align-items: center; gap: 0.5rem; min-height: 2.75rem; padding: 0 0.625rem; border: 1px solid var(--outline); border-radius: 2rem; color: var(--text); font-size: 0.875rem; letter-spacing: 0; text-transform: none; white-space: nowrap; cursor: pointer; }
 .choices label:has(:checked) { border-color: var(--accent); background: var(--accent-tint); color: var(--accent); }
-.choices input { margin: 0; accent-color: var(--accent); }
+.choices input { flex: none; width: 1rem; height: 1rem; margin: 0; border: 2px solid var(--outline); border-radius: 50%; appearance: none; }
+.choices input:checked { border: 5px solid var(--accent); }
 button { width: 100%; min-height: 3.25rem; margin-top: 1.25rem; border: 0; border-radius: 0.875rem; background: #7c3aed var(--gradient); color: #fff; font: inherit; font-weight: 700; cursor: pointer; }
 button:active, .exit-link:active { opacity: 0.8; }
 

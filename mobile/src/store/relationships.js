@@ -2,10 +2,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
 
+import { eraseDiaryDrafts } from './diaryDrafts';
 import { editEntryRow, ERASED_ENTRY_FIELDS } from './entries/entryRows';
 import { selectDiaryEntries, selectUnsentEntries } from './entries/selectors';
 import { editRow, pickChangedFields, requireLiveRow, saveChanges } from './localChanges';
-import { getReflectionDraftKey } from './reflections/drafts';
 import { eraseReflections } from './serverRecords';
 import { getRow, listRows } from './tables/table';
 
@@ -80,7 +80,7 @@ export function deleteRelationship(id) {
     return {
       relationships: [editRow(relationship, { name: '', deleted: true })],
       entries: entries.map(eraseDiaryEntry),
-      drafts: { [getReflectionDraftKey(id)]: undefined },
+      drafts: eraseDiaryDrafts(state, [id]),
       ...eraseReflections(state, id, new Set(entries.map((entry) => entry.id))),
     };
   });

@@ -1,10 +1,11 @@
 /** Reflections, shares and responses. The server owns them, and the vault holds a copy. */
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { eraseDiaryDrafts } from './diaryDrafts';
 import { getRow, isSameRow, listRows } from './tables/table';
 import { SERVER_TABLE_NAMES } from './vaultState';
 
-const toTombstone = ({ id }) => ({ id, deleted: true });
+export const toTombstone = ({ id }) => ({ id, deleted: true });
 
 const listLiveRows = (table) => listRows(table).filter((row) => !row.deleted);
 
@@ -68,9 +69,14 @@ function mergeRecord(vault, storedRecord, receivedRecord) {
   });
 }
 
-/** Returns the changes that store `records`, leaving out the rows that are already current. */
-export function mergeRecords({ vault }, records) {
-  const changes = {};
+/**
+ * Returns the changes that store `records`, leaving out the rows that are already current. A deleted
+ * row in `records.relationships` erases its diary's drafts.
+ */
+export function mergeRecords(state, records) {
+  const { vault } = state;
+  const deletedIds = (records.relationships ?? []).filter((row) => row.deleted).map(({ id }) => id);
+  const changes = { drafts: eraseDiaryDrafts(state, deletedIds) };
   for (const name of SERVER_TABLE_NAMES) {
     changes[name] = (records[name] ?? []).flatMap((receivedRecord) => {
       const storedRecord = getRow(vault[name], receivedRecord.id);

@@ -10,22 +10,25 @@ import Row from '../Row';
 import RowGroup from '../RowGroup';
 import Typography from '../Typography';
 import { renderContacts } from './renderContacts';
-import NationChoice from './NationChoice';
-import { CRISIS_KINDS, UNRESOLVED_REGION } from './supportResources';
+import { CRISIS_KINDS } from './supportResources';
 import useSupportRegion from './useSupportRegion';
 
 const CONTACT_COUNT = 2;
 
+/** Every nation's helpline is kept, because any of them may be the user's. */
+const takeContacts = (contacts, count) =>
+  contacts.filter((contact, index) => index < count || contact.nation);
+
 function selectContacts(resources, crisisKind) {
-  if (crisisKind) return resources[crisisKind].slice(0, CONTACT_COUNT);
-  return [...new Set(CRISIS_KINDS.flatMap((kind) => resources[kind].slice(0, 1)))];
+  if (crisisKind) return takeContacts(resources[crisisKind], CONTACT_COUNT);
+  return [...new Set(CRISIS_KINDS.flatMap((kind) => takeContacts(resources[kind], 1)))];
 }
 
 /** The region's helplines for `crisisKind`, or one of each kind when the kind is unknown. */
 export default function SupportCard({ crisisKind, onDismiss }) {
   const text = strings.support;
   const navigation = useNavigation();
-  const { region, resources, changeRegion } = useSupportRegion();
+  const { resources } = useSupportRegion();
   useAnnouncement(text.cardTitle);
 
   return (
@@ -41,9 +44,6 @@ export default function SupportCard({ crisisKind, onDismiss }) {
           {text.cardMessage} {text.emergency(resources.emergencyNumbers)}
         </Typography>
       </View>
-      {region === UNRESOLVED_REGION && crisisKind !== 'self_harm' && (
-        <NationChoice onChange={changeRegion} />
-      )}
       {renderContacts(selectContacts(resources, crisisKind))}
       <View style={styles.footer}>
         <Typography variant="caption" color="caption">

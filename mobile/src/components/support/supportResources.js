@@ -1,7 +1,8 @@
 /**
- * The bundled helplines, by region and crisis kind. A contact is `{type, name, address, keyword?}`.
- * Confirm each on its organisation's site before a store release (docs/reflections.md).
+ * The bundled helplines, by region and crisis kind. A contact is `{type, name, address, keyword?,
+ * nation?}`. Confirm each on its organisation's site before a release (docs/release-checklist.md).
  */
+import { strings } from '../../i18n';
 
 function listContacts(name, { phone, sms, keyword, site }) {
   return [
@@ -14,23 +15,11 @@ function listContacts(name, { phone, sms, keyword, site }) {
 const SAMARITANS = listContacts('Samaritans', { phone: '116 123' });
 const UNITED_KINGDOM = {
   emergencyNumbers: ['999'],
-  abuse: [],
   self_harm: [...SAMARITANS, ...listContacts('Shout', { sms: '85258', keyword: 'SHOUT' })],
 };
 const DIRECTORY = listContacts('Find A Helpline', { site: 'findahelpline.com' });
 
-export const RESOURCES_BY_REGION = {
-  US: {
-    emergencyNumbers: ['911'],
-    abuse: listContacts('National Domestic Violence Hotline', {
-      phone: '1-800-799-7233',
-      sms: '88788',
-      keyword: 'START',
-      site: 'thehotline.org',
-    }),
-    self_harm: listContacts('988 Lifeline', { phone: '988', sms: '988', site: '988lifeline.org' }),
-  },
-  GB: UNITED_KINGDOM,
+const RESOURCES_BY_NATION = {
   'GB-ENG': {
     ...UNITED_KINGDOM,
     abuse: listContacts('National Domestic Abuse Helpline', {
@@ -63,6 +52,28 @@ export const RESOURCES_BY_REGION = {
       ...UNITED_KINGDOM.self_harm,
     ],
   },
+};
+
+/** A device reports only 'GB', so that region lists the abuse helpline of every nation. */
+const NATION_HELPLINES = Object.entries(RESOURCES_BY_NATION).map(([nation, { abuse }]) => ({
+  ...abuse[0],
+  name: strings.support.nationHelpline(strings.support.regions[nation]),
+  nation,
+}));
+
+export const RESOURCES_BY_REGION = {
+  US: {
+    emergencyNumbers: ['911'],
+    abuse: listContacts('National Domestic Violence Hotline', {
+      phone: '1-800-799-7233',
+      sms: '88788',
+      keyword: 'START',
+      site: 'thehotline.org',
+    }),
+    self_harm: listContacts('988 Lifeline', { phone: '988', sms: '988', site: '988lifeline.org' }),
+  },
+  GB: { ...UNITED_KINGDOM, abuse: NATION_HELPLINES },
+  ...RESOURCES_BY_NATION,
   CA: {
     emergencyNumbers: ['911'],
     abuse: listContacts('ShelterSafe', { site: 'sheltersafe.ca' }),
@@ -94,14 +105,7 @@ export const RESOURCES_BY_REGION = {
   other: { emergencyNumbers: [], abuse: DIRECTORY, self_harm: DIRECTORY },
 };
 
-/** A device reports only 'GB', which has no abuse helpline until she picks a nation. */
-export const UNRESOLVED_REGION = 'GB';
-
 export const CRISIS_KINDS = ['abuse', 'self_harm'];
-
-export const CHOOSABLE_REGIONS = Object.keys(RESOURCES_BY_REGION).filter(
-  (region) => region !== UNRESOLVED_REGION,
-);
 
 export function getContactUrl({ type, address, keyword }) {
   if (type === 'visit') return `https://${address}`;

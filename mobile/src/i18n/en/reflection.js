@@ -1,14 +1,15 @@
 import { pluralize } from '../pluralize';
+import { preventWrapping } from '../preventWrapping';
 
 export default {
   companionName: 'Wren',
   about: (name) => `About ${name}`,
-  aiNotice: 'Wren is an AI. It reflects your words and gives no advice.',
+  aiNotice: `Wren is an AI. It reflects your words ${preventWrapping('and gives no advice.')}`,
   counter: (count, total) => `${count} of ${total} left`,
   allowance: (count, total) => `${count} of ${total} free reflections left`,
   allowanceUsed: (date) => `Your free reflections return on ${date}`,
   allowanceUnlimited: 'Unlimited reflections',
-  continueOpen: 'Continue today’s reflection',
+  continueOpen: 'Continue your reflection',
 
   introTitle: 'What’s on your mind?',
   introMessage: (name) =>
@@ -49,7 +50,7 @@ export default {
   pastTitle: 'Past reflections',
   pastEmptyTitle: 'No reflections yet',
   pastEmptyMessage: 'Your conversations with Wren are kept here, to read again even offline.',
-  summary: (date, count) => `${date} · ${pluralize(count, 'reply', 'replies')}`,
+  summary: (date, count) => `${date} · ${preventWrapping(pluralize(count, 'reply', 'replies'))}`,
   stillOpen: 'Open',
   delete: 'Delete this reflection',
   deleteTitle: 'Delete this reflection?',

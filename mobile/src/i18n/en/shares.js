@@ -1,4 +1,5 @@
 import { pluralize } from '../pluralize';
+import { preventWrapping } from '../preventWrapping';
 
 export default {
   title: 'Shares',
@@ -20,7 +21,8 @@ export default {
   missingMessage: 'It was deleted, here or on another device.',
 
   builder: {
-    step: (number, type) => [`Step ${number} of 4`, type].filter(Boolean).join(' · '),
+    step: (number, type) =>
+      [`Step ${number} of 4`, type && preventWrapping(type)].filter(Boolean).join(' · '),
     audienceHeading: 'Who is it for?',
     audienceDetail: {
       circle: 'Up to 12 friends give an honest read. They don’t need the app.',
@@ -57,13 +59,18 @@ export default {
     loadingPreview: 'Preparing your preview',
     noPreviewTitle: 'No preview yet',
     noPreviewMessage: 'Nothing has been shared, and your choices are kept.',
+    noSelectionTitle: 'Those entries are gone',
+    noSelectionMessage: 'They were deleted or moved. Nothing has been shared.',
     exactly: {
       circle: 'This is exactly what your friends will see.',
       therapist: 'This is exactly what your therapist will see.',
     },
     hiddenNameCount: (name, count) => `${name}’s name is hidden in ${pluralize(count, 'place')}.`,
+    visibleName: (word) =>
+      `“${word}” still shows, since it can be an everyday word. Tap it if it’s the name.`,
     tapToHide: 'Tap any word to hide it everywhere.',
     hiddenWords: (count) => (count === 0 ? 'Hide a word' : `Hidden words (${count})`),
+    hiddenWordsShort: (count) => (count === 0 ? 'Hide' : `Hidden (${count})`),
     hiddenWordsTitle: 'Hidden words',
     hiddenWordsSubtitle: 'Each shows as [hidden]. Think of names, places and nicknames.',
     wordToHide: 'Word to hide',
@@ -84,14 +91,14 @@ export default {
     defaultHeading: { circle: 'What’s your honest read?', therapist: 'Selected diary entries' },
     about: (name) => `About ${name}`,
     patternsTitle: 'Pattern counts',
-    windowCount: (count, days) => `${count} in ${days} days`,
-    totalCount: (count) => `${count} in all`,
+    windowCount: (count, days) => preventWrapping(`${count} in ${days} days`),
+    totalCount: (count) => preventWrapping(`${count} in all`),
     patternsNote: 'From the selected entries alone.',
   },
 
   responses: {
     title: { circle: 'Responses', therapist: 'Therapist view' },
-    capacity: (count, limit) => `${count} of ${limit}`,
+    capacity: (count, limit) => preventWrapping(`${count} of ${limit}`),
     youAsked: 'You asked',
     youShared: 'You shared',
     spread: (counts) => `${counts.join(' · ')}. These reads are their own.`,

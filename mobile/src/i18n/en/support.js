@@ -25,7 +25,7 @@ export default {
 
   region: 'Region',
   regionTitle: 'Where are you?',
-  nationQuestion: 'Each UK nation has its own helpline. Where are you?',
+  nationHelpline: (nation) => `Abuse helpline, ${nation}`,
   regions: {
     US: 'United States',
     GB: 'United Kingdom',

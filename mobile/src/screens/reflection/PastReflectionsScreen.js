@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import EmptyState from '../../components/EmptyState';
+import requireDiary from '../../components/requireDiary';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
@@ -11,7 +12,6 @@ import useBottomClearance from '../../hooks/useBottomClearance';
 import { strings } from '../../i18n';
 import { selectDiaryReflections } from '../../store/reflections';
 import { spacing } from '../../theme';
-import requireDiary from '../../components/requireDiary';
 import ReflectionRow from './ReflectionRow';
 
 const getReflectionId = (reflection) => reflection.id;

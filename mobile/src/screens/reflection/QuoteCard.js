@@ -12,7 +12,7 @@ import { formatDayHeading } from '../../utils/formatDate';
 import { getLocalDate } from '../../utils/localDate';
 
 /** Words of an entry; a tap opens it. Empty `text` is the blanked quote of a deleted entry. */
-export default function QuoteCard({ entryId, text, caption, numberOfLines }) {
+export default function QuoteCard({ entryId, text, caption, showsDate = true, numberOfLines }) {
   const styles = useStyles();
   const openEntry = useOpenEntry();
   const entry = useSelector((state) => selectEntryById(state, entryId));
@@ -37,6 +37,7 @@ export default function QuoteCard({ entryId, text, caption, numberOfLines }) {
   }
 
   const date = formatDayHeading(getLocalDate(entry.occurredAt));
+  const heading = [caption, showsDate && date].filter(Boolean).join(' · ');
   return (
     <Touchable
       aria-label={strings.reflection.openEntry(date, text)}
@@ -44,9 +45,11 @@ export default function QuoteCard({ entryId, text, caption, numberOfLines }) {
       style={styles.card}
     >
       <View style={styles.words}>
-        <Typography variant="caption" color="caption">
-          {caption ? `${caption} · ${date}` : date}
-        </Typography>
+        {heading !== '' && (
+          <Typography variant="caption" color="caption">
+            {heading}
+          </Typography>
+        )}
         <Typography numberOfLines={numberOfLines}>{text}</Typography>
       </View>
       <Icon name="chevron-forward" size={16} color="caption" />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,7 +45,9 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
   const outgoing = hasEnded ? null : sender.outgoing;
   const isEntrySupportDue = entry && (isAtLimit || !isOnline) && isCrisisEntry(entry);
   const isSupportDue = Boolean(sender.crisisKind || isEntrySupportDue);
-  useAnnouncement(lastReply?.text);
+  // A stored reply is not announced, so that opening a reflection does not read the diary aloud.
+  const [initialReplyId] = useState(lastReply?.id);
+  useAnnouncement(lastReply?.id === initialReplyId ? undefined : lastReply?.text);
 
   function offerSubscription() {
     if (isAtLimit && isOnline && !isSupportDue) openSheet(PaywallSheet);

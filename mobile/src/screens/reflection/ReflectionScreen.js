@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import EmptyState from '../../components/EmptyState';
+import requireDiary from '../../components/requireDiary';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
-import requireDiary from '../../components/requireDiary';
 import useOpenQuickLog from '../quickLog/useOpenQuickLog';
 import ReflectionBody from './ReflectionBody';
 import ReflectionHeader from './ReflectionHeader';

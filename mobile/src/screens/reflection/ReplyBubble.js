@@ -11,10 +11,11 @@ const BLANK_TEXTS = {
   response: strings.reflection.deletedResponseInline,
 };
 
-function renderBlock({ type, segments }, index) {
+function renderBlock({ type, segments, showsDate }, index) {
   if (type === 'card') {
     const [{ entryId, text }] = segments;
-    return <QuoteCard key={index} entryId={entryId} text={text.replace(/^“|”$/g, '')} />;
+    const unquotedText = text.replace(/^“|”$/g, '');
+    return <QuoteCard key={index} entryId={entryId} text={unquotedText} showsDate={showsDate} />;
   }
   return (
     <Typography key={index} selectable variant={type === 'question' ? 'bodyStrong' : 'body'}>

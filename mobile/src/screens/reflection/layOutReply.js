@@ -3,8 +3,13 @@
 /** Everything up to the start of the last sentence. */
 const EARLIER_SENTENCES = /^[\s\S]*[.!]\s+(?=[A-Z‘]|$)/;
 
+const DATE = String.raw`\d{1,2} [A-Z][a-z]+(?: \d{4})?`;
 /** A sentence that only dates the next card, which shows its date itself. */
-const DATE_LEAD_IN = /(^|[.!]\s)\s*On \d{1,2} [A-Z][a-z]+( \d{4})?:\s*$/;
+const DATE_LEAD_IN = new RegExp(
+  String.raw`(^|[.!]\s)\s*(?:On|And on|Then on|This one is from) ${DATE}(?: you wrote)?:\s*$`,
+);
+/** A sentence that dates the next card and also says something else. */
+const DATED_SENTENCE = new RegExp(String.raw`${DATE}[^.!]*:\s*$`);
 
 const removeDateLeadIn = (segments) =>
   segments.map((segment, index) =>
@@ -39,7 +44,10 @@ function splitQuestion(segments) {
   return [[], segments];
 }
 
-/** Returns blocks of `{type: 'paragraph' | 'question' | 'card', segments}`. */
+/**
+ * Returns blocks of `{type: 'paragraph' | 'question' | 'card', segments}`. A card also has
+ * `showsDate`, which is false when the sentence before it gives the date.
+ */
 export default function layOutReply(segments) {
   const blocks = [];
   let paragraph = [];
@@ -48,8 +56,10 @@ export default function layOutReply(segments) {
 
   for (const segment of segments) {
     if (segment.display === 'card') {
-      addText('paragraph', removeDateLeadIn(paragraph));
-      blocks.push({ type: 'card', segments: [segment] });
+      const leadIn = removeDateLeadIn(paragraph);
+      const showsDate = !DATED_SENTENCE.test(leadIn.at(-1)?.text ?? '');
+      addText('paragraph', leadIn);
+      blocks.push({ type: 'card', segments: [segment], showsDate });
       paragraph = [];
     } else {
       paragraph.push(segment);

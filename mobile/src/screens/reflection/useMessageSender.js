@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
@@ -28,6 +29,7 @@ const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH, strings.reflection.me
 export default function useMessageSender({ relationshipId, sessionId, isAtLimit, onDelivered }) {
   const dispatch = useDispatch();
   const store = useStore();
+  const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const isOnline = useIsOnline();
   const draft = useSelector((state) => selectReflectionDraft(state, relationshipId));
@@ -56,7 +58,7 @@ export default function useMessageSender({ relationshipId, sessionId, isAtLimit,
       }
       dispatch(restoreOutgoing(relationshipId));
       setAttempt({ crisisKind: detectCrisis(message.text) });
-      if (error.status === 402) await offerSubscription(message.text);
+      if (error.status === 402 && navigation.isFocused()) await offerSubscription(message.text);
     }
   }
 

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
 import Button from '../../components/Button';
@@ -15,31 +16,32 @@ const text = strings.shares.builder;
 const MAX_TYPED_WORD_LENGTH = 100;
 const schema = z.object({ word: createTextSchema(MAX_TYPED_WORD_LENGTH, text.wordRequired) });
 
+/** Each word is hidden separately, so that "Mina Patel" also hides "Mina" on its own. */
+const splitWords = (typedText) => typedText.split(/[\s,;]+/).filter(Boolean);
+
 /** Lists the hidden words, and takes a typed one as an accessible alternative to tapping. */
 export default function HiddenWordsSheet({ onClose }) {
   const { hiddenWords, hideWord, showWord } = useHiddenWords();
+  const hideTypedWords = (typedText) => splitWords(typedText).forEach((word) => hideWord(word));
   const form = useSubmitForm({
     schema,
     defaultValues: { word: '' },
     onSubmit: ({ word }) => {
-      hideWord(word);
+      hideTypedWords(word);
       form.reset();
     },
   });
 
-  /** A word that is typed but not yet added is hidden too. */
-  const closeSheet = () => {
-    const { data } = schema.safeParse(form.getValues());
-    if (data) hideWord(data.word);
-    onClose();
-  };
+  // A word that is typed but not added is hidden on unmount, which Android's back button also causes.
+  const hidePendingWords = useEffectEvent(() => hideTypedWords(form.getValues('word')));
+  useEffect(() => () => hidePendingWords(), []);
 
   return (
     <Sheet
       title={text.hiddenWordsTitle}
       subtitle={text.hiddenWordsSubtitle}
-      onClose={closeSheet}
-      footer={<Button label={strings.common.done} onPress={closeSheet} />}
+      onClose={onClose}
+      footer={<Button label={strings.common.done} onPress={() => onClose()} />}
     >
       <FormField
         control={form.control}

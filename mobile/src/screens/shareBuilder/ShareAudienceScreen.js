@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -45,9 +46,12 @@ export default function ShareAudienceScreen({ navigation, route }) {
   const { relationshipId = lastUsed?.id, entryIds } = route.params ?? {};
   const relationship = useSelector((state) => selectRelationshipById(state, relationshipId));
   const hasEntries = useSelector((state) => selectDiaryEntries(state, relationshipId).length > 0);
+  const startedDiaryId = useRef(null);
 
   const chooseType = (type) => {
-    dispatch(startShareDraft({ type, relationshipId, entryIds }));
+    const isTypeCorrection = startedDiaryId.current === relationshipId;
+    startedDiaryId.current = relationshipId;
+    dispatch(startShareDraft({ type, relationshipId, entryIds, isTypeCorrection }));
     // From here on the draft holds the selection, also when she returns to this step.
     navigation.setParams({ entryIds: undefined });
     navigation.navigate('ShareEntries');

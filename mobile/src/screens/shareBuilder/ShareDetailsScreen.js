@@ -1,5 +1,4 @@
 import Button from '../../components/Button';
-import MissingRecordScreen from '../../components/MissingRecordScreen';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
@@ -12,17 +11,14 @@ import { strings } from '../../i18n';
 import { MAX_QUESTION_LENGTH } from '../../store/shares';
 import { createTextSchema } from '../../utils/validation';
 import ExpiryPicker from './ExpiryPicker';
+import requireDraftDiary from './requireDraftDiary';
 import useShareDraft from './useShareDraft';
 
 const text = strings.shares.builder;
 const questionSchema = createTextSchema(MAX_QUESTION_LENGTH);
 
-export default function ShareDetailsScreen({ navigation }) {
+function ShareDetailsScreen({ navigation }) {
   const { draft, relationship, updateDraft } = useShareDraft();
-  if (!relationship) {
-    const { missingTitle, missingMessage } = strings.diary;
-    return <MissingRecordScreen title={missingTitle} message={missingMessage} />;
-  }
   const questionError = questionSchema.safeParse(draft.question).error?.issues[0].message;
 
   return (
@@ -77,3 +73,5 @@ export default function ShareDetailsScreen({ navigation }) {
     </Screen>
   );
 }
+
+export default requireDraftDiary(ShareDetailsScreen);

@@ -17,11 +17,12 @@ import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
 import { MAX_SHARE_ENTRY_COUNT, selectShareDraft } from '../../store/shares';
 import { spacing } from '../../theme';
+import requireDraftDiary from './requireDraftDiary';
 import useShareDraft from './useShareDraft';
 
 const text = strings.shares.builder;
 
-export default function ShareEntriesScreen({ navigation }) {
+function ShareEntriesScreen({ navigation }) {
   const store = useStore();
   const { draft, updateDraft } = useShareDraft();
   const entries = useSelector((state) => selectDiaryEntries(state, draft.relationshipId));
@@ -92,6 +93,8 @@ export default function ShareEntriesScreen({ navigation }) {
     </Screen>
   );
 }
+
+export default requireDraftDiary(ShareEntriesScreen);
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorNotice from '../../components/ErrorNotice';
+import MissingRecordScreen from '../../components/MissingRecordScreen';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
@@ -16,8 +17,10 @@ import useIsOnline from '../../hooks/useIsOnline';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
 import SnapshotList from '../shares/snapshot/SnapshotList';
+import findVisibleNameWord from './findVisibleNameWord';
 import HiddenWordsSheet from './HiddenWordsSheet';
 import OfflineNotice from './OfflineNotice';
+import requireDraftDiary from './requireDraftDiary';
 import useCreateShare from './useCreateShare';
 import useHiddenWords from './useHiddenWords';
 import useShareDraft from './useShareDraft';
@@ -26,10 +29,11 @@ import useSharePreview from './useSharePreview';
 const text = strings.shares.builder;
 
 function PreviewNotice({ preview: { snapshot, hiddenNameCount }, name }) {
+  const visibleNameWord = findVisibleNameWord(snapshot, name);
   const sentences = [
     text.exactly[snapshot.type],
-    name && hiddenNameCount > 0 && text.hiddenNameCount(name, hiddenNameCount),
-    text.tapToHide,
+    hiddenNameCount > 0 && text.hiddenNameCount(name, hiddenNameCount),
+    visibleNameWord ? text.visibleName(visibleNameWord) : text.tapToHide,
   ];
   return <Notice icon="eye" message={sentences.filter(Boolean).join(' ')} />;
 }
@@ -48,7 +52,7 @@ function PreviewPlaceholder({ isLoading }) {
   );
 }
 
-export default function SharePreviewScreen() {
+function SharePreviewScreen() {
   const openSheet = useOpenSheet();
   const isOnline = useIsOnline();
   const { draft, relationship } = useShareDraft();
@@ -57,13 +61,17 @@ export default function SharePreviewScreen() {
   const { createLink, isCreating, createError } = useCreateShare({
     onPreviewChanged: reloadPreview,
   });
+  if (draft.entryIds.length === 0) {
+    return <MissingRecordScreen title={text.noSelectionTitle} message={text.noSelectionMessage} />;
+  }
 
   return (
     <Screen>
       <ScreenHeader title={text.preview} subtitle={text.step(4, strings.shares.type[draft.type])}>
         <Pill
           icon="eye-off"
-          label={text.hiddenWords(hiddenWords.length)}
+          label={text.hiddenWordsShort(hiddenWords.length)}
+          aria-label={text.hiddenWords(hiddenWords.length)}
           disabled={isCreating}
           onPress={() => openSheet(HiddenWordsSheet)}
         />
@@ -71,7 +79,7 @@ export default function SharePreviewScreen() {
       {preview ? (
         <SnapshotList
           snapshot={preview.snapshot}
-          header={<PreviewNotice preview={preview} name={relationship?.name} />}
+          header={<PreviewNotice preview={preview} name={relationship.name} />}
           onPressWord={isCreating ? undefined : hideWord}
         />
       ) : (
@@ -99,6 +107,8 @@ export default function SharePreviewScreen() {
     </Screen>
   );
 }
+
+export default requireDraftDiary(SharePreviewScreen);
 
 const styles = StyleSheet.create({
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },

@@ -1,21 +1,26 @@
+import { useStore } from 'react-redux';
+
 import { showToast } from '../../components/ToastHost';
 import { strings } from '../../i18n';
-import { MAX_HIDDEN_WORD_COUNT } from '../../store/shares';
+import { MAX_HIDDEN_WORD_COUNT, selectShareDraft } from '../../store/shares';
 import useShareDraft from './useShareDraft';
 
 export default function useHiddenWords() {
+  const store = useStore();
   const { draft, updateDraft } = useShareDraft();
-  const { hiddenWords } = draft;
+  // Read at call time, so that two taps before a render both count.
+  const getHiddenWords = () => selectShareDraft(store.getState()).hiddenWords;
 
   const hideWord = (word) => {
-    if (hiddenWords.length >= MAX_HIDDEN_WORD_COUNT) {
+    const hiddenWords = [...new Set([...getHiddenWords(), word])];
+    if (hiddenWords.length > MAX_HIDDEN_WORD_COUNT) {
       showToast(strings.shares.builder.hiddenWordLimit(MAX_HIDDEN_WORD_COUNT));
     } else {
-      updateDraft({ hiddenWords: [...new Set([...hiddenWords, word])] });
+      updateDraft({ hiddenWords });
     }
   };
   const showWord = (word) =>
-    updateDraft({ hiddenWords: hiddenWords.filter((hiddenWord) => hiddenWord !== word) });
+    updateDraft({ hiddenWords: getHiddenWords().filter((hiddenWord) => hiddenWord !== word) });
 
-  return { hiddenWords, hideWord, showWord };
+  return { hiddenWords: draft.hiddenWords, hideWord, showWord };
 }

@@ -9,19 +9,17 @@ import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeading from '../../components/SectionHeading';
 import { renderContacts } from '../../components/support/renderContacts';
-import NationChoice from '../../components/support/NationChoice';
-import {
-  CHOOSABLE_REGIONS,
-  CRISIS_KINDS,
-  UNRESOLVED_REGION,
-} from '../../components/support/supportResources';
+import { CRISIS_KINDS, RESOURCES_BY_REGION } from '../../components/support/supportResources';
 import useSupportRegion from '../../components/support/useSupportRegion';
 import Typography from '../../components/Typography';
 import { useOpenSheet } from '../../context/SheetContext';
 import { strings } from '../../i18n';
 
 const text = strings.support;
-const REGION_OPTIONS = CHOOSABLE_REGIONS.map((value) => ({ value, title: text.regions[value] }));
+const REGION_OPTIONS = Object.keys(RESOURCES_BY_REGION).map((value) => ({
+  value,
+  title: text.regions[value],
+}));
 
 const toEmergencyContact = (address) => ({ type: 'call', name: text.emergencyServices, address });
 
@@ -61,12 +59,7 @@ export default function SupportScreen() {
         {CRISIS_KINDS.map((kind) => (
           <Fragment key={kind}>
             <SectionHeading>{text.headings[kind]}</SectionHeading>
-            <RowGroup>
-              {region === UNRESOLVED_REGION && kind === 'abuse' && (
-                <NationChoice onChange={changeRegion} />
-              )}
-              {renderContacts(resources[kind])}
-            </RowGroup>
+            <RowGroup>{renderContacts(resources[kind])}</RowGroup>
           </Fragment>
         ))}
       </ScreenBody>

@@ -1,6 +1,6 @@
 import { deleteSession, postMessage } from '../../api/reflections';
 import { selectEntryById } from '../entries';
-import { receiveRecords, selectSharesById } from '../serverRecords';
+import { receiveRecords, selectSharesById, toTombstone } from '../serverRecords';
 import { receiveUser } from '../session';
 import { selectSyncStatus, syncNow } from '../sync';
 import { selectReflectionById } from './selectors';
@@ -44,9 +44,7 @@ export function deleteReflection(sessionId) {
   return async (dispatch, getState, { api }) => {
     await deleteSession(api, sessionId);
     const turns = selectReflectionById(getState(), sessionId)?.turns ?? [];
-    const messages = turns
-      .flatMap(({ message, reply }) => [message, reply])
-      .map(({ id }) => ({ id, deleted: true }));
+    const messages = turns.flatMap(({ message, reply }) => [message, reply]).map(toTombstone);
     await dispatch(receiveRecords({ sessions: [{ id: sessionId, deleted: true }], messages }));
   };
 }

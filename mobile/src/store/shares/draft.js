@@ -2,10 +2,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { clearDraft, selectDraft, setDraft } from '../drafts';
-import { selectDiaryEntries } from '../entries';
+import { selectDiaryEntries } from '../entries/selectors';
 import { DEFAULT_EXPIRY_DAYS, MAX_SHARE_ENTRY_COUNT } from './limits';
 
-const DRAFT_KEY = 'share';
+export const SHARE_DRAFT_KEY = 'share';
 const DEFAULT_DRAFT = {
   type: 'circle',
   relationshipId: null,
@@ -17,7 +17,7 @@ const DEFAULT_DRAFT = {
   expiresInDays: DEFAULT_EXPIRY_DAYS,
 };
 
-const selectStoredDraft = (state) => selectDraft(state, DRAFT_KEY) ?? DEFAULT_DRAFT;
+const selectStoredDraft = (state) => selectDraft(state, SHARE_DRAFT_KEY) ?? DEFAULT_DRAFT;
 
 /** The body of a preview request. `entryIds` leaves out entries that were deleted or moved. */
 export const selectShareDraft = createSelector(
@@ -34,20 +34,28 @@ export const selectShareDraft = createSelector(
 
 export function updateShareDraft(fields) {
   return (dispatch, getState) =>
-    dispatch(setDraft({ key: DRAFT_KEY, value: { ...selectStoredDraft(getState()), ...fields } }));
+    dispatch(
+      setDraft({ key: SHARE_DRAFT_KEY, value: { ...selectStoredDraft(getState()), ...fields } }),
+    );
 }
 
-/** Resumes an unfinished draft of the same diary, with the name and the dates switched off. */
-export function startShareDraft({ type, relationshipId, entryIds }) {
+/**
+ * Resumes an unfinished draft of the same diary, with the name and the dates switched off. The
+ * entries and the question of another `type` are dropped, unless `isTypeCorrection` says that they
+ * were chosen since the builder opened: a selection for a therapist must not reach friends.
+ */
+export function startShareDraft({ type, relationshipId, entryIds, isTypeCorrection }) {
   return (dispatch, getState) => {
     const storedDraft = selectStoredDraft(getState());
-    const draft = storedDraft.relationshipId === relationshipId ? storedDraft : DEFAULT_DRAFT;
+    const diaryDraft = storedDraft.relationshipId === relationshipId ? storedDraft : DEFAULT_DRAFT;
+    const draft = diaryDraft.type === type || isTypeCorrection ? diaryDraft : DEFAULT_DRAFT;
     dispatch(
       updateShareDraft({
         ...draft,
         type,
         relationshipId,
         entryIds: entryIds?.slice(0, MAX_SHARE_ENTRY_COUNT) ?? draft.entryIds,
+        hiddenWords: diaryDraft.hiddenWords,
         includeName: false,
         includeDates: false,
       }),
@@ -55,4 +63,4 @@ export function startShareDraft({ type, relationshipId, entryIds }) {
   };
 }
 
-export const clearShareDraft = () => clearDraft(DRAFT_KEY);
+export const clearShareDraft = () => clearDraft(SHARE_DRAFT_KEY);

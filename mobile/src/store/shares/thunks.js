@@ -7,11 +7,9 @@ import {
   postShareRevocation,
 } from '../../api/shares';
 import { selectPreference, setPreference } from '../preferences';
-import { receiveRecords } from '../serverRecords';
+import { receiveRecords, toTombstone } from '../serverRecords';
 import { syncNow } from '../sync';
 import { READ_RESPONSES_KEY, selectShareResponses } from './selectors';
-
-const toTombstone = ({ id }) => ({ id, deleted: true });
 
 /** Sends unsent entries first, since the server builds the snapshot from its own copies. */
 export function previewShare(request) {
@@ -38,18 +36,21 @@ export function revokeShares(shareIds) {
   };
 }
 
+/** The pull that follows brings the companion's replies without the erased responses. */
 export function deleteShare(shareId) {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, getState, { api, account }) => {
     await deleteShareRecord(api, shareId);
     const responses = selectShareResponses(getState(), shareId).map(toTombstone);
     await dispatch(receiveRecords({ shares: [toTombstone({ id: shareId })], responses }));
+    account.syncEngine?.requestSync();
   };
 }
 
 export function deleteResponse(response) {
-  return async (dispatch, _getState, { api }) => {
+  return async (dispatch, _getState, { api, account }) => {
     await deleteResponseRecord(api, response.shareId, response.id);
     await dispatch(receiveRecords({ responses: [toTombstone(response)] }));
+    account.syncEngine?.requestSync();
   };
 }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   askWren,
@@ -31,7 +32,7 @@ test('Entry Detail links its reflection and offers to continue it', async () => 
 
   await press(/^Open the entry/);
 
-  expect(await screen.findByText('Continue today’s reflection')).toBeOnTheScreen();
+  expect(await screen.findByText('Continue your reflection')).toBeOnTheScreen();
   await press(/^Should I leave\?/);
   expect(await screen.findByText(REPLY_QUESTION)).toBeOnTheScreen();
 });
@@ -106,4 +107,17 @@ test('a deleted reflection is gone and still counted', async () => {
 
   expect(await screen.findByText(/^Sending starts 1 of your 4 free/)).toBeOnTheScreen();
   expect(listServerRows(services, 'messages')).toEqual([]);
+});
+
+test('a reply is announced when it arrives, and not when it is opened again', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await openReflection();
+  await askWren(QUESTION);
+
+  await press('Back');
+  await press('Reflect');
+  await screen.findByText(REPLY_QUESTION);
+
+  const messages = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(messages.filter((message) => message.includes(ENTRY_TEXT))).toHaveLength(1);
 });

@@ -30,10 +30,27 @@ test('a full stop inside an inline quote does not start the question', () => {
   expect(describeLayout(segments).at(-1)).toEqual(['question', 'After “No. Fine”, what came?']);
 });
 
-test('a sentence that only dates the card is left out', () => {
-  const segments = [toText('Four entries. On 8 January:\n'), toQuote('“Fine”', 'card')];
+test.each([
+  'On 8 January:',
+  'On 8 January 2024 you wrote:',
+  'And on 8 January:',
+  'Then on 8 January:',
+  'This one is from 8 January:',
+])('"%s" only dates the card, and is left out', (leadIn) => {
+  const segments = [toText(`Four entries. ${leadIn}\n`), toQuote('“Fine”', 'card')];
 
   expect(describeLayout(segments)[0]).toEqual(['paragraph', 'Four entries.']);
+});
+
+test.each([
+  ['On 8 January:', true],
+  ['It runs from 2 January to 8 January. Then, the next day:', true],
+  ['The nearest I can find is from 8 January:', false],
+  ['On 8 January, 40 days ago, you wrote:', false],
+])('after "%s", showsDate is %s', (leadIn, showsDate) => {
+  const blocks = layOutReply([toText(`${leadIn}\n`), toQuote('“Fine”', 'card')]);
+
+  expect(blocks.at(-1).showsDate).toBe(showsDate);
 });
 
 test('a blanked inline quote keeps its position', () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   askWren,
@@ -137,6 +137,25 @@ test('a 402 opens the Paywall and keeps the text', async () => {
 
   expect(await screen.findByDisplayValue(QUESTION)).toBeOnTheScreen();
   expect(await screen.findByText('0 of 5 left')).toBeOnTheScreen();
+});
+
+test('a 402 that arrives after she left opens no Paywall', async () => {
+  const services = await openReflection();
+  const { server } = services;
+  const { handleRequest } = server;
+  getServerAccount(services).user.sessionsThisMonth = 5;
+  let releaseRequests;
+  const release = new Promise((resolve) => {
+    releaseRequests = resolve;
+  });
+  server.handleRequest = (request) => release.then(() => handleRequest(request));
+  await writeToWren(QUESTION);
+  await press('Back');
+
+  await act(async () => releaseRequests());
+
+  await waitFor(() => expect(server.exchanges.at(-1).routeName).toBe('GET /sync/pull'));
+  expect(screen.queryByRole('heading', PAYWALL)).toBeNull();
 });
 
 test('a crisis message shows the support card beside its reply', async () => {

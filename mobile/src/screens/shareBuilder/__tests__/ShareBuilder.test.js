@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { press, renderSignedInApp, typeInto } from '../../../../../dev/testing/renderApp';
 import { listServerRows, putServerRow } from '../../../../../dev/testing/shares';
+import { strings } from '../../../i18n';
 
 const LABELS = { dimension: 'trust', lifeArea: 'social', kind: 'said' };
 const diaries = [
@@ -99,6 +101,69 @@ test('a typed word is hidden when the sheet closes', async () => {
   await typeInto('Word to hide', 'Leeds');
   await press('Done');
   expect(await screen.findByText('[Partner] lied about [hidden]')).toBeOnTheScreen();
+});
+
+test('a typed word is hidden when the back button closes the sheet', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openPreview();
+  await press('Hide a word');
+  await typeInto('Word to hide', 'Leeds');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  await act(async () => handleBackPress());
+  expect(await screen.findByText('[Partner] lied about [hidden]')).toBeOnTheScreen();
+});
+
+test('each of several typed words is hidden', async () => {
+  await openPreview();
+  await press('Hide a word');
+  await typeInto('Word to hide', 'Leeds station, lied');
+  await press('Done');
+  expect(await screen.findByText('[Partner] [hidden] about [hidden]')).toBeOnTheScreen();
+});
+
+test('two words that are tapped before a render are both hidden', async () => {
+  await openPreview();
+  const words = [screen.getByText('Leeds'), screen.getByText('lied')];
+  act(() => words.forEach((word) => fireEvent.press(word)));
+  expect(await screen.findByText('[Partner] [hidden] about [hidden]')).toBeOnTheScreen();
+});
+
+test('a selection that was abandoned for a therapist is not offered to friends', async () => {
+  await openDetailsStep(/^Therapist/);
+  for (let stepCount = 3; stepCount > 0; stepCount -= 1) await press('Back');
+  await press('Choose what to share');
+  await press(/^Inner circle/);
+  expect(await screen.findByText('None chosen yet')).toBeOnTheScreen();
+});
+
+test('changing the type within the builder keeps the selection', async () => {
+  await openDetailsStep(/^Therapist/);
+  await press('Back');
+  await press('Back');
+  await press(/^Inner circle/);
+  expect(await screen.findByText('1 chosen')).toBeOnTheScreen();
+});
+
+test.each([
+  ['entries', 'Those entries are gone'],
+  ['relationships', strings.diary.missingTitle],
+])('the preview closes when another device deletes its %s', async (tableName, expectedTitle) => {
+  const { server } = await openPreview();
+  await act(async () => {
+    for (const row of listServerRows(server, tableName)) {
+      putServerRow(server, tableName, { ...row, deleted: true });
+    }
+  });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.queryByText('[Partner] lied about Leeds')).toBeNull();
+});
+
+test('the preview points out a name that the server left in lower case', async () => {
+  await openDetailsStep();
+  await typeInto('Your question (optional)', 'Is daniel lying?');
+  await press('Preview');
+  expect(await screen.findByText(/“daniel” still shows/)).toBeOnTheScreen();
 });
 
 test('no link can be created while the preview lacks a hidden word', async () => {
