@@ -1,4 +1,4 @@
-/** `npm run simulate -- --runs 1000 --first-seed 1`: the sync simulation against the real API. */
+/** `npm run simulate -- --runs 1000 --first-seed 1 --steps 600`: the simulation on the real API. */
 import { register } from 'node:module';
 import { parseArgs } from 'node:util';
 
@@ -7,11 +7,12 @@ import { requirePython, resolvePath } from './paths.mjs';
 const { values } = parseArgs({
   options: {
     runs: { type: 'string', default: '100' },
+    steps: { type: 'string', default: '600' },
     'first-seed': { type: 'string', default: '1' },
   },
 });
 if (!Object.values(values).every((value) => /^[1-9]\d*$/.test(value))) {
-  console.error('--runs and --first-seed must be positive integers.');
+  console.error('--runs, --steps and --first-seed must be positive integers.');
   process.exit(1);
 }
 requirePython();
@@ -28,7 +29,9 @@ const failedSeeds = [];
 let runCount = 0;
 for (; runCount < Number(values.runs) && !isInterrupted; runCount += 1) {
   const seed = Number(values['first-seed']) + runCount;
-  const violations = await simulateOnApi(api.baseUrl, seed).catch((error) => [error.stack]);
+  const violations = await simulateOnApi(api.baseUrl, seed, Number(values.steps)).catch((error) => [
+    error.stack,
+  ]);
   console.log(`Seed ${seed}: ${violations.join('\n') || 'passed'}`);
   if (violations.length > 0) failedSeeds.push(seed);
 }

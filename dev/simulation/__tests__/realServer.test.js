@@ -9,6 +9,6 @@ beforeAll(async () => {
 afterAll(() => api?.stop());
 
 test.each([1, 2, 3])('three devices on the real API lose nothing with seed %i', async (seed) => {
-  expect(await simulateOnApi(api.baseUrl, seed)).toEqual([]);
+  expect(await simulateOnApi(api.baseUrl, seed, 600)).toEqual([]);
   expect(api.getLog()).not.toContain('Request failed');
 });
