@@ -1,6 +1,8 @@
 import { format, parseISO, set, subDays, subHours } from 'date-fns';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
+import useIsNarrow from '../../hooks/useIsNarrow';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
 import { formatOccurredAt } from '../../utils/localDate';
@@ -23,6 +25,16 @@ function listPastPresets(now) {
     { label: when.lastNight, date: setHour(subDays(now, 1), 21) },
     { label: when.yesterday, date: setHour(subDays(now, 1), 12) },
   ].filter(({ date }) => date < now);
+}
+
+/** On a narrow phone the presets scroll sideways, which leaves the calendar its height. */
+function PresetRow({ children }) {
+  if (!useIsNarrow()) return <Row isWrapping>{children}</Row>;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <Row>{children}</Row>
+    </ScrollView>
+  );
 }
 
 /** Chooses when a moment happened. Closes with an `occurredAt` string, or with null for "now". */
@@ -53,7 +65,7 @@ export default function WhenSheet({ occurredAt, onClose }) {
         </>
       }
     >
-      <Row isWrapping>
+      <PresetRow>
         <Pill label={when.now} onPress={() => onClose(null)} />
         {presets.map((preset) => (
           <Pill
@@ -62,7 +74,7 @@ export default function WhenSheet({ occurredAt, onClose }) {
             onPress={() => onClose(formatOccurredAt(preset.date))}
           />
         ))}
-      </Row>
+      </PresetRow>
       <MonthCalendar value={format(date, 'yyyy-MM-dd')} maxDate={today} onChange={changeDay} />
     </Sheet>
   );

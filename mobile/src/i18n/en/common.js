@@ -11,7 +11,6 @@ export default {
   delete: 'Delete',
   retry: 'Try again',
   more: 'More options',
-  notNow: 'Not now',
   showText: 'Show what I typed',
   hideText: 'Hide what I typed',
   today: 'Today',

@@ -64,7 +64,7 @@ export default {
   deletedDuringEdit:
     'This entry was just deleted on another device. Saving keeps your words as a new entry.',
   changedDuringEdit: (text) =>
-    `Another device just changed this entry to “${text}”. If you change the words here, yours replace those.`,
+    `Another device just changed this entry. Your changes to the words will replace its version: “${text}”`,
   conflictMessage: 'This entry was edited on two devices. Choose the version to keep.',
   keepVersion: 'Keep this one',
 };

@@ -11,7 +11,7 @@ export default {
     backedUp: 'Private · backed up',
     backingUp: 'Private · backing up',
     offline: 'Offline · saved on this phone',
-    partial: 'Some entries are only on this phone',
+    partial: 'Not everything is backed up',
     failed: 'Saved on this phone · backup will retry',
   },
   restoringTitle: (percent) => `Bringing your diaries back · ${percent}%`,

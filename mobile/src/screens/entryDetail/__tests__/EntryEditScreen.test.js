@@ -22,7 +22,7 @@ test('text that another device saves meanwhile is shown before she replaces it',
 
   await dispatchOnSecondPhone(services, ({ entry }) => editEntry(entry.id, { text: 'Forgot it' }));
 
-  expect(await screen.findByText(/just changed this entry to “Forgot it”/)).toBeOnTheScreen();
+  expect(await screen.findByText(/replace its version: “Forgot it”/)).toBeOnTheScreen();
 });
 
 test('an edit of an entry that was deleted meanwhile opens as a new entry', async () => {

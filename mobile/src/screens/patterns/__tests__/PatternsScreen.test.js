@@ -103,6 +103,7 @@ test.each([
 test.each([
   ['Trust came up most', ['trust', 'trust', 'respect']],
   ['Respect and Trust came up most', ['trust', 'trust', 'respect', 'respect', 'support']],
+  ['Most often, a feeling or a note', ['other', 'other', 'trust']],
   ['These came up equally often', ['trust', 'respect', 'support']],
 ])('the dimension card reads "%s"', async (title, dimensions) => {
   const entries = dimensions.map((dimension) => ({ ...WITHHELD, text: 'Moment', dimension }));

@@ -113,7 +113,7 @@ test('an entry written offline in a deleted diary is reported as not backed up',
 
   expect(await screen.findByText(/its diary was deleted on another device/)).toBeOnTheScreen();
   await press('Done');
-  expect(await screen.findByText('Some entries are only on this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('Not everything is backed up')).toBeOnTheScreen();
 });
 
 test.each([
