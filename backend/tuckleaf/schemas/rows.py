@@ -1,9 +1,10 @@
 """The six synced collections as the app receives them. A deleted row has empty content."""
 
-from typing import Any, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
+from typing_extensions import TypedDict
 
 from tuckleaf.enums import (
     CircleRead,
@@ -39,12 +40,19 @@ class RelationshipRow(SyncedRow):
     updated_at: UtcTime
 
 
-class EntryRow(Labels):
+# A pull holds up to 1,000, and pydantic builds a TypedDict four times faster than a model.
+@with_config(ApiModel.model_config)
+class EntryRow(TypedDict):
+    dimension: Dimension | None
+    life_area: LifeArea | None
+    kind: Kind | None
     id: FormattedUuid
     deleted: bool
     relationship_id: FormattedUuid
     text: str
-    occurred_at: FormattedTime = Field(description="With the UTC offset at which it was written.")
+    occurred_at: Annotated[
+        FormattedTime, Field(description="With the UTC offset at which it was written.")
+    ]
     feeling: int | None
     class_status: ClassStatus
     runner_up_labels: Labels | None

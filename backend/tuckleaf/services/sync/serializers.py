@@ -1,6 +1,7 @@
 """Conversion of stored rows to the form that the app receives."""
 
 from collections.abc import Mapping
+from functools import cache
 from typing import Any
 
 from sqlalchemy import ColumnElement, Text, case, cast, func
@@ -8,7 +9,7 @@ from sqlalchemy import ColumnElement, Text, case, cast, func
 from tuckleaf.clock import get_current_time
 from tuckleaf.enums import Dimension, Kind, LifeArea
 from tuckleaf.models import Entry
-from tuckleaf.schemas.rows import ShareRow
+from tuckleaf.schemas.rows import Labels, ShareRow
 
 _TIME_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS'
 
@@ -37,12 +38,14 @@ ENTRY_COLUMNS = (
 )
 
 
+@cache
 def serialize_runner_up_labels(
     dimension: Dimension | None, life_area: LifeArea | None, kind: Kind | None
-) -> dict[str, str | None] | None:
+) -> Labels | None:
+    """There are few combinations, so the rows of a page share their instances."""
     if not (dimension or life_area or kind):
         return None
-    return {"dimension": dimension, "life_area": life_area, "kind": kind}
+    return Labels(dimension=dimension, life_area=life_area, kind=kind)
 
 
 def complete_entry_row(row: dict[str, Any]) -> None:
