@@ -44,10 +44,12 @@ export default {
     activeTitle: 'Recovery is on',
     activeMessage: (email) =>
       `If you forget your password, we’ll send a code to ${email}. Keep that inbox to yourself.`,
-    offerTitle: 'If you forget your password',
-    offerMessage: 'Confirm an inbox that only you can open, so you can always get back in.',
-    offerAction: 'Set up recovery',
-    offerDecline: 'No recovery for now',
+    offer: {
+      title: 'If you forget your password',
+      message: 'Confirm an inbox that only you can open, so you can always get back in.',
+      accept: 'Set up recovery',
+      decline: 'No recovery for now',
+    },
   },
 
   reset: {

@@ -4,10 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
-import IconTile from '../../components/IconTile';
-import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
@@ -15,6 +11,7 @@ import { selectIsLockEnabled } from '../../store/lock';
 import { selectPreference, setPreference } from '../../store/preferences';
 import { selectRelationships } from '../../store/relationships';
 import { spacing } from '../../theme';
+import OfferCard from '../settings/OfferCard';
 import useEnableLock from './useEnableLock';
 
 const text = strings.lock.offer;
@@ -42,33 +39,21 @@ export default function LockOffer() {
 
   if (!isOffered) return null;
   return (
-    <Card variant="accent">
-      <Row gap="md">
-        <IconTile icon="lock-closed" />
-        <Typography role="heading" variant="cardTitle" style={styles.title}>
-          {text.title}
-        </Typography>
-        <IconButton
-          isPlain
-          icon="close"
-          color="caption"
-          label={text.decline}
-          onPress={() => dispatch(setPreference(ANSWERED_PREFERENCE))}
-          style={styles.close}
-        />
-      </Row>
-      <Typography color="secondary">{text.message}</Typography>
+    <OfferCard
+      variant="accent"
+      icon="lock-closed"
+      text={text}
+      onDecline={() => dispatch(setPreference(ANSWERED_PREFERENCE))}
+    >
       <Typography variant="caption" color="caption">
         {text.warning}
       </Typography>
       <Button label={text.usePin} onPress={() => navigation.navigate('PinSetup')} />
       <Button variant="link" label={text.useDevice} onPress={enableLock} style={styles.link} />
-    </Card>
+    </OfferCard>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
-  close: { margin: -spacing.sm },
   link: { marginVertical: -spacing.sm },
 });
