@@ -38,6 +38,23 @@ test('leaving the app locks an open sheet and keeps its text', async ({ page }) 
   await expect(getControl(page, 'What happened?', 'textbox')).toHaveValue('Half a thought');
 });
 
+test('a hardware keyboard reaches no field behind the lock', async ({ page }) => {
+  await tap(page, 'Settings', 'tab');
+  await choosePin(page);
+  await tap(page, 'Log a moment');
+  await fillField(page, 'What happened?', 'Half a thought');
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+
+  for (let pressCount = 0; pressCount < 40; pressCount += 1) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.type('x');
+  }
+
+  await enterPin(page, PIN);
+  await expect(getControl(page, 'What happened?', 'textbox')).toHaveValue('Half a thought');
+});
+
 test('the account password replaces a forgotten PIN', async ({ page, account }) => {
   await tap(page, 'Settings', 'tab');
   await choosePin(page);

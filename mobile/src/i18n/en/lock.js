@@ -25,6 +25,7 @@ export default {
   choosePin: 'Choose a 6-digit PIN',
   chooseNewPin: 'Choose a new PIN',
   choosePinHint: 'Not your phone’s passcode, a birthday or a number someone close to you knows.',
+  predictablePin: 'That one is easy to guess. Choose another.',
   repeatPin: 'Enter it once more',
   repeatPinHint: 'If you forget it, your account password lets you back in.',
   pinMismatch: 'Those didn’t match. Start again.',

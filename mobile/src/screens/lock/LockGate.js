@@ -6,6 +6,12 @@ import { selectChallenge, selectIsInForeground } from '../../store/lock';
 import LoadingScreen from '../startup/LoadingScreen';
 import LockScreen from './LockScreen';
 
+/** `pointerEvents` stops touches only. A hardware keyboard can still focus and press a hidden view. */
+const KEYBOARD_BLOCKING_PROPS = {
+  onFocus: (event) => event.target.blur(),
+  onClickCapture: (event) => event.stopPropagation(),
+};
+
 /**
  * Covers `children` with the lock screen, or with the app's icon while the app is not in front.
  * They stay mounted, so she returns to the same screen and the same half-typed text.
@@ -20,6 +26,7 @@ export default function LockGate({ children }) {
         collapsable={false}
         aria-hidden={isCovered}
         style={[styles.content, isCovered && styles.hidden]}
+        {...(challenge && KEYBOARD_BLOCKING_PROPS)}
       >
         <CoveredContext value={isCovered}>{children}</CoveredContext>
       </View>

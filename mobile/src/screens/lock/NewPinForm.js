@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { describeError, strings } from '../../i18n';
-import { setPin } from '../../store/lock';
+import { isPredictablePin, setPin } from '../../store/lock';
 import PinPad from './PinPad';
 
 const text = strings.lock;
@@ -16,7 +16,8 @@ export default function NewPinForm({ title, onSaved }) {
   async function submitDigits(digits) {
     setError(null);
     if (firstDigits === null) {
-      setFirstDigits(digits);
+      if (isPredictablePin(digits)) setError(text.predictablePin);
+      else setFirstDigits(digits);
       return;
     }
     const restart = (message) => {

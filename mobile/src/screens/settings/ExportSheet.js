@@ -26,7 +26,12 @@ export default function ExportSheet({ onClose }) {
   async function shareExport() {
     if (!(await requireUnlock())) return;
     setStatus('exporting');
-    await dispatch(exportData()).then(onClose, () => setStatus('failed'));
+    try {
+      if (await dispatch(exportData())) onClose();
+      else setStatus('idle');
+    } catch {
+      setStatus('failed');
+    }
   }
 
   return (

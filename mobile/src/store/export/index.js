@@ -1,6 +1,7 @@
 /** The export file. docs/export-format.md describes every field, and must change with this. */
 import { getToday } from '../../utils/localDate';
 import pickFields from '../../utils/pickFields';
+import { selectChallenge } from '../lock';
 import { listRows } from '../tables/table';
 
 const FORMAT = { format: 'tuckleaf-export', version: 1 };
@@ -83,13 +84,18 @@ function buildExport({ vault }) {
   };
 }
 
-/** Hands everything in the vault to the share sheet, as one JSON file. It makes no request. */
+/**
+ * Hands everything in the vault to the share sheet, as one JSON file, without a request. Resolves
+ * to false if the app has locked meanwhile, because the sheet would open above the lock screen.
+ */
 export function exportData() {
-  return async (_dispatch, _getState, { services, account }) => {
+  return async (_dispatch, getState, { services, account }) => {
     const data = await account.requireOpen().vault.read(buildExport);
+    if (selectChallenge(getState())) return false;
     await services.fileSharing.shareJson(
       `tuckleaf-${getToday()}.json`,
       JSON.stringify(data, null, 2),
     );
+    return true;
   };
 }

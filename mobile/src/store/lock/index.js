@@ -1,4 +1,4 @@
-export { MAX_FAILURE_COUNT, PIN_LENGTH } from './pin';
+export { isPredictablePin, MAX_FAILURE_COUNT, PIN_LENGTH } from './pin';
 export { default as requireUnlock } from './requireUnlock';
 export {
   beginChallenge,

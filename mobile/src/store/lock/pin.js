@@ -18,6 +18,14 @@ export function addFailure(record) {
 export const canTryPin = ({ failureCount, retryAt }) =>
   failureCount < MAX_FAILURE_COUNT && Date.now() >= retryAt;
 
+const REPEATED_GROUP_PATTERN = /^(\d{1,3})\1+$/;
+const DIGIT_SEQUENCES = ['01234567890', '09876543210', '112233', '123321'];
+
+/** Whether `digits` is among the PINs that would be guessed within MAX_FAILURE_COUNT tries. */
+export const isPredictablePin = (digits) =>
+  REPEATED_GROUP_PATTERN.test(digits) ||
+  DIGIT_SEQUENCES.some((sequence) => sequence.includes(digits));
+
 export async function hashPin(services, digits) {
   const salt = await services.cipher.generateKey();
   return { salt, hash: await services.computeSha256(salt + digits) };

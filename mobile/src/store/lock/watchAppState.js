@@ -3,6 +3,15 @@ import { beginChallenge, selectIsLockEnabled, updateLock } from './slice';
 /** How long the app may stay behind a system prompt or share sheet without locking. */
 export const SYSTEM_UI_TIMEOUT_MS = 60_000;
 
+/** The wall clock can be set in the phone's settings, and the monotonic one stops during sleep. */
+const readClocks = () => [Date.now(), performance.now()];
+
+function hasTimedOut(startTimes) {
+  return readClocks()
+    .map((time, index) => time - startTimes[index])
+    .some((elapsedMs) => elapsedMs < 0 || elapsedMs > SYSTEM_UI_TIMEOUT_MS);
+}
+
 /**
  * Locks on the way into the background, so that the lock screen is already drawn on return.
  *
@@ -16,15 +25,13 @@ export default function watchAppState(store, { appState, systemUi }) {
 
   function handleBackground() {
     if (!selectIsLockEnabled(store.getState())) return;
-    if (previousState === 'active' && systemUi.isOpen()) deferredAt = Date.now();
+    if (previousState === 'active' && systemUi.isOpen()) deferredAt = readClocks();
     else store.dispatch(beginChallenge());
   }
 
   function handleActive() {
-    if (deferredAt === null) return;
-    const elapsedMs = Date.now() - deferredAt;
+    if (deferredAt && hasTimedOut(deferredAt)) store.dispatch(beginChallenge());
     deferredAt = null;
-    if (elapsedMs < 0 || elapsedMs > SYSTEM_UI_TIMEOUT_MS) store.dispatch(beginChallenge());
   }
 
   function publishState(state) {

@@ -106,6 +106,20 @@ test('the password leads to a new PIN, which opens the app from then on', async 
   expect(await findHome()).toBeOnTheScreen();
 });
 
+test('a predictable new PIN is refused', async () => {
+  await renderUnlockedApp();
+  await press('Settings', 'tab');
+  await press(/^Separate PIN/);
+  await press('Change PIN');
+  await enterPin(PIN);
+  await screen.findByText('Choose a 6-digit PIN');
+
+  await enterPin('123456');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/easy to guess/);
+  expect(screen.queryByText('Enter it once more')).toBeNull();
+});
+
 test('locking hides an open sheet and the keyboard, and keeps the typed text', async () => {
   const services = await renderUnlockedApp();
   await press('Log a moment');

@@ -5,6 +5,7 @@ import { startSignedUpPhone, TEST_LOGIN } from '../../../../../dev/testing/testP
 import { deleteEntry } from '../../entries';
 import { createEntryRow } from '../../entries/entryRows';
 import { saveChanges } from '../../localChanges';
+import { beginChallenge, enableDeviceLock } from '../../lock';
 import { receiveRecords } from '../../serverRecords';
 import { exportData } from '..';
 
@@ -82,6 +83,16 @@ test('an unsent entry has exactly the documented fields', async () => {
       updatedAt: expect.any(String),
     },
   ]);
+});
+
+test('no share sheet opens if the app locks while the vault is read', async () => {
+  await phone.dispatch(enableDeviceLock());
+
+  const result = phone.store.dispatch(exportData());
+  await phone.dispatch(beginChallenge());
+
+  expect(await result).toBe(false);
+  expect(phone.services.fileSharing.sharedFiles).toEqual([]);
 });
 
 test('a deleted entry is left out', async () => {

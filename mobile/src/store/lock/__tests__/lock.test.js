@@ -80,6 +80,17 @@ describe('locking', () => {
     },
   );
 
+  test('setting the clock back to the time of an Android prompt does not avoid the lock', async () => {
+    await runDuringPrompt(() => setAppStates('background'));
+    const promptTime = Date.now();
+    await advanceTime(SYSTEM_UI_TIMEOUT_MS + 1);
+    jest.setSystemTime(promptTime);
+
+    setAppStates('active');
+
+    expect(isLocked()).toBe(true);
+  });
+
   test('leaving an iOS prompt for the background locks at once', async () => {
     await runDuringPrompt(() => setAppStates('inactive', 'background'));
 
