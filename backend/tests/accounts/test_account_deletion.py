@@ -26,6 +26,8 @@ def create_full_account(app, client, database, outbox, monkeypatch):
         request_reset_code(client, device.email)
         read_json(submit_receipt(device, FAKE_STORE, build_fake_receipt(device.user_id)))
         client.post("/auth/login", json={"email": device.email, "password": "wrong"})
+        reset_body = {"email": device.email, "code": "1", "password": PASSWORD}
+        client.post("/auth/reset-password", json=reset_body)
         device.post("/account/verify-password", json={"password": "wrong"})
         return device
 

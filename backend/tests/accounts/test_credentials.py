@@ -115,3 +115,11 @@ def test_login_limit_holds_for_concurrent_requests_across_workers(live_server, d
     )
 
     assert sorted(response.status_code for response in responses) == [401] * 10 + [429] * 10
+
+
+def test_responses_that_hold_a_token_are_not_cached(client):
+    credentials = build_credentials()
+
+    responses = [client.post(path, json=credentials) for path in ("/auth/signup", "/auth/login")]
+
+    assert [response.headers["Cache-Control"] for response in responses] == ["no-store"] * 2

@@ -17,7 +17,7 @@ from tuckleaf.clock import get_current_time
 from tuckleaf.services.code_mail import CODE_LIFETIME_MINUTES
 from tuckleaf.services.credentials import LOGIN_FAILURES_PER_EMAIL
 from tuckleaf.services.email_codes import MAX_GUESS_COUNT
-from tuckleaf.services.recovery import RESET_CODES_PER_EMAIL
+from tuckleaf.services.recovery import RESET_CODES_PER_EMAIL, RESET_GUESSES_PER_EMAIL
 
 NEW_PASSWORD = "a different passphrase"
 INVALID_CODE = (403, "invalid_code")
@@ -164,6 +164,13 @@ def test_reset_codes_are_rate_limited_for_any_address(client, outbox, new_email)
         request_reset_code(client, new_email)
 
     assert read_error(request_reset_code(client, new_email)) == (429, "rate_limited")
+
+
+def test_reset_guesses_are_rate_limited_for_any_address(client, new_email):
+    for _ in range(RESET_GUESSES_PER_EMAIL.max_attempt_count):
+        reset_password(client, new_email, "1")
+
+    assert read_error(reset_password(client, new_email, "1")) == (429, "rate_limited")
 
 
 def test_database_holds_neither_the_code_nor_a_pending_address(device, database, outbox, new_email):

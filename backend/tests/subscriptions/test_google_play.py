@@ -30,6 +30,16 @@ def add_purchase(google_play, device, state="ACTIVE", product_id="tuckleaf_plus"
     return token
 
 
+def add_linked_purchase(google_play, device, linked_token):
+    """Return the token of a purchase that resumes the cancelled one of `linked_token`."""
+    token = f"resumed.{linked_token}"
+    google_play.purchases[token] = google_play.purchases[linked_token] | {
+        "linkedPurchaseToken": linked_token,
+        "externalAccountIdentifiers": {"obfuscatedExternalAccountId": str(device.user_id)},
+    }
+    return token
+
+
 def is_acknowledged(google_play, token):
     return google_play.purchases[token]["acknowledgementState"].endswith("_ACKNOWLEDGED")
 
@@ -55,6 +65,24 @@ def test_purchase_of_another_account_is_refused(google_play, device, other_user_
 
     assert read_error(submit_receipt(device, "googlePlay", token)) == (409, "receipt_in_use")
     assert not is_acknowledged(google_play, token)
+
+
+def test_resumed_subscription_serves_no_second_account(google_play, device, other_user_device):
+    first_token = add_purchase(google_play, device, "CANCELED")
+    submit_receipt(device, "googlePlay", first_token)
+    token = add_linked_purchase(google_play, other_user_device, first_token)
+
+    response = submit_receipt(other_user_device, "googlePlay", token)
+
+    assert read_error(response) == (409, "receipt_in_use")
+
+
+def test_resumed_subscription_serves_the_same_account(google_play, device):
+    first_token = add_purchase(google_play, device, "CANCELED")
+    submit_receipt(device, "googlePlay", first_token)
+    token = add_linked_purchase(google_play, device, first_token)
+
+    assert read_json(submit_receipt(device, "googlePlay", token))["tier"] == "paid"
 
 
 def test_another_product_is_refused(google_play, device):

@@ -11,6 +11,8 @@ from tuckleaf.clock import get_current_time
 from tuckleaf.enums import Tier
 from tuckleaf.models.base import Base, Encrypted, UserOwnedModel
 
+CodePurpose = Literal["confirm_email", "reset_password"]
+
 
 class User(Base):
     """`tier` and `sessions_this_month` go stale with time: read them with `build_account`."""
@@ -56,9 +58,7 @@ class EmailCode(UserOwnedModel):
     __tablename__ = "email_codes"
     __table_args__ = (UniqueConstraint("user_id", "purpose"),)
 
-    purpose: Mapped[Literal["confirm_email", "change_email", "reset_password"]] = mapped_column(
-        Text
-    )
+    purpose: Mapped[CodePurpose] = mapped_column(Text)
     email: Mapped[str] = mapped_column(Encrypted)
     code_hash: Mapped[bytes]
     attempt_count: Mapped[int] = mapped_column(default=0)

@@ -1,6 +1,6 @@
 """Sign-up, sign-in, sign-out and password reset."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends, Response
 
 from tuckleaf.routes.dependencies import (
     AUTHENTICATION_ERRORS,
@@ -22,7 +22,13 @@ from tuckleaf.schemas.account import (
 from tuckleaf.schemas.common import describe_errors
 from tuckleaf.services import credentials, recovery, sign_ins
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+
+async def disable_caching(response: Response) -> None:
+    """Keep the token and the email address out of the phone's unencrypted HTTP cache."""
+    response.headers["Cache-Control"] = "no-store"
+
+
+router = APIRouter(prefix="/auth", tags=["auth"], dependencies=[Depends(disable_caching)])
 
 
 @router.post("/signup", responses=describe_errors({409: "`email_taken`.", 429: RATE_LIMITED}))

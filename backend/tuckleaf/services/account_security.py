@@ -15,7 +15,11 @@ from tuckleaf.services.password_checks import (
     lock_checked_user,
 )
 from tuckleaf.services.passwords import hash_password
-from tuckleaf.services.recovery import CODES_PER_USER, RESET_CODES_PER_EMAIL
+from tuckleaf.services.recovery import (
+    CODES_PER_USER,
+    RESET_CODES_PER_EMAIL,
+    RESET_GUESSES_PER_EMAIL,
+)
 from tuckleaf.services.sign_ins import Identity, revoke_sign_ins
 from tuckleaf.services.subscriptions.tiers import RECEIPTS_PER_USER
 
@@ -38,7 +42,7 @@ def delete_account(
     """Delete the user, and by cascade every row of hers. Only her id is kept."""
     checked_user = check_password(database, settings, user_id, password)
     with lock_checked_user(database, checked_user) as (session, user):
-        for limit in (LOGIN_FAILURES_PER_EMAIL, RESET_CODES_PER_EMAIL):
+        for limit in (LOGIN_FAILURES_PER_EMAIL, RESET_CODES_PER_EMAIL, RESET_GUESSES_PER_EMAIL):
             limit.clear_attempts(session, settings, user.email)
         for limit in (PASSWORD_FAILURES_PER_USER, CODES_PER_USER, RECEIPTS_PER_USER):
             limit.clear_attempts(session, settings, str(user_id))

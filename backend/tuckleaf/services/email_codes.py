@@ -3,7 +3,6 @@
 import hmac
 import secrets
 from datetime import timedelta
-from typing import Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
@@ -13,12 +12,11 @@ from tuckleaf.clock import get_current_time
 from tuckleaf.config import Settings
 from tuckleaf.errors import ApiError
 from tuckleaf.models import EmailCode
+from tuckleaf.models.account import CodePurpose
 from tuckleaf.services.code_mail import CODE_LIFETIME_MINUTES, CodeMailJob, build_code_mail_job
 
 CODE_LENGTH = 8
 MAX_GUESS_COUNT = 5
-
-Purpose = Literal["confirm_email", "reset_password"]
 
 
 def build_invalid_code_error() -> ApiError:
@@ -36,7 +34,7 @@ def hash_code(settings: Settings, code_id: UUID, code: str) -> bytes:
 
 
 def issue_code(
-    session: Session, settings: Settings, user_id: UUID, purpose: Purpose, email: str
+    session: Session, settings: Settings, user_id: UUID, purpose: CodePurpose, email: str
 ) -> CodeMailJob:
     """Replace the user's code for `purpose`, and return the job to enqueue after the commit."""
     session.execute(delete(EmailCode).filter_by(user_id=user_id, purpose=purpose))
@@ -55,7 +53,7 @@ def issue_code(
 
 
 def redeem_code(
-    session: Session, settings: Settings, user_id: UUID, purpose: Purpose, code: str
+    session: Session, settings: Settings, user_id: UUID, purpose: CodePurpose, code: str
 ) -> str | None:
     """Return the address that `code` was mailed to and revoke all the user's codes, or None.
 

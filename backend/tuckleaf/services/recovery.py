@@ -35,6 +35,8 @@ from tuckleaf.services.users import lock_user
 
 CODES_PER_USER = RateLimit("code_user", 5, timedelta(hours=1))
 RESET_CODES_PER_EMAIL = RateLimit("reset_email", 5, timedelta(hours=1))
+# Codes requested during an outage of the queue are not counted, and each allows new guesses.
+RESET_GUESSES_PER_EMAIL = RateLimit("reset_guess_email", 25, timedelta(hours=1))
 RESET_REQUESTS_PER_ADDRESS = RateLimit("reset_address", 300, timedelta(hours=1))
 
 
@@ -123,6 +125,7 @@ def reset_password(
 ) -> None:
     """Set a new password, sign every device out, and lift the limits on wrong passwords."""
     RESET_REQUESTS_PER_ADDRESS.record_attempt(database, settings, client_address)
+    RESET_GUESSES_PER_EMAIL.record_attempt(database, settings, request.email)
     password_hash = hash_password(request.password)
     with database.begin() as session:
         user = lock_recoverable_user(session, request.email)

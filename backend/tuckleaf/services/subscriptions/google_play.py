@@ -57,7 +57,12 @@ class SubscriptionPurchase(ApiModel):
     subscription_state: str
     acknowledgement_state: str
     line_items: list[LineItem]
+    linked_purchase_token: str | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+
+
+def hash_token(purchase_token: str) -> str:
+    return hashlib.sha256(purchase_token.encode()).hexdigest()
 
 
 def send_request(method: str, url: str, **options: Any) -> httpx.Response:
@@ -109,12 +114,14 @@ class GooglePlayVerifier:
         is_unacknowledged = purchase.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
         url = f"{self._purchases_url}/subscriptions/{self._product_id}/tokens/{receipt}:acknowledge"
         acknowledge = partial(send_request, "POST", url, headers=headers, json={})
+        linked_token = purchase.linked_purchase_token
         return VerifiedPurchase(
-            subscription_id=hashlib.sha256(receipt.encode()).hexdigest(),
+            subscription_id=hash_token(receipt),
             product_id=self._product_id,
             user_id=purchase.external_account_identifiers.obfuscated_external_account_id,
             expires_at=expires_at,
             stated_at=now,
+            replaced_subscription_id=hash_token(linked_token) if linked_token else None,
             acknowledge=acknowledge if is_unacknowledged and expires_at > now else None,
         )
 

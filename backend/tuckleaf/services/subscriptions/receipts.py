@@ -20,6 +20,8 @@ class VerifiedPurchase:
     # The end of the entitlement: past for an expired, refunded or paused subscription.
     expires_at: datetime
     stated_at: datetime
+    # The subscription whose paid period this one continues, where the store issues a new id.
+    replaced_subscription_id: str | None = None
     # To call once the tier is stored, where the store refunds an unacknowledged purchase.
     acknowledge: Callable[[], object] | None = None
 

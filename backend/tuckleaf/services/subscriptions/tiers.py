@@ -32,6 +32,18 @@ def build_receipt_in_use_error() -> ApiError:
     return ApiError(409, "receipt_in_use", "This subscription belongs to another account.")
 
 
+def is_serving_another_account(
+    session: Session, user_id: UUID, store: str, subscription_id: str
+) -> bool:
+    statement = (
+        select(StoreSubscription.id)
+        .filter_by(store=store, store_subscription_id=subscription_id)
+        .where(StoreSubscription.user_id != user_id)
+        .where(StoreSubscription.expires_at > get_current_time())
+    )
+    return session.scalar(statement) is not None
+
+
 def record_purchase(
     session: Session, user_id: UUID, store: str, purchase: VerifiedPurchase
 ) -> None:
@@ -39,6 +51,10 @@ def record_purchase(
     is_buyer = purchase.user_id == user_id
     # The store goes on billing a deleted account's subscription, so a new account may restore it.
     if purchase.user_id and not is_buyer and not session.get(DeletedAccount, purchase.user_id):
+        raise build_receipt_in_use_error()
+    # Google Play issues a new token, at no charge, when a cancelled subscription is resumed.
+    replaced_id = purchase.replaced_subscription_id
+    if replaced_id and is_serving_another_account(session, user_id, store, replaced_id):
         raise build_receipt_in_use_error()
 
     key = {"store": store, "store_subscription_id": purchase.subscription_id}
