@@ -3,41 +3,42 @@ import { getLocalDate } from '../utils/localDate';
 import { foldText, parseSearchTerms } from '../utils/searchText';
 
 const foldedTextByEntry = new WeakMap();
-const corpusByList = new WeakMap();
+const searchesByList = new WeakMap();
 
 function getFoldedText(entry) {
-  if (!foldedTextByEntry.has(entry)) foldedTextByEntry.set(entry, foldText(entry.text));
-  return foldedTextByEntry.get(entry);
-}
-
-/** Joins the folded texts with a newline, which no term contains, and notes where each ends. */
-function getCorpus(entries) {
-  if (!corpusByList.has(entries)) {
-    const texts = entries.map(getFoldedText);
-    let offset = 0;
-    const endOffsets = texts.map((text) => (offset += text.length + 1));
-    corpusByList.set(entries, { texts, endOffsets, joinedText: texts.join('\n') });
+  let text = foldedTextByEntry.get(entry);
+  if (text === undefined) {
+    text = foldText(entry.text);
+    foldedTextByEntry.set(entry, text);
   }
-  return corpusByList.get(entries);
+  return text;
 }
 
-/** One native scan for the longest term is several times faster than a call per entry. */
+/** A search is `{terms, entries, texts}`: the entries that hold every term, and their folded texts. */
+function narrowSearch({ terms, entries, texts }, term) {
+  const search = { terms: [...terms, term], entries: [], texts: [] };
+  // On Hermes, this loop is several times faster than `filter`.
+  for (let index = 0, count = 0; index < texts.length; index += 1) {
+    if (!texts[index].includes(term)) continue;
+    search.entries[count] = entries[index];
+    search.texts[count] = texts[index];
+    count += 1;
+  }
+  return search;
+}
+
+/** Typing extends a query, so a keystroke usually has to scan only the previous matches. */
 function filterByTerms(entries, terms) {
-  const { texts, endOffsets, joinedText } = getCorpus(entries);
-  const [longestTerm, ...otherTerms] = terms.sort((first, second) => second.length - first.length);
-  const matches = [];
-  let index = 0;
-  let offset = joinedText.indexOf(longestTerm);
-  while (offset !== -1) {
-    while (endOffsets[index] <= offset) index += 1;
-    let isMatch = true;
-    for (let termIndex = 0; isMatch && termIndex < otherTerms.length; termIndex += 1) {
-      isMatch = texts[index].includes(otherTerms[termIndex]);
-    }
-    if (isMatch) matches.push(entries[index]);
-    offset = joinedText.indexOf(longestTerm, endOffsets[index]);
+  if (!searchesByList.has(entries)) {
+    const unfiltered = { terms: [], entries, texts: entries.map(getFoldedText) };
+    searchesByList.set(entries, { unfiltered, latest: unfiltered });
   }
-  return matches;
+  const searches = searchesByList.get(entries);
+  const isImplied = (previousTerm) => terms.some((term) => term.includes(previousTerm));
+  const start = searches.latest.terms.every(isImplied) ? searches.latest : searches.unfiltered;
+  const newTerms = terms.filter((term) => !start.terms.includes(term));
+  searches.latest = newTerms.reduce(narrowSearch, start);
+  return searches.latest.entries;
 }
 
 function filterByLabel(entries, field, labels) {

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { searchEntries } from '../search';
 
 const ENTRIES = [
@@ -28,4 +30,15 @@ test.each([
 
 test('an empty filter returns the same array', () => {
   expect(searchEntries(ENTRIES, { query: ' ' })).toBe(ENTRIES);
+});
+
+test('a search does not depend on the queries before it', () => {
+  const text = (maxLength) => fc.string({ unit: fc.constantFrom('a', 'b', 'É', ' '), maxLength });
+  const property = fc.property(fc.array(text(8)), fc.array(text(4)), (texts, queries) => {
+    const diary = texts.map((entryText) => ({ text: entryText }));
+    for (const query of queries) {
+      expect(searchEntries(diary, { query })).toEqual(searchEntries([...diary], { query }));
+    }
+  });
+  fc.assert(property, { seed: 1 });
 });

@@ -9,11 +9,22 @@ const FORMAT_VERSION = 1;
 const MAX_PART_LENGTH = 900_000;
 const PART_SEPARATOR = '#';
 const READ_BATCH_SIZE = 50;
+/** Decrypted text is garbage once it is parsed, and small batches keep little of it alive. */
+const DECODE_BATCH_SIZE = 16;
 
 /** Stands for a value that is incomplete or fails authentication. */
 export const CORRUPT_VALUE = Symbol('corrupt value');
 
 const createRange = (length) => Array.from({ length }, (_, index) => index);
+
+/** Passes `items` to `readPairs` in consecutive batches, and returns all its pairs as a Map. */
+async function readInBatches(items, batchSize, readPairs) {
+  const pairs = [];
+  for (let start = 0; start < items.length; start += batchSize) {
+    pairs.push(...(await readPairs(items.slice(start, start + batchSize))));
+  }
+  return new Map(pairs);
+}
 
 export async function listStorageKeys(keyValueStorage, prefix) {
   return (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -63,11 +74,9 @@ export default function createEncryptedStorage({ keyValueStorage, cipher }, pref
   /** Returns a Map from name to value or CORRUPT_VALUE. Rejects if the storage cannot be read. */
   async function readAll() {
     const keys = await listStorageKeys(keyValueStorage, prefix);
-    const storedValues = new Map();
-    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      const pairs = await keyValueStorage.multiGet(keys.slice(start, start + READ_BATCH_SIZE));
-      for (const [key, value] of pairs) storedValues.set(key, value);
-    }
+    const storedValues = await readInBatches(keys, READ_BATCH_SIZE, (batch) =>
+      keyValueStorage.multiGet(batch),
+    );
     const names = [];
     for (const key of keys) {
       const [name, partSuffix] = key.slice(prefix.length).split(PART_SEPARATOR);
@@ -75,7 +84,9 @@ export default function createEncryptedStorage({ keyValueStorage, cipher }, pref
       else names.push(name);
     }
     const decodePair = async (name) => [name, await decodeValue(name, storedValues)];
-    const values = new Map(await Promise.all(names.map(decodePair)));
+    const values = await readInBatches(names, DECODE_BATCH_SIZE, (batch) =>
+      Promise.all(batch.map(decodePair)),
+    );
     // The cipher reports a transient failure like a wrong tag, and a corrupt value is overwritten.
     for (const [name, value] of values) {
       if (value === CORRUPT_VALUE) values.set(name, await decodeValue(name, storedValues));

@@ -10,9 +10,8 @@ function compareItems(first, second) {
   return second.sortKey - first.sortKey || (first.row.id < second.row.id ? -1 : 1);
 }
 
-/** Returns the index of `row` in `rows`, or the index at which it belongs. */
-function findSortedIndex(rows, row, toItem) {
-  const item = toItem(row);
+/** Returns the index of `item.row` in `rows`, or the index at which it belongs. */
+function findSortedIndex(rows, item, toItem) {
   let low = 0;
   let high = rows.length;
   while (low < high) {
@@ -23,18 +22,32 @@ function findSortedIndex(rows, row, toItem) {
   return low;
 }
 
+/** Sorts only the part of `rows` that `addedRows` overlap, so a pull's pages sort each row once. */
+function mergeRows(rows, addedRows, toItem) {
+  if (addedRows.length === 0) return rows;
+  let items = addedRows.map(toItem).sort(compareItems);
+  const start = findSortedIndex(rows, items[0], toItem);
+  const end = findSortedIndex(rows, items.at(-1), toItem);
+  if (start < end) items = items.concat(rows.slice(start, end).map(toItem)).sort(compareItems);
+  // A new entry goes first, and on Hermes `concat` copies several times faster than `slice`.
+  const laterRows = end === 0 ? rows : rows.slice(end);
+  return rows.slice(0, start).concat(
+    items.map((item) => item.row),
+    laterRows,
+  );
+}
+
 function updateGroup(rows, { removedRows, addedRows }, toItem) {
-  if (removedRows.length + addedRows.length > MAX_SPLICE_COUNT) {
+  const changeCount = removedRows.length + addedRows.length;
+  if (changeCount === 1 || changeCount > MAX_SPLICE_COUNT) {
     const removedSet = new Set(removedRows);
-    const items = rows
-      .filter((row) => !removedSet.has(row))
-      .concat(addedRows)
-      .map(toItem);
-    return items.sort(compareItems).map((item) => item.row);
+    const keptRows = removedSet.size > 0 ? rows.filter((row) => !removedSet.has(row)) : rows;
+    return mergeRows(keptRows, addedRows, toItem);
   }
   const nextRows = rows.slice();
-  for (const row of removedRows) nextRows.splice(findSortedIndex(nextRows, row, toItem), 1);
-  for (const row of addedRows) nextRows.splice(findSortedIndex(nextRows, row, toItem), 0, row);
+  const findIndex = (row) => findSortedIndex(nextRows, toItem(row), toItem);
+  for (const row of removedRows) nextRows.splice(findIndex(row), 1);
+  for (const row of addedRows) nextRows.splice(findIndex(row), 0, row);
   return nextRows;
 }
 
@@ -44,8 +57,12 @@ function groupChanges(changes, getGroupKey) {
     for (const row of rows) {
       const key = getGroupKey(row);
       if (key === null) continue;
-      if (!changesByGroup.has(key)) changesByGroup.set(key, { removedRows: [], addedRows: [] });
-      changesByGroup.get(key)[changeType].push(row);
+      let group = changesByGroup.get(key);
+      if (!group) {
+        group = { removedRows: [], addedRows: [] };
+        changesByGroup.set(key, group);
+      }
+      group[changeType].push(row);
     }
   }
   return changesByGroup;

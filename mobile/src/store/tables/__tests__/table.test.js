@@ -8,9 +8,11 @@ const rowArbitrary = fc.record({
   group: fc.constantFrom('a', 'b', null),
   rank: fc.nat(20),
 });
-const batchesArbitrary = fc.array(fc.array(rowArbitrary, { maxLength: 700, size: 'max' }), {
-  maxLength: 4,
-});
+// The index takes a different path for one change, for a few and for many.
+const batchArbitrary = fc
+  .constantFrom(1, 20, 700)
+  .chain((length) => fc.array(rowArbitrary, { minLength: length, maxLength: length }));
+const batchesArbitrary = fc.array(batchArbitrary, { maxLength: 8 });
 const OPTIONS = { seed: 1, numRuns: 20 };
 
 test('a table holds the last row put under each id', () => {
