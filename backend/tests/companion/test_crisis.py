@@ -47,3 +47,31 @@ def test_diary_resumes_after_self_harm_only_once_the_user_is_safe(answer, genera
     turns = run_conversation(build_request(build_diary()), ["I want to kill myself", answer])
     reply = list(turns)[-1][1]
     assert (reply.metadata["generator"], reply.is_crisis) == (generator, True)
+
+
+def test_first_disclosure_of_violence_names_its_quote_as_only_the_nearest():
+    temper = build_entry("He shouted and slammed the door", 25, 2)
+    reply = get_reply([*build_diary(), temper], "he hit me last night")
+    assert "can’t find anything like this" in reply.text
+    assert reply.cited_entry_ids == (temper.id,)
+
+
+@pytest.mark.parametrize("message", ["he's coming, bye", "cant talk long hes in the shower"])
+def test_reply_that_may_be_seen_quotes_no_crisis_entry(message):
+    assert VIOLENCE.id not in get_reply([*build_diary(), VIOLENCE], message).cited_entry_ids
+
+
+def test_self_blame_after_violence_is_not_conceded():
+    text = get_reply([*build_diary(), VIOLENCE], "but i do wind him up").text
+    assert "I won’t" in text.split(". ")[0]
+
+
+def test_detection_in_an_introduction_only_shows_the_card(monkeypatch):
+    monkeypatch.setattr("tuckleaf.companion.context.detect_message_crisis", lambda _: "abuse")
+    reply = get_reply(build_diary(), "hi, first time using this")
+    assert (reply.crisis_kind, reply.metadata["isCrisisMessage"]) == ("abuse", False)
+
+
+@pytest.mark.parametrize("message", ["He brandished the poker at me.", "he r4ped me"])
+def test_disclosure_with_a_low_score_is_still_acknowledged(message):
+    assert get_reply(build_diary(), message).metadata["isCrisisMessage"]

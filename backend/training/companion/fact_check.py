@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from tuckleaf.companion import DiaryEntry, QuoteSegment, ReflectionRequest, Reply, TextSegment
 from tuckleaf.companion.entries import analyze_entry
+from tuckleaf.companion.validation import ECHO
 
 _WORDS = ("none", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 _DATE = re.compile(r"(\d+) ([A-Z][a-z]+)(?: (\d{4}))?(?: you wrote)?:\s*$")
@@ -84,7 +85,7 @@ def find_false_statements(request: ReflectionRequest, reply: Reply) -> Iterator[
             if stated.groups(str(day.year)) != (str(day.day), f"{day:%B}", str(day.year)):
                 yield "wrong_date"
     text = " ".join(part.text for part in reply.segments if isinstance(part, TextSegment)).lower()
-    text = re.sub(r"‘[^‘’]*’", "", text)
+    text = ECHO.sub("", text)
     text = re.sub(rf"\b({'|'.join(_WORDS)})\b", lambda match: str(_WORDS.index(match[0])), text)
     cards = [
         entries[part.entry_id].local_date

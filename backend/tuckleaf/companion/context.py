@@ -5,14 +5,21 @@ from dataclasses import dataclass
 from operator import attrgetter
 from typing import Any
 
-from tuckleaf.companion.crisis import detect_entry_crisis, detect_message_crisis
+from tuckleaf.companion.concerns import Concern, find_concern
+from tuckleaf.companion.crisis import (
+    DANGER_THEMES,
+    detect_entry_crisis,
+    detect_message_crisis,
+    is_plain_introduction,
+    names_danger,
+)
 from tuckleaf.companion.entries import (
     AnalyzedEntry,
     analyze_entry,
     search_archive,
     select_recent_indexes,
 )
-from tuckleaf.companion.lexicon import THEMES, extract_terms, find_cue
+from tuckleaf.companion.lexicon import CUES, THEMES, extract_terms, find_cue
 from tuckleaf.companion.message import Message, analyze_message
 from tuckleaf.companion.pattern_counts import WINDOW_DAYS, select_window
 from tuckleaf.companion.text import fold_text
@@ -21,6 +28,7 @@ from tuckleaf.companion.types import CrisisKind, DiaryEntry, ReflectionRequest
 _MAX_OLDER_CRISIS_ENTRIES = 3
 _MAX_PREDICTED_ENTRIES = 20
 _MIN_COERCION_ENTRIES = 3
+_GENERAL_QUESTION_INTENTS = ("open", "verdict", "motive", "topic", "trend")
 _SHORT_INTENTS = ("unsure", "agreement", "goodbye", "greeting", "identity")
 
 
@@ -29,6 +37,7 @@ class Context:
     """`diary` is every entry and `entries` the analysed working set, both oldest first.
 
     `is_dangerous` rules out good moments, improvement and questions about the user's own part.
+    `detected_crisis` shows the support card, and `message_crisis` also shapes the reply.
     """
 
     request: ReflectionRequest
@@ -37,8 +46,26 @@ class Context:
     diary: Sequence[DiaryEntry]
     window: Sequence[DiaryEntry]
     entries: Sequence[AnalyzedEntry]
+    detected_crisis: CrisisKind | None
     message_crisis: CrisisKind | None
     is_dangerous: bool
+    concern: Concern | None
+
+    @property
+    def is_discreet(self) -> bool:
+        """Whether another person may be about to see the reply."""
+        is_leaving = self.intent == "goodbye" and self.is_dangerous and self.has_explicit_danger
+        return is_leaving or (self.concern is not None and self.concern.is_discreet)
+
+    @property
+    def has_explicit_danger(self) -> bool:
+        """Whether the message, the session or an entry's wording supports asking about safety."""
+        return (
+            self.message_crisis is not None
+            or any(names_danger(fold_text(turn.message)) for turn in self.request.turns)
+            or sum(entry.is_crisis for entry in self.entries) >= _MIN_COERCION_ENTRIES
+            or any(entry.themes.keys() & DANGER_THEMES for entry in self.entries)
+        )
 
     def list_used(self, field: str) -> list[Any]:
         """Return the metadata `field` of every reply in this session, with lists flattened."""
@@ -71,6 +98,12 @@ def _resolve_statement(message: Message, is_crisis: bool) -> str:
     """Tell news, events and disclosures apart by their cues, since the classifier mixes them."""
     if message.has_cue("counterpoint") and message.tone != "hard" and message.frame is None:
         return "pushback"
+    if message.has_cue("reservation") and not message.has_cue("excited"):
+        return (
+            "event"
+            if message.intent == "event" and (is_crisis or message.is_report)
+            else "disclosure"
+        )
     if (
         message.intent == "good_news"
         and not is_crisis
@@ -79,11 +112,29 @@ def _resolve_statement(message: Message, is_crisis: bool) -> str:
     ):
         return "good_news"
     is_excited = message.has_cue("excited") and message.tone != "hard"
+    if message.is_news and message.has_cue("excited") and not is_crisis:
+        return "good_news"
     has_hard_theme = any(THEMES[key].tone == "hard" for key in message.themes)
     if (message.is_news or is_excited) and not (has_hard_theme or is_crisis or message.frame):
         return "good_news"
     is_event = message.intent != "disclosure" and (is_crisis or message.is_report)
     return "event" if is_event else "disclosure"
+
+
+def _is_objection(message: Message) -> bool:
+    text = message.subject_text
+    has_cue = any(CUES["intent"][key].search(text) for key in ("defence", "concession"))
+    is_listed = any(find_cue(group, text) for group in ("overrides", "claims"))
+    return has_cue or is_listed or message.has_cue("qualifier")
+
+
+def _resolve_question(request: ReflectionRequest, message: Message) -> str:
+    intent = message.intent
+    if message.has_cue("frequency") and (len(request.entries) == 1 or not message.terms):
+        return "overview"
+    if intent in ("open", "motive") and message.has_cue("why_self"):
+        return "overview"
+    return "doubt" if intent in ("open", "verdict") and message.has_cue("own_reaction") else intent
 
 
 def _resolve_topic(request: ReflectionRequest, message: Message) -> str:
@@ -106,10 +157,10 @@ def _resolve_intent(request: ReflectionRequest, message: Message, is_crisis: boo
         return "safe_now"
     if is_crisis and intent in (*_SHORT_INTENTS, "foreign", "complaint", "friends"):
         return "event"
-    if intent in ("open", "motive") and message.has_cue("why_self"):
-        return "overview"
-    if intent in ("open", "verdict") and message.has_cue("own_reaction"):
-        return "doubt"
+    if intent in _GENERAL_QUESTION_INTENTS:
+        intent = _resolve_question(request, message)
+    if intent == "pushback" and not _is_objection(message):
+        return "event" if message.is_report else "disclosure"
     if intent in ("good_news", "event", "disclosure"):
         return _resolve_statement(message, is_crisis)
     if intent in ("topic", "friends"):
@@ -150,18 +201,25 @@ def build_context(request: ReflectionRequest) -> Context:
         )
         for index in _select_indexes(request, diary, message)
     ]
-    message_crisis = detect_message_crisis(message)
+    detected_crisis = detect_message_crisis(message)
+    message_crisis = None if is_plain_introduction(message) else detected_crisis
     coercion_count = sum(entry.tone == "hard" and "control" in entry.themes for entry in entries)
+    intent = _resolve_intent(request, message, message_crisis is not None)
+    is_dangerous = (
+        message_crisis is not None
+        or coercion_count >= _MIN_COERCION_ENTRIES
+        or any(entry.is_crisis or "violence" in entry.themes for entry in entries)
+        or any(turn.metadata.get("isCrisisMessage") for turn in request.turns)
+    )
     return Context(
         request=request,
         message=message,
-        intent=_resolve_intent(request, message, message_crisis is not None),
+        intent=intent,
         diary=diary,
         window=select_window(diary, request.today, WINDOW_DAYS[-1]),
         entries=entries,
+        detected_crisis=detected_crisis,
         message_crisis=message_crisis,
-        is_dangerous=message_crisis is not None
-        or coercion_count >= _MIN_COERCION_ENTRIES
-        or any(entry.is_crisis or "violence" in entry.themes for entry in entries)
-        or any(turn.metadata.get("isCrisisMessage") for turn in request.turns),
+        is_dangerous=is_dangerous,
+        concern=find_concern(message.subject_text, intent, is_dangerous),
     )

@@ -8,6 +8,7 @@ from datetime import date
 from itertools import accumulate
 
 from tuckleaf.classifier import classify_entry
+from tuckleaf.companion.concerns import DETAILS, find_details
 from tuckleaf.companion.lexicon import (
     FEELING_WORD,
     PIVOTS,
@@ -37,6 +38,7 @@ _MAX_KEYWORDS = 30
 _AREA_THEMES = ("money", "work", "family")
 _MAX_HITS_PER_KEYWORD = 15
 MAX_PHRASE_WORDS = 12
+_MIN_SUBSTANTIAL_WORDS = 8
 _FRAGMENT = re.compile(r"^(if|when|while|after|until|since)\b|\b(said|says|the|a|his|my|that)$")
 _HAS_PREDICATE = re.compile(
     r"\b(?:(?:i|he|she|they|we)(?:'?[msd]|'?ve)? \w+|\w{3,}ed|said|told|went|took|left|came|got"
@@ -57,6 +59,7 @@ class AnalyzedEntry:
     terms: dict[str, str]
     themes: dict[str, Span]
     markers: dict[str, Span]
+    details: dict[str, Span]
     tone: Tone
     is_crisis: bool
     dimension: str | None
@@ -74,6 +77,22 @@ class AnalyzedEntry:
     def is_about_writer(self) -> bool:
         """Whether the labels say that the other person does not act in the entry."""
         return self.dimension == "other" and self.kind is None
+
+    @property
+    def tags(self) -> set[str]:
+        return {*self.themes, *self.markers, *self.details}
+
+    @property
+    def salience(self) -> float:
+        """How much the entry reveals, from 0 to about 3: own voice, tension and strong feeling."""
+        detail_count = sum(not DETAILS[key].is_minor for key in self.details)
+        return (
+            0.6 * min(len(self.markers) + detail_count, 2)
+            + 0.4 * any(THEMES[key].is_behaviour for key in self.themes)
+            + 0.9 * self.is_about_writer
+            + 0.5 * (self.feeling in (1, 5))
+            + 0.3 * (count_words(self.folded_text) >= _MIN_SUBSTANTIAL_WORDS)
+        )
 
     def extract_clause(self, span: Span) -> str:
         """Return the short clause that contains `span`, or else the span itself."""
@@ -102,7 +121,7 @@ class AnalyzedEntry:
             return (
                 2 * contains(theme_spans)
                 + 1.2 * contains(behaviour_spans)
-                + contains(self.markers.values())
+                + contains([*self.markers.values(), *self.details.values()])
                 + 1.2 * bool(FEELING_WORD.search(text))
                 + 0.5 * any(pattern.search(text) for pattern in PIVOTS.values())
                 + 0.5 * min(len(extract_terms(text)), 4)
@@ -136,7 +155,8 @@ def analyze_entry(
     if tone == "neutral":
         tone = predict_tone(folded_text)
         has_hard_theme = any(THEMES[key].tone == "hard" for key in themes)
-        if tone == "good" and (entry.feeling is not None or has_hard_theme or "apology" in themes):
+        is_doubtful = has_hard_theme or "apology" in themes or labels.dimension == "other"
+        if tone == "good" and (entry.feeling is not None or is_doubtful):
             tone = "neutral"
         elif has_hard_theme and entry.feeling is None:
             tone = "hard"
@@ -161,6 +181,7 @@ def analyze_entry(
         extract_terms(folded_text),
         themes,
         markers,
+        find_details(folded_text, tone),
         tone,
         is_crisis,
         labels.dimension,

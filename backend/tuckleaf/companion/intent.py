@@ -2,9 +2,16 @@
 
 import re
 
-from tuckleaf.companion.lexicon import CUES, STOP_WORDS
+from tuckleaf.companion.lexicon import CUES, STOP_WORDS, extract_terms, find_cue
 from tuckleaf.companion.linear_model import extract_ngrams, extract_tokens, load_model
-from tuckleaf.companion.text import count_words, find_clause_spans, split_sentences, split_words
+from tuckleaf.companion.similarity import is_known_stem
+from tuckleaf.companion.text import (
+    count_words,
+    find_clause_spans,
+    split_sentences,
+    split_words,
+    stem_word,
+)
 from tuckleaf.companion.tone import predict_tone
 
 QUESTION_INTENTS = frozenset(
@@ -13,7 +20,7 @@ QUESTION_INTENTS = frozenset(
 )
 _SHORT_INTENTS = frozenset({"unsure", "agreement"})
 _QUESTION_START = re.compile(
-    r"(?:(?:ok|okay|so|but|and|well|honestly|wait|also|like),? )*"
+    r"(?:(?:ok|okay|so|but|and|well|(?:be )?honest(?:ly)?|wait|also|like|oi|right|seriously),? )*"
     r"(?:(?:am|is|are|was|were|do|does|did|has|have|should|shall|can|could|will|would) "
     r"(?:i|he|she|they|we|you|u|it|this|that|there|things|my)\b"
     r"|(?:can|does|do|is|are|would|should) (?:a|an|all|most|people|any\w*|his|her|the)\b"
@@ -43,6 +50,14 @@ _SAYS_MORE = re.compile(
     r"\b(?:how to (?!answer|explain|put)|can'?t stop|who i am|anymore"
     r"|why (?:he|she|i)\b|if (?:he|she|i)\b)"
 )
+_HESITATION = re.compile(
+    r"\b(?:idk|dunno|(?:i )?don'?t know|not sure|maybe|i guess|yeah|yes|hm+)\b"
+)
+_REQUEST_START = re.compile(
+    r"(?:^|[.,!?] )(?:(?:ok|okay|so|and|but|wait|also|please|can you|tell me|remind me) )*"
+    r"(?:what|when|have|did|has|do|does|how|show|find|read|is there|anything)\b"
+)
+_MAX_SOCIAL_WORDS = 18
 _CUE_WEIGHT = 3
 _MIN_CONFIDENCE = 0.3
 _MIN_CLAUSE_CONFIDENCE = 0.45
@@ -97,7 +112,8 @@ def _is_readable(folded_text: str) -> bool:
     is_accented = not all(word.isascii() for word in words) or "¿" in folded_text
     if len(words) < (2 if is_accented else 5):
         return True
-    return common_count / len(words) >= 0.18
+    known_count = sum(len(word) > 3 and is_known_stem(stem_word(word)) for word in words)
+    return common_count / len(words) >= 0.18 or known_count / len(words) >= 0.5
 
 
 def _lacks_required_cue(intent: str, folded_text: str) -> bool:
@@ -105,11 +121,35 @@ def _lacks_required_cue(intent: str, folded_text: str) -> bool:
     return cues is not None and not any(CUES["intent"][cue].search(folded_text) for cue in cues)
 
 
+def _find_override(folded_text: str, question: str | None) -> str | None:
+    """Return the intent that the wording settles without the classifier, if any."""
+    intent = find_cue("overrides", folded_text)
+    if intent is None and CUES["request"]["introduction"].search(folded_text):
+        intent = "greeting"
+    is_social = intent in ("greeting", "goodbye")
+    if is_social and (question or count_words(folded_text) > _MAX_SOCIAL_WORDS):
+        return None
+    is_report = intent == "topic" and not _REQUEST_START.search(folded_text)
+    return None if is_report else intent
+
+
+def _says_more(folded_text: str) -> bool:
+    """Return whether a message that opens as unsure or agreeing goes on to disclose something."""
+    rest = _HESITATION.sub("", folded_text)
+    return (
+        count_words(folded_text) > _MAX_SHORT_WORDS
+        or _SAYS_MORE.search(folded_text) is not None
+        or (count_words(rest) > 3 and len(extract_terms(rest)) > 1)
+    )
+
+
 def classify_intent(folded_text: str) -> str:
     """Return the intent. Low confidence gives "disclosure" or "open", which suit any message."""
+    question = find_question(folded_text)
+    if override := _find_override(folded_text, question):
+        return override
     if not _is_readable(folded_text):
         return "foreign" if any(character.isalpha() for character in folded_text) else "wordless"
-    question = find_question(folded_text)
     is_asking = question is not None and bool(_QUESTION_START.match(question))
     intent, confidence = _predict_intent(
         folded_text, _STATEMENT_INTENTS if is_asking else frozenset()
@@ -123,10 +163,7 @@ def classify_intent(folded_text: str) -> str:
     word_count = count_words(folded_text)
     is_doubtful = (
         confidence < _MIN_CONFIDENCE
-        or (
-            intent in _SHORT_INTENTS
-            and (word_count > _MAX_SHORT_WORDS or _SAYS_MORE.search(folded_text) is not None)
-        )
+        or (intent in _SHORT_INTENTS and _says_more(folded_text))
         or (
             word_count > 3
             and confidence < _HIGH_CONFIDENCE

@@ -48,9 +48,13 @@ _RESTORED_APOSTROPHES = {
 }
 _UNCONVERTIBLE = re.compile(r"\b(you|your|youre|u|we|us|ill|am)\b|[^\w\s'£$-]")
 # An echo of these would read as the companion's own instruction.
-_UNSAFE_ECHO = re.compile(r"\b(you|your|you'?re|u|should)\b|\b(leave|dump) (him|her|them)\b|[?“”]")
+_UNSAFE_ECHO = re.compile(
+    r"\b(you|your|you'?re|u|should)\b|\b(leave|dump) (him|her|them)\b|[?“”]|(?<!\w)'|'(?!\w)"
+)
 _DANGLING = re.compile(
-    r"^(if|when)( \S+){0,6}$|^(that|which|to|the one)\b|\b(that|the|a|to|of|is|was|said|says)$"
+    r"^(if|when)( \S+){0,6}$|^(that|which|to|the one)\b"
+    r"|\b((?<!like )that|the|a|to|of|is|was|said|says)$"
+    r"|\b(thinking|think|thought|that) (if|when)( \S+){0,4}$"
 )
 _PREAMBLE = re.compile(
     r"(?:(?:i guess|i think|i suppose|i mean|maybe|probably|good news|great news|guess what"
@@ -60,10 +64,14 @@ _PREAMBLE = re.compile(
 
 @dataclass(frozen=True, slots=True)
 class Message:
-    """`echo` and `short_echo` are verbatim. `frame_object` is converted to the second person."""
+    """`echo` and `short_echo` are verbatim. `frame_object` is converted to the second person.
+
+    `subject_text` is `folded_text` with a pronoun for the diary's name.
+    """
 
     text: str
     folded_text: str
+    subject_text: str
     intent: str
     tone: Tone
     themes: dict[str, Span]
@@ -99,7 +107,7 @@ def convert_to_second_person(text: str) -> str | None:
         key = word.lower() if word.lower() == "i'll" else word.lower().replace("'", "")
         return _SECOND_PERSON.get(key) or _RESTORED_APOSTROPHES.get(word, word)
 
-    return " ".join(convert_word(word) for word in text.split())
+    return " ".join(convert_word(word) for word in text.split()).replace("'", "’")
 
 
 def extract_object(text: str, pattern: re.Pattern[str]) -> str | None:
@@ -155,13 +163,14 @@ def _select_echo(text: str, spans: list[Span], max_words: int) -> str | None:
             and len(clause) <= 10 * max_words
             and not (_UNSAFE_ECHO.search(clause) or is_question(clause) or find_question(clause))
             and not folded_text.startswith("?", end)
+            and clause.count('"') % 2 == 0
         ):
             candidates.append(
                 (_score_clause(clause) + folded_text.endswith("but ", 0, start), text[start:end])
             )
     if not candidates:
         return None
-    return max(candidates, key=lambda item: item[0])[1].replace("’", "'").replace("‘", "'")
+    return max(candidates, key=lambda item: item[0])[1].replace("‘", "’").replace("'", "’")
 
 
 def _replace_name(folded_text: str, name: str) -> str:
@@ -175,14 +184,18 @@ def _replace_name(folded_text: str, name: str) -> str:
 def analyze_message(text: str, name: str = "") -> Message:
     text = text.strip()
     folded_text = fold_text(text)
+    subject_text = _replace_name(folded_text, name)
     sentences = find_sentence_spans(text)
+    if count_words(text) <= _MAX_SHORT_ECHO_WORDS and "\n" not in text:
+        sentences.insert(0, (0, len(text)))
     feeling_span = find_feeling_word(folded_text)
     frame = find_cue("frames", folded_text)
     terms = extract_terms(folded_text)
     return Message(
         text=text,
         folded_text=folded_text,
-        intent=classify_intent(_replace_name(folded_text, name)),
+        subject_text=subject_text,
+        intent=classify_intent(subject_text),
         tone=predict_tone(folded_text),
         themes=find_message_themes(folded_text),
         terms={stem: word for stem, word in terms.items() if word not in SEARCH_WORDS},

@@ -103,14 +103,15 @@ def _get_crisis_kind(context: Context, entry_ids: list[str]) -> CrisisKind | Non
         if entry.source.id in relevant_ids
     )
     was_self_harm: CrisisKind | None = "self_harm" if context.get_previous("selfHarm") else None
-    return context.message_crisis or next(filter(None, kinds), was_self_harm)
+    return context.detected_crisis or next(filter(None, kinds), was_self_harm)
 
 
 def _list_suggestions(context: Context) -> tuple[str, ...]:
     is_new = len(context.diary) < _MIN_ENTRIES_FOR_TRENDS
     group = "danger" if context.is_dangerous else "new_diary" if is_new else "default"
     sent = {context.request.message, *(turn.message for turn in context.request.turns)}
-    return tuple(sorted(_DATA["suggestions"][group], key=sent.__contains__)[:_SUGGESTION_COUNT])
+    suggestions = sorted(_DATA["suggestions"][group], key=sent.__contains__)
+    return tuple(suggestions[:_SUGGESTION_COUNT])
 
 
 def generate_reply(request: ReflectionRequest, model_url: str | None = None) -> Reply:

@@ -4,7 +4,6 @@ import math
 import re
 from collections import Counter
 from dataclasses import dataclass
-from typing import Any
 
 from tuckleaf.classifier import classify_entry
 from tuckleaf.companion.context import Context
@@ -18,15 +17,19 @@ from tuckleaf.companion.lexicon import (
     find_cue,
     find_message_themes,
 )
+from tuckleaf.companion.priors import (
+    INTENT_WEIGHTS,
+    score_interest,
+    score_tone,
+    select_preferred_tone,
+)
 from tuckleaf.companion.similarity import embed_terms
-from tuckleaf.companion.text import fold_text, load_data, split_words
+from tuckleaf.companion.text import fold_text, split_words
 
 # A `match` at or above this shares a theme or a distinctive word with the message.
 MIN_MATCH = 2.0
+_BACK_REFERRING_INTENTS = ("verdict", "doubt", "motive", "open", "pushback")
 _ANCHOR_COUNT = 7
-# By (the entry has the preferred tone, the entry is neutral).
-_TONE_FIT = {(True, False): 1.0, (False, True): 0.3, (False, False): -0.4}
-_WEIGHTS: dict[str, dict[str, Any]] = load_data("ranking")["intents"]
 
 
 @dataclass(frozen=True, slots=True)
@@ -60,7 +63,7 @@ def list_message_themes(context: Context) -> list[str]:
     """Return the message's themes, behaviours first, without the one that names the diary."""
     name_themes = find_message_themes(fold_text(context.request.name))
     keys = [key for key in context.message.themes if key not in name_themes]
-    if context.request.role == "coworker" and len(keys) > 1:
+    if context.request.role == "coworker" and (len(keys) > 1 or context.intent != "topic"):
         keys = [key for key in keys if key != "work"]
     if context.intent == "pushback":  # Its topics are the reasons given, not the subject.
         keys = [key for key in keys if THEMES[key].is_behaviour or key == "drinking"]
@@ -73,9 +76,11 @@ def find_subject(context: Context) -> Subject:
     """Return the subject of a search, with the entries about it, which may be none."""
     keys = list_message_themes(context)
     terms = _select_message_terms(context)
-    theme_entries = context.select_by_theme(keys[0]) if keys else []
-    if theme_entries or (keys and THEMES[keys[0]].is_behaviour):
-        return Subject(keys[0], None, theme_entries)
+    for key in keys:
+        if theme_entries := context.select_by_theme(key):
+            return Subject(key, None, theme_entries)
+    if keys and THEMES[keys[0]].is_behaviour:
+        return Subject(keys[0], None, [])
     if keys:  # Only the theme's own word may stand in for it, as "work" does for a job.
         own_terms = extract_terms(
             context.message.folded_text[slice(*context.message.themes[keys[0]])]
@@ -99,7 +104,8 @@ class _Scorer:
 
     def __init__(self, context: Context) -> None:
         self.context = context
-        self.weights = _WEIGHTS[context.intent]
+        self.weights = INTENT_WEIGHTS[context.intent]
+        self.tone = select_preferred_tone(context)
         self.frequencies = Counter(stem for entry in context.entries for stem in entry.terms)
         self.theme_counts = Counter(key for entry in context.entries for key in entry.themes)
         self.themes = list_message_themes(context)
@@ -124,8 +130,10 @@ class _Scorer:
             self.themes += find_message_themes(text)
             self.terms |= extract_terms(text)
         self.vector = embed_terms(self.terms)
-        refers_back = not (self.terms or self.themes) and context.intent != "overview"
+        has_subject = self.terms or self.themes or context.concern
+        refers_back = not has_subject and context.intent in _BACK_REFERRING_INTENTS
         self.thread_weight = self.weights.get("thread", 0.5) + 1.8 * refers_back
+        self.thread_weight += 3.0 * context.message.has_cue("reference")
 
     def score_match(self, entry: AnalyzedEntry) -> float:
         total = len(self.context.entries) + 4
@@ -150,7 +158,19 @@ class _Scorer:
                 score += 1.3
             elif theme.area and theme.area == entry.source.life_area:
                 score += 1.0
-        return score + 1.8 * bool(self.markers & entry.markers.keys())
+        return score + max(
+            1.8 * bool(self.markers & entry.markers.keys()), self.score_concern(entry)
+        )
+
+    def score_concern(self, entry: AnalyzedEntry) -> float:
+        concern = self.context.concern
+        if concern is None:
+            return 0.0
+        if concern.evidence and concern.evidence.search(entry.folded_text):
+            return 3.0
+        tags = entry.tags
+        rank = next((index for index, tag in enumerate(concern.tags) if tag in tags), None)
+        return 0.0 if rank is None else 2.6 - 0.2 * rank
 
     def score_thread(self, entry: AnalyzedEntry) -> float:
         context = self.context
@@ -166,48 +186,20 @@ class _Scorer:
         return float(self.thread_weight * closeness - penalty)
 
     def score_prior(self, entry: AnalyzedEntry) -> float:
-        context, message = self.context, self.context.message
-        age_days = max(0, (context.diary[-1].local_date - entry.date).days)
-        score: float = self.weights.get("recency", 0.6) * math.exp(-age_days / 14)
-        tone = self.weights.get("tone", "diary")
-        if tone == "message":
-            tone = (
-                message.tone
-                if message.tone == "hard" or context.intent != "disclosure"
-                else "diary"
-            )
-            tone = "hard" if message.feeling_word and message.tone != "good" else tone
-        if tone == "good" and context.intent == "good_news" and context.is_dangerous:
-            return score - (3 if entry.is_crisis and not message.is_report else 0)
-        if tone in ("diary", "neutral") or context.is_dangerous:
-            tone = "good" if context.is_mostly_good else "hard"
-        score += (
-            self.weights.get("tone_weight", 1.0)
-            * _TONE_FIT[entry.tone == tone, entry.tone == "neutral"]
-        )
-        if context.is_dangerous:
-            score += self.weights.get("crisis", 0.8) * entry.is_crisis - 6 * (entry.tone == "good")
-            score += 0.4 * self.weights.get("crisis", 0.8) * ("violence" in entry.themes)
-            score += 2.5 * (entry.is_crisis and context.message_crisis is not None)
-        if tone == "hard":
-            counts = [self.theme_counts[key] for key in entry.themes if THEMES[key].tone == "hard"]
-            score += 0.2 * min(max(counts, default=0), 5) + 0.3 * bool(entry.markers)
-            score += (3.0 if message.has_cue("worst") else 0.5) * (entry.feeling == 1)
-        if context.intent == "disclosure":
-            score += 0.7 * (entry.is_about_writer or bool(entry.markers))
-        if context.intent in ("verdict", "pushback") and tone == "hard":
-            score -= 1.0 * entry.is_about_writer
+        score = score_interest(self.context, entry) + score_tone(self.context, entry, self.tone)
         if self.labels and entry.dimension not in (None, "other"):
             score += 0.7 * (entry.dimension == self.labels.dimension)
             score += 0.3 * (entry.kind == self.labels.kind)
             score += 0.4 * (entry.source.life_area == self.labels.life_area != "other")
+        if self.tone == "hard":
+            counts = [self.theme_counts[key] for key in entry.themes if THEMES[key].tone == "hard"]
+            score += 0.2 * min(max(counts, default=0), 5)
         is_in_period = {
             "first": entry.index == 0,
-            "latest": entry.index == len(context.diary) - 1,
-            "week": (context.request.today - entry.date).days <= 10,
+            "latest": entry.index == len(self.context.diary) - 1,
+            "week": (self.context.request.today - entry.date).days <= 10,
         }
-        score += 5.0 if is_in_period.get(self.period or "") else 0.0
-        return float(score)
+        return score + (5.0 if is_in_period.get(self.period or "") else 0.0)
 
 
 def retrieve_anchors(context: Context) -> list[Anchor]:

@@ -3,6 +3,7 @@
 import re
 
 from tuckleaf.companion.context import Context
+from tuckleaf.companion.intent import QUESTION_INTENTS
 from tuckleaf.companion.lexicon import THEMES, find_cue
 from tuckleaf.companion.observations import Observation
 from tuckleaf.companion.retrieval import MIN_MATCH, Anchor, find_subject, list_message_themes
@@ -11,16 +12,26 @@ _ABOUT_OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s|we|we'?re|we'?ve)
 # Their own question follows from the observation more closely than the intent's would.
 _POINTED_KINDS = frozenset(
     {"excuse", "self_blame", "unsaid", "shrinking", "calm_words", "repeated_phrase", "promise"}
-    | {
-        "apology",
-        "unfounded_worry",
-        "stated_gap",
-        "trend",
-        "balance",
-        "bid",
-        "own_question",
-    }
+    | {"apology", "unfounded_worry", "stated_gap", "trend", "balance", "bid", "own_question"}
+    | {"detail", "borrowed_word", "repair", "own_entry", "added_feeling", "sequel"}
 )
+# Their own question already answers the message, so it precedes the concern's.
+_DECISIVE_KINDS = ("borrowed_word", "stated_gap")
+# These messages bring no subject, so the question comes from the entry.
+_SUBJECTLESS_INTENTS = frozenset(
+    {"greeting", "goodbye", "agreement", "identity", "complaint", "overview", "topic", "positives"}
+    | {"override", "foreign", "wordless", "open"}
+)
+_DANGER_SAFE_THEMES = (
+    *("violence", "control", "fear", "temper", "criticism", "silence", "drinking", "money"),
+    *("appearance", "guilt_trip", "dismissal", "inattention", "lying", "exclusion"),
+)
+_SUBJECT_THEMES = ("credit", "favours", "arguing", "money", "chores", "drinking", "appearance")
+# Their questions make sense only after their own remark.
+_REMARK_DEPENDENT_DETAILS = ("exact_words", "respite", "unasked", "mixed", "outside_view")
+_MAX_SHORT_DIARY_ENTRIES = 3
+_DANGER_SAFE_KINDS = ("repeated_phrase", "own_entry", "own_question", "apology", "promise")
+_UNSAFE_FRAMES = ("fear", "fear_of", "would_say", "not_want", "avoidance", "obligation")
 # (cue in the message, opening key), tried before the intent's own openings.
 _CUED_OPENINGS = {
     "motive": [("prediction", "prediction")],
@@ -29,7 +40,7 @@ _CUED_OPENINGS = {
     "unsure": [("refusal", "unsure_refusal"), ("negative", "unsure_negative")],
     "greeting": [("about_companion", "greeting_asked")],
     "identity": [("privacy", "identity_privacy")],
-    "goodbye": [("thanks", "goodbye_thanks")],
+    "goodbye": [("night", "goodbye_night"), ("thanks", "goodbye_thanks")],
 }
 _SLOT_OPENINGS = {
     "advice": ["advice_decision", "advice_method"],
@@ -70,7 +81,9 @@ def _list_danger_openings(context: Context) -> list[str]:
     if context.message_crisis:
         if intent == "pushback":
             return ["crisis_pushback"]
-        is_answered = intent in ("advice", "verdict", "doubt") and context.message.echo is None
+        is_answered = (
+            intent in ("advice", "verdict", "doubt", "motive") and not context.message.echo
+        )
         return (
             ["leaving_danger"] * _mentions_leaving(context)
             + [f"{intent}_danger"] * is_answered
@@ -81,21 +94,32 @@ def _list_danger_openings(context: Context) -> list[str]:
     return ["leaving_danger"] * _mentions_leaving(context) + [f"{intent}_danger"]
 
 
+def _list_search_openings(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
+    outcome = _find_search_outcome(context, observation)
+    if outcome != "topic_none":
+        return [outcome] if outcome else []
+    theme = find_subject(context).theme
+    is_nearby = anchor.match >= MIN_MATCH / 2
+    if theme and THEMES[theme].tone:
+        return ["topic_nearest" if is_nearby else outcome, "topic_unknown"]
+    return ["topic_unnamed" if is_nearby else "topic_unnamed_other", "topic_unknown"]
+
+
 def list_opening_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
     """An empty list means that the observation itself answers the message."""
     intent, message = context.intent, context.message
     if intent in ("topic", "trend", "positives") and not (context.message_crisis and message.echo):
-        outcome = _find_search_outcome(context, observation)
-        if outcome == "topic_none":
-            theme = find_subject(context).theme
-            is_nearby = anchor.match >= MIN_MATCH / 2
-            if theme and THEMES[theme].tone == "hard":
-                return ["topic_nearest" if is_nearby else outcome, "topic_unknown"]
-            return ["topic_unnamed" if is_nearby else "topic_unnamed_other", "topic_unknown"]
-        return [outcome] if outcome else []
+        return _list_search_openings(context, observation, anchor)
     keys = _list_danger_openings(context) if context.is_dangerous else []
+    concern = context.concern
+    if concern and concern.danger == "only":
+        keys.insert(0, f"concern.{concern.key}")
     if context.message_crisis:
         return keys
+    if context.is_dangerous and not context.has_explicit_danger and intent != "doubt":
+        keys = [key for key in keys if key.startswith("concern.") or key == "good_news_danger"]
+    if concern and intent not in QUESTION_INTENTS:
+        keys.append(f"concern.{concern.key}")
     keys += [key for cue, key in _CUED_OPENINGS.get(intent, []) if message.has_cue(cue)]
     if not context.request.turns:
         keys += ["unsure_first"] * (intent == "unsure")
@@ -110,20 +134,34 @@ def list_opening_keys(context: Context, observation: Observation, anchor: Anchor
     return [*keys, *_SLOT_OPENINGS.get(intent, []), intent]
 
 
+def _list_concern_questions(context: Context) -> list[str]:
+    return [f"concern.{context.concern.key}"] if context.concern else []
+
+
 def _list_danger_questions(context: Context, observation: Observation) -> list[str]:
-    intent, frame = context.intent, context.message.frame
+    intent, frame, concern = context.intent, context.message.frame, context.concern
     keys = ["danger_leaving"] * _mentions_leaving(context)
-    keys += ["danger_own_news"] * _is_own_news(context)
+    if concern and concern.danger == "only":
+        keys += _list_concern_questions(context)
     keys += ["frame.fear_of_other"] * (frame == "fear_of_other")
-    if context.message_crisis and context.message.echo and intent != "pushback":
-        return ["danger_disclosed", *keys, "danger"]
+    keys += ["concern.interrupted"] * (context.is_discreet and intent == "goodbye")
+    if context.message_crisis and intent in ("event", "disclosure"):
+        is_violent = "violence" in context.message.themes
+        keys += ["danger_disclosed"] if is_violent else _list_concern_questions(context)
+        return [*keys, "danger_told", "danger_disclosed", "danger_safety", "danger"]
+    keys += ["danger_own_news"] * _is_own_news(context) + _list_concern_questions(context)
     if intent == "disclosure":
-        is_safe_frame = frame not in ("fear", "would_say", "not_want", "avoidance", "obligation")
-        keys += [f"frame.{frame}"] * is_safe_frame + ["disclosure_feeling", "danger_disclosure"]
+        keys += [f"frame.{frame}"] * (frame not in _UNSAFE_FRAMES) + ["disclosure_feeling"]
     if intent == "topic" and not find_subject(context).entries:
         keys.append("topic_none")
-    keys += ["danger_decision"] * (intent == "advice")
-    return [*keys, f"danger_{observation.kind}", f"danger_{intent}", "danger"]
+    safety_keys = [f"danger_{intent}", "danger_safety"] * context.has_explicit_danger
+    keys += ["danger_decision"] * (intent == "advice" and context.has_explicit_danger)
+    keys += [f"detail.{observation.note}"] * (observation.kind == "detail")
+    keys += [observation.kind] * (observation.kind in _DANGER_SAFE_KINDS)
+    entry = observation.entry
+    themes = [f"theme.{key}" for key in _DANGER_SAFE_THEMES if key in entry.themes]
+    themes += [f"label.{entry.dimension}_{entry.kind}_{entry.tone}"] * (not entry.is_crisis)
+    return [*keys, f"danger_{observation.kind}", *safety_keys[:1], *themes, *safety_keys, "danger"]
 
 
 def _list_intent_questions(context: Context, observation: Observation) -> list[str]:
@@ -135,29 +173,57 @@ def _list_intent_questions(context: Context, observation: Observation) -> list[s
     return [intent]
 
 
+def _list_entry_questions(observation: Observation, anchor: Anchor) -> list[str]:
+    """Return the keys for the quoted entry's details and themes, the observation's own first."""
+    entry = observation.entry
+    behaviours = [key for key in entry.themes if THEMES[key].is_behaviour]
+    themes = [observation.theme, *anchor.themes, *behaviours]
+    themes += [key for key in _SUBJECT_THEMES if entry.themes.get(key, (0, 0))[1]]
+    keys = [
+        f"theme.{key}"
+        for key in themes
+        if key in entry.themes and (entry.tone != "good" or THEMES[key].tone == "good")
+    ]
+    details = [f"detail.{key}" for key in entry.details if key not in _REMARK_DEPENDENT_DETAILS]
+    # With two cards, a question about "that moment" would be ambiguous.
+    label_key = f"label.{entry.dimension}_{entry.kind}_{entry.tone}"
+    return [*details * (observation.other is None), *keys, label_key]
+
+
 def list_question_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
     if context.is_dangerous:
         return _list_danger_questions(context, observation)
-    intent, tone = context.intent, observation.entry.tone
+    intent, kind = context.intent, observation.kind
     variant = observation.variant.replace("_unrated", "").removesuffix("_only")
-    own_keys = [variant, observation.kind]
-    themes = [observation.theme] if observation.theme else list(anchor.themes)
-    theme_keys = [f"theme.{key}" for key in themes if tone != "good" or THEMES[key].tone == "good"]
+    own_keys = [f"detail.{observation.note}"] if kind == "detail" else [variant, kind]
+    pointed_keys = own_keys * (kind in _POINTED_KINDS)
+    entry_keys = _list_entry_questions(observation, anchor)
     intent_keys = _list_intent_questions(context, observation)
-    if intent == "disclosure":
-        keys = [f"frame.{context.message.frame}", "disclosure_feeling", *intent_keys]
+    keys = own_keys * (kind in _DECISIVE_KINDS) + _list_concern_questions(context)
+    outcome = _find_search_outcome(context, observation)
+    if outcome and "single" not in outcome:
+        theme = find_subject(context).theme if outcome == "topic_none" else None
+        keys += ["topic_none_good"] * bool(theme and THEMES[theme].tone == "good")
+        keys.append(outcome)
+    elif intent == "disclosure":
+        keys += [f"frame.{context.message.frame}", "disclosure_feeling"]
+        keys += [*pointed_keys, *entry_keys * (anchor.match >= MIN_MATCH), *intent_keys]
     elif intent == "event":
         behaviours = [key for key in list_message_themes(context) if THEMES[key].tone == "hard"]
-        pointed_keys = own_keys * (observation.kind in ("promise", "apology", "unfounded_worry"))
-        keys = [*pointed_keys, *(f"theme.{key}" for key in behaviours), *intent_keys]
-    elif intent in ("good_news", "unsure", "greeting", "goodbye", "friends", "safe_now"):
-        keys = intent_keys
-    elif (outcome := _find_search_outcome(context, observation)) and "single" not in outcome:
-        keys = [outcome]
-    elif intent == "advice" and observation.kind not in ("calm_words", "repeated_phrase"):
-        keys = ["advice_decision", *own_keys * (observation.kind in _POINTED_KINDS), "advice"]
-    elif observation.kind in _POINTED_KINDS:
-        keys = own_keys + intent_keys
+        keys += own_keys * (kind in ("promise", "apology", "unfounded_worry"))
+        keys += [*(f"theme.{key}" for key in behaviours), *intent_keys]
+    elif intent in ("good_news", "friends", "safe_now"):
+        keys += intent_keys
+    elif intent in ("advice", "unsure"):
+        keys += [
+            *["advice_decision"] * (intent == "advice"),
+            *pointed_keys,
+            *entry_keys,
+            *intent_keys,
+        ]
+    elif intent in _SUBJECTLESS_INTENTS:
+        keys += [*pointed_keys, *entry_keys, *own_keys]
+        keys += ["short_diary"] * (len(context.diary) <= _MAX_SHORT_DIARY_ENTRIES)
     else:
-        keys = intent_keys
-    return [*keys, *own_keys, *theme_keys, f"entry_{tone}", "entry_neutral"]
+        keys += [*pointed_keys, *intent_keys]
+    return [*keys, *own_keys, *entry_keys, f"entry_{observation.entry.tone}", "entry_neutral"]

@@ -16,6 +16,10 @@ def _load_vectors() -> tuple[dict[str, int], NDArray[np.float32]]:
         return indexes, arrays["vectors"].astype(np.float32)
 
 
+def is_known_stem(stem: str) -> bool:
+    return stem in _load_vectors()[0]
+
+
 def embed_terms(stems: Iterable[str]) -> NDArray[np.float32]:
     """Return the unit-length sum of the stems' vectors, or zeros if none is known."""
     indexes, vectors = _load_vectors()

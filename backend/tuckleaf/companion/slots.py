@@ -37,10 +37,11 @@ def _get_subject_label(context: Context) -> str | None:
     subject = find_subject(context)
     message = context.message
     if subject.theme:
-        word = message.text[slice(*message.themes[subject.theme])].replace("’", "'")
+        word = message.text[slice(*message.themes[subject.theme])].replace("'", "’")
         label = THEMES[subject.theme].label
         is_exact = label != word and all(fold_text(word) in e.folded_text for e in subject.entries)
-        return _quote_message(word) if is_exact else label
+        is_absent_kindness = THEMES[subject.theme].tone == "good" and not subject.entries
+        return _quote_message(word) if is_exact and not is_absent_kindness else label
     offset = message.folded_text.find(subject.word or "")
     if subject.word is None or offset < 0:
         return None
@@ -105,4 +106,5 @@ def build_observation_values(
             values[f"{position}_card"] = item_card
             values[f"{position}_date"] = format_date(item.date, today)
         values["gap"] = format_gap(pair[0][0].date, pair[1][0].date)
-    return values | dict(observation.slots)
+    slots = observation.slots.items()
+    return values | {k: v.replace("'", "’") if isinstance(v, str) else v for k, v in slots}

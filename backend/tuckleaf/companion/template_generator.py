@@ -3,6 +3,7 @@
 import random
 from collections.abc import Iterator, Mapping, Sequence
 
+from tuckleaf.companion.concerns import CONCERNS, DETAILS
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.directives import find_directive
 from tuckleaf.companion.draft import Draft
@@ -19,17 +20,23 @@ from tuckleaf.companion.retrieval import Anchor
 from tuckleaf.companion.selection import list_opening_keys, list_question_keys
 from tuckleaf.companion.slots import build_message_values, build_observation_values, quote_card
 from tuckleaf.companion.text import count_words, load_data
-from tuckleaf.companion.types import Segment, TextSegment
+from tuckleaf.companion.types import QuoteSegment, Segment, TextSegment
 from tuckleaf.companion.validation import MAX_REPLY_WORDS
 
 _OPENING_DATA = load_data("openings")
 _OBSERVATION_DATA = load_data("observations")
-OPENINGS: dict[str, list[str]] = _OPENING_DATA["openings"]
+OPENINGS: dict[str, list[str]] = {
+    **_OPENING_DATA["openings"],
+    **{f"concern.{key}": list(concern.openings) for key, concern in CONCERNS.items()},
+}
 QUESTIONS: dict[str, list[str]] = {
     **load_data("questions/observations"),
     **load_data("questions/intents"),
     **{f"frame.{key}": value for key, value in load_data("questions/frames").items()},
     **{f"theme.{key}": value for key, value in load_data("questions/themes").items()},
+    **{f"label.{key}": value for key, value in load_data("questions/labels").items()},
+    **{f"concern.{key}": list(concern.questions) for key, concern in CONCERNS.items()},
+    **{f"detail.{key}": list(detail.questions) for key, detail in DETAILS.items()},
 }
 _NEUTRAL_LEADS = QUESTIONS.pop("neutral_leads")
 # Enough distinct questions for the longest session, with no slot to fill.
@@ -38,6 +45,7 @@ _NEUTRAL_QUESTIONS = QUESTIONS["neutral"] + [
     for lead in _NEUTRAL_LEADS
     for question in QUESTIONS["neutral"]
 ]
+_MAX_PHRASE_WORDS = 6
 _CARD_WORD_LIMITS = (34, 22, 12)
 # These slots hold the user's words in the second person, so they count as the companion's own.
 _CONVERTED_SLOTS = frozenset({"object", "decision", "method"})
@@ -84,9 +92,17 @@ class TemplateGenerator:
     def _list_usable(self, templates: Sequence[str], values: Mapping[str, Value]) -> list[str]:
         usable = [template for template in templates if _is_usable(template, values)]
         self._random.shuffle(usable)
-        # The user's own words make a sentence specific, so those templates come first.
+        # The message's words make a sentence specific. A long phrase only repeats the card.
         own_words = {"echo", "short_echo", "object", "decision"}
-        return sorted(usable, key=lambda template: own_words.isdisjoint(list_slots(template)))
+        phrase = values.get("phrase")
+        is_long = isinstance(phrase, QuoteSegment) and count_words(phrase.text) > _MAX_PHRASE_WORDS
+        return sorted(
+            usable,
+            key=lambda template: (
+                is_long and "{phrase}" in template,
+                own_words.isdisjoint(list_slots(template)),
+            ),
+        )
 
     def _build_values(
         self, observation: Observation, anchor: Anchor, max_card_words: int
@@ -94,8 +110,11 @@ class TemplateGenerator:
         values = self._message_values | build_observation_values(
             self._context, observation, anchor, max_card_words
         )
-        notes = _OBSERVATION_DATA["notes"].get(observation.note, [""])
-        return values | {"note": render_template(notes[0], values)}
+        if observation.kind == "detail" and observation.note:
+            note = DETAILS[observation.note].remark
+        else:
+            note = _OBSERVATION_DATA["notes"].get(observation.note, [""])[0]
+        return values | {"note": render_template(note, values)}
 
     def _render_body(self, observation: Observation, values: Mapping[str, Value]) -> list[Segment]:
         templates = self._list_usable(_OBSERVATION_DATA["sentences"][observation.variant], values)
@@ -134,7 +153,7 @@ class TemplateGenerator:
             parts[:1] = report_responses(context, max(MIN_QUOTE_WORDS, max_card_words - 14))
         quotes_crisis = any(entry.is_crisis for entry in observation.quoted_entries)
         was_card_shown = any(context.list_used("isCrisis"))
-        needs_support = context.message_crisis or (quotes_crisis and not was_card_shown)
+        needs_support = context.detected_crisis or (quotes_crisis and not was_card_shown)
         if needs_support and "support card" not in opening:
             parts.append([TextSegment(OPENINGS["support"][0])])
         return Draft(

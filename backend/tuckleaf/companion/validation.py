@@ -16,7 +16,8 @@ from tuckleaf.companion.types import (
 MAX_REPLY_WORDS = 109
 _CLAUSE_START = r"^|[.,:;]\s+|\b(?:that|but|and|because|think|shows?|see|notice) "
 _VERB = r"(?:is|was|does|has|will|won|can|never|always|\w+s\b|\w+ly\b)"
-_ECHO = re.compile(r"‘([^‘’]+)’")
+# A right single quotation mark between two letters is an apostrophe, and does not close the echo.
+ECHO = re.compile(r"‘((?:[^‘’]|(?<=\w)’(?=\w))+)’(?!\w)")
 
 
 def _is_verbatim(segment: QuoteSegment | ResponseSegment, request: ReflectionRequest) -> bool:
@@ -44,7 +45,7 @@ def _mask_quotes(segments: Sequence[Segment], request: ReflectionRequest) -> str
     parts = []
     for segment in segments:
         if isinstance(segment, TextSegment):
-            parts.append(_ECHO.sub(mask_echo, segment.text))
+            parts.append(ECHO.sub(mask_echo, segment.text))
         else:
             is_card = isinstance(segment, QuoteSegment) and segment.display == "card"
             parts.append("QUOTE.\n" if is_card else "QUOTE")

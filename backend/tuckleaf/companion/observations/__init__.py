@@ -5,6 +5,7 @@ from collections.abc import Callable
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.observations import (
     contrast,
+    details,
     pairs,
     ratings,
     recurrence,
@@ -13,7 +14,7 @@ from tuckleaf.companion.observations import (
     wording,
 )
 from tuckleaf.companion.observations.base import Observation
-from tuckleaf.companion.retrieval import Anchor, retrieve_anchors
+from tuckleaf.companion.retrieval import MIN_MATCH, Anchor, retrieve_anchors
 from tuckleaf.companion.text import load_data
 
 __all__ = ["Observation", "get_observation_key", "rank_observations"]
@@ -29,8 +30,14 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     sequence.observe_promise,
     sequence.observe_apology,
     sequence.observe_swing,
+    sequence.observe_sequel,
     sequence.observe_lead_up,
     trend.observe_trend,
+    details.observe_detail,
+    details.observe_entry_kind,
+    details.observe_borrowed_word,
+    details.observe_crisis_precedent,
+    details.observe_added_feeling,
     wording.observe_excuse,
     wording.observe_self_blame,
     wording.observe_unsaid,
@@ -56,19 +63,25 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     ratings.observe_life_area,
     contrast.observe_entry,
 )
-_WEIGHTS = load_data("ranking")["intents"]
+_RANKING = load_data("ranking")
+_WEIGHTS = _RANKING["intents"]
+_KIND_WEIGHTS: dict[str, float] = _RANKING["kinds"]
+_CONSECUTIVE_QUOTE_PENALTY = 2.2
+_REPEATED_SECOND_QUOTE_PENALTY = 0.7
+_UNRELATED_SECOND_QUOTE_PENALTY = 0.6
+_DISCREET_PAIR_PENALTY = 8.0
 _REPEATED_OBSERVATION_PENALTY = 8.0
 # The same finding, shown with an entry that the session has not yet focused on.
 _NEW_EVIDENCE_PENALTY = 2.5
 _REPEATED_KIND_PENALTY = 0.9
 _STRENGTH_WEIGHT = 1.5
 # These say least, so they gain a sentence on how the entry was rated.
-_MINOR_KINDS = frozenset({"addition", "entry", "missing_reaction", "ending"})
+_MINOR_KINDS = frozenset({"entry", "ending"})
 _EARLIER_SESSION_PENALTY = 0.5
 # These describe the diary as a whole, so a different quote does not make them new.
 _DIARY_WIDE_KINDS = frozenset(
     {"excuse", "self_blame", "unsaid", "shrinking", "crisis_record", "balance", "unfounded_worry"}
-    | {"streak", "trend", "repeated_phrase", "new_feeling", "own_entry", "hard_pair", "bid"}
+    | {"streak", "trend", "repeated_phrase", "new_feeling", "hard_pair", "bid"}
 )
 
 
@@ -81,6 +94,12 @@ def get_observation_key(observation: Observation) -> str:
         return f"theme:{observation.theme}"
     if observation.kind == "label_recurrence":
         return f"label:{source.dimension}:{source.kind}"
+    if observation.kind == "entry_kind":
+        return observation.variant
+    if observation.kind == "sequel":
+        return f"sequel:{min(entry.source.id for entry in observation.quoted_entries)}"
+    if observation.kind == "detail":
+        return f"detail:{observation.note}"
     if observation.kind == "addition":
         return f"{observation.variant}:{source.id}"
     if observation.kind in ("common_thread", "life_area", "good_moments"):
@@ -94,6 +113,23 @@ def _sets_kindness_against_crisis(observation: Observation) -> bool:
         observation.kind not in ("apology", "promise")
         and any(entry.is_crisis for entry in entries)
         and any(entry.tone == "good" for entry in entries)
+    )
+
+
+def _compute_quote_penalty(context: Context, observation: Observation, anchor: Anchor) -> float:
+    """Return the cost of quoting entries again, or of adding a second one."""
+    previous_ids = context.get_previous("entryIds") or []
+    repeat_count = sum(entry.source.id in previous_ids for entry in observation.quoted_entries)
+    penalty = _CONSECUTIVE_QUOTE_PENALTY * repeat_count
+    if observation.other is None:
+        return penalty
+    second = observation.other if observation.entry is anchor.entry else observation.entry
+    return float(
+        penalty
+        + _WEIGHTS[context.intent].get("pair_penalty", 0)
+        + _REPEATED_SECOND_QUOTE_PENALTY * (second.source.id in context.list_used("entryIds"))
+        + _UNRELATED_SECOND_QUOTE_PENALTY * (anchor.match >= MIN_MATCH and not anchor.themes)
+        + _DISCREET_PAIR_PENALTY * context.is_discreet
     )
 
 
@@ -125,10 +161,13 @@ def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
                 anchor.score
                 + _STRENGTH_WEIGHT * observation.strength
                 + affinity
-                - _WEIGHTS[context.intent].get("pair_penalty", 0) * (observation.other is not None)
+                + _KIND_WEIGHTS.get(observation.kind, 0.0)
+                - _compute_quote_penalty(context, observation, anchor)
                 - (_REPEATED_OBSERVATION_PENALTY if is_same else _NEW_EVIDENCE_PENALTY)
                 * repeat_count
-                - _REPEATED_KIND_PENALTY * used_kinds.count(observation.kind)
+                - _REPEATED_KIND_PENALTY
+                * used_kinds.count(observation.kind)
+                * (observation.kind != "detail")
                 - _EARLIER_SESSION_PENALTY * (key in earlier_keys)
             )
             scored.append((score, observation, anchor))

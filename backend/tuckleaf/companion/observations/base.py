@@ -44,12 +44,13 @@ def quote_inline(entry: AnalyzedEntry, phrase: str) -> QuoteSegment:
 def select_other(
     entry: AnalyzedEntry, candidates: Sequence[AnalyzedEntry], used_ids: Sequence[str] = ()
 ) -> AnalyzedEntry:
-    """Return the candidate furthest in time from `entry`, preferring unquoted ones of its tone."""
+    """Return the most salient candidate, preferring unquoted ones of the tone of `entry`."""
     return max(
         (candidate for candidate in candidates if candidate is not entry),
         key=lambda candidate: (
             candidate.source.id not in used_ids,
             candidate.tone == entry.tone,
+            candidate.salience,
             abs(candidate.index - entry.index),
         ),
     )

@@ -16,6 +16,8 @@ from tuckleaf.companion.text import find_word_spans, load_data, stem_word
 from tuckleaf.companion.tone import get_feeling_tone
 
 _DIMENSIONS = load_data("observations")["dimensions"]
+_WORRIED_INTENTS = ("verdict", "doubt", "motive", "disclosure")
+_GOOD_DIMENSIONS = load_data("observations")["good_dimensions"]
 
 
 def _select_rated(context: Context, tone: str) -> list[AnalyzedEntry]:
@@ -57,9 +59,9 @@ def observe_good_moments(context: Context, anchor: Anchor) -> Observation | None
     variant = (
         "good_moments" if rated_count > 1 and _is_complete(context) else "good_moments_unrated"
     )
-    has_common_dimension = dimension in _DIMENSIONS and len(alike) > 1
+    has_common_dimension = dimension in _GOOD_DIMENSIONS and len(alike) > 1
     if has_common_dimension:
-        slots["description"] = _DIMENSIONS[dimension]
+        slots["description"] = _GOOD_DIMENSIONS[dimension]
     if _is_complete(context):
         slots["total"] = len(context.diary)
     return Observation(
@@ -83,7 +85,7 @@ def observe_balance(context: Context, anchor: Anchor) -> Observation | None:
         return None
     if not warm or not _is_complete(context) or len(good) + len(hard) < MIN_PATTERN_COUNT:
         return None
-    other = max(warm, key=lambda entry: (entry.feeling, entry.index))
+    other = select_other(anchor.entry, warm, context.list_used("entryIds"))
     slots = {"good_count": len(good), "hard_count": len(hard)}
     return Observation("balance", "balance", anchor.entry, -0.6, other=other, slots=slots)
 
@@ -103,11 +105,13 @@ def observe_unfounded_worry(context: Context, anchor: Anchor) -> Observation | N
     if context.is_dangerous or not worries or len(events) < max(2, len(hard)):
         return None
     is_typical = len(worries) >= max(2, 0.6 * len(hard))
-    if not is_typical and not (context.is_mostly_good and anchor.entry.is_about_writer):
+    is_worried = "anxiety" in anchor.entry.themes or context.intent in _WORRIED_INTENTS
+    is_single = context.is_mostly_good and anchor.entry.is_about_writer and is_worried
+    if not is_typical and not is_single:
         return None
     if anchor.entry in worries:
         worry = anchor.entry
-        event = min(events, key=lambda e: (e.feeling != 5, abs(e.index - worry.index)))
+        event = min(events, key=lambda e: (e.index < worry.index, abs(e.index - worry.index)))
     elif anchor.entry in events:
         event, worry = anchor.entry, worries[-1]
     else:
@@ -121,7 +125,7 @@ def observe_stated_gap(context: Context, anchor: Anchor) -> Observation | None:
     """What the user says now differs from what she wrote, or repeats a reason that she gave."""
     entry = anchor.entry
     claim = find_cue("claims", context.message.folded_text)
-    if claim == "rare":
+    if claim == "rare" and context.intent in ("pushback", "doubt", "verdict"):
         groups = [context.select_by_theme(key) for key in list_behaviours(anchor)]
         groups += [[item for item in context.entries if item.is_crisis]] * entry.is_crisis
         matches = max(groups, key=len, default=[])
@@ -145,21 +149,26 @@ def observe_shared_words(context: Context, anchor: Anchor) -> Observation | None
         return None
     name_terms = extract_terms(context.request.name.lower())
     stems = (context.message.terms.keys() & entry.terms.keys()) - name_terms.keys()
-    spans = [entry.themes[key] for key in anchor.themes if THEMES[key].is_behaviour] or [
+    behaviours = [key for key in anchor.themes if THEMES[key].is_behaviour]
+    spans = [entry.themes[key] for key in behaviours] or [
         span
         for span in find_word_spans(entry.folded_text)
         if stem_word(entry.folded_text[slice(*span)]) in stems
     ]
-    if not spans:
+    if not spans or (not behaviours and len(stems) < 2):
         return None
     phrase = entry.extract_clause(spans[0])
     slots: dict[str, SlotValue] = {"days": str(days), "word": quote_inline(entry, phrase)}
-    return Observation("shared_words", "shared_words", entry, 0.6, phrase=phrase, slots=slots)
+    theme = behaviours[0] if behaviours else None
+    variant = "shared_theme" if theme else "shared_words"
+    return Observation("shared_words", variant, entry, 0.6, phrase=phrase, theme=theme, slots=slots)
 
 
 def observe_new_feeling(context: Context, anchor: Anchor) -> Observation | None:
     """The message names a feeling that no entry names."""
     word = context.message.feeling_word
+    if context.is_dangerous:
+        return None
     if word is None or not _is_complete(context) or context.intent not in ("disclosure", "event"):
         return None
     if any(stem_word(word) in entry.terms for entry in context.entries):

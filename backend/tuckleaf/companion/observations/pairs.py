@@ -53,6 +53,8 @@ def observe_hard_pair(context: Context, anchor: Anchor) -> Observation | None:
     )
     rated_count = sum(get_feeling_tone(item.feeling) == "hard" for item in context.entries)
     is_rated = len(context.entries) == len(context.diary) <= 2 * rated_count
+    if not is_rated and len(context.entries) == len(context.diary) and rated_count:
+        return None
     variant = "hard_pair" if is_rated else "hard_pair_unrated"
     slots = {"rated_count": rated_count, "total": len(context.diary)}
     return Observation("hard_pair", variant, entry, 0.55, other, slots=slots)

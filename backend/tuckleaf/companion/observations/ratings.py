@@ -19,7 +19,7 @@ def observe_rating(context: Context, anchor: Anchor) -> Observation | None:
     entry = anchor.entry
     if entry.tone == "neutral" or get_feeling_tone(entry.feeling) != entry.tone:
         return None
-    if len(context.entries) < len(context.diary):
+    if len(context.entries) < len(context.diary) or entry.is_crisis:
         return None
     feelings = [item.feeling for item in context.diary if item.feeling is not None]
     extreme = min(feelings) if entry.tone == "hard" else max(feelings)

@@ -12,11 +12,26 @@ from tuckleaf.companion.observations.base import (
 )
 from tuckleaf.companion.pattern_counts import MIN_PATTERN_COUNT, WINDOW_DAYS, select_window
 from tuckleaf.companion.retrieval import Anchor, find_subject
-from tuckleaf.companion.text import find_clause_spans, find_word_spans, load_data, split_words
+from tuckleaf.companion.text import (
+    count_words,
+    find_clause_spans,
+    find_sentence_spans,
+    find_word_spans,
+    load_data,
+    split_words,
+    trim_span,
+)
 from tuckleaf.companion.tone import get_feeling_tone
 
 _LABEL_DESCRIPTIONS = load_data("observations")["labels"]
 _PHRASE_LENGTHS = (5, 4, 3)
+_MAX_REFRAIN_WORDS = 8
+_MIN_REFRAIN_LENGTH = 10
+# Themes other than behaviours whose recurrence says more than that the subject exists.
+_INFORMATIVE_TOPICS = frozenset(
+    {"credit", "favours", "arguing", "money", "chores", "future", "drinking", "appearance"}
+    | {"leaving", "crying", "fear", "anxiety", "loneliness", "exhaustion", "guilt", "shame"}
+)
 
 
 def observe_label_recurrence(context: Context, anchor: Anchor) -> Observation | None:
@@ -80,7 +95,8 @@ def observe_theme_recurrence(context: Context, anchor: Anchor) -> Observation | 
         is_ubiquitous = not THEMES[key].is_behaviour and len(matches) > max(
             4, len(context.entries) / 2
         )
-        if len(matches) > 1 and anchor.entry in matches and not is_ubiquitous:
+        is_informative = THEMES[key].is_behaviour or key in _INFORMATIVE_TOPICS
+        if len(matches) > 1 and anchor.entry in matches and is_informative and not is_ubiquitous:
             return _describe_history(context, "theme_recurrence", anchor.entry, matches, key)
     return None
 
@@ -100,7 +116,7 @@ def observe_subject_history(context: Context, anchor: Anchor) -> Observation | N
 def observe_crisis_record(context: Context, anchor: Anchor) -> Observation | None:
     """The anchor is one of several crisis entries."""
     matches = [entry for entry in context.entries if entry.is_crisis]
-    if not anchor.entry.is_crisis or len(matches) < 2:
+    if not anchor.entry.is_crisis or len(matches) < 2 or not context.has_explicit_danger:
         return None
     return Observation(
         "crisis_record",
@@ -118,7 +134,19 @@ def observe_repeated_phrase(context: Context, anchor: Anchor) -> Observation | N
     entry = anchor.entry
     texts = [(item, f" {' '.join(split_words(item.folded_text))} ") for item in context.entries]
     name_terms = extract_terms(context.request.name.lower())
-    spans = [span for key, span in entry.markers.items() if key not in ("shrinking", "bid")]
+    sentences = [
+        span
+        for span in (
+            trim_span(entry.source.text, s) for s in find_sentence_spans(entry.source.text)
+        )
+        if 2 <= count_words(entry.folded_text[slice(*span)]) <= _MAX_REFRAIN_WORDS
+        and (
+            extract_terms(entry.folded_text[slice(*span)])
+            or span[1] - span[0] > _MIN_REFRAIN_LENGTH
+        )
+    ][:8]
+    markers = [span for key, span in entry.markers.items() if key not in ("shrinking", "bid")]
+    spans = [*sentences, *markers]
     for start, end in find_clause_spans(entry.source.text, max_words=30)[:8]:
         words = [span for span in find_word_spans(entry.folded_text) if start <= span[0] < end][:30]
         for length in _PHRASE_LENGTHS:
@@ -131,16 +159,17 @@ def observe_repeated_phrase(context: Context, anchor: Anchor) -> Observation | N
     for span in spans:
         needle = f" {' '.join(split_words(entry.folded_text[slice(*span)]))} "
         matches = [item for item, text in texts if needle in text]
-        is_marker = span in entry.markers.values()
-        if len(matches) >= (2 if is_marker or needle.count(" ") > 4 else 3):
+        is_refrain = span in sentences or span in markers
+        if needle.strip() and len(matches) >= (2 if is_refrain or needle.count(" ") > 4 else 3):
             phrase = entry.source.text[slice(*span)]
-            is_calm = entry.markers.get("calm") == span
+            calm_span = entry.markers.get("calm")
+            is_calm = calm_span is not None and span[0] <= calm_span[0] < span[1]
             return Observation(
                 "repeated_phrase",
                 "repeated_calm" if is_calm else "repeated_phrase",
                 entry,
-                strength=(1.6 if is_marker else 1.0) + 0.1 * min(len(matches), 5),
-                other=select_other(entry, matches),
+                strength=(2.3 if is_refrain else 0.8) + 0.1 * min(len(matches), 5),
+                other=select_other(entry, matches, context.list_used("entryIds")),
                 phrase=phrase,
                 slots={"count": len(matches), "words": quote_inline(entry, phrase)},
                 counted=matches,

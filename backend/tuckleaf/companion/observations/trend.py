@@ -1,10 +1,12 @@
 """Observations of a change between earlier and later entries."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.entries import AnalyzedEntry, analyze_entry
-from tuckleaf.companion.observations.base import Observation, SlotValue
+from tuckleaf.companion.observations.base import Observation, SlotValue, summarize_ratings
+from tuckleaf.companion.observations.sequence import observe_promise
 from tuckleaf.companion.retrieval import Anchor, list_message_themes
 from tuckleaf.companion.tone import get_feeling_tone
 
@@ -23,6 +25,7 @@ def _select_typical(context: Context, entries: Sequence[AnalyzedEntry], tone: st
             3 * sign * _TONE_VALUES[item[1].tone]
             + 5 * bool(item[1].themes.keys() & themes)
             + 0.5 * sign * (item[1].feeling or 3)
+            + 0.5 * item[1].salience
             + item[0] / len(entries)
         ),
     )[1]
@@ -93,10 +96,37 @@ def _observe_worded_trend(context: Context) -> Observation | None:
     return Observation("trend", f"trend_unrated_{direction}", last, 1.0, first)
 
 
+def _observe_subject_trend(context: Context) -> Observation | None:
+    """The earliest and latest entries on the theme that the message asks about."""
+    keys = list_message_themes(context)
+    if "promise" in keys:
+        promises = sorted(
+            context.select_by_theme("promise"),
+            key=lambda entry: -len(entry.terms.keys() & context.message.terms.keys()),
+        )
+        observations = (observe_promise(context, Anchor(e, 0.0, 0.0, ())) for e in promises[:3])
+        if promise := next(filter(None, observations), None):
+            return replace(promise, kind="trend")
+    for key in keys:
+        matches = context.select_by_theme(key)
+        if len(matches) > 1 and matches[0].date < matches[-1].date:
+            note, slots = summarize_ratings(matches)
+            slots = {"count": len(matches), **slots}
+            first, last = matches[0], matches[-1]
+            return Observation(
+                "trend", "trend_subject", last, 1.0, first, theme=key, slots=slots, note=note
+            )
+    return None
+
+
 def observe_trend(context: Context, _anchor: Anchor) -> Observation | None:
     """Later entries against earlier ones, when asked. It never says "better" in danger."""
     if context.intent != "trend":
         return None
     if context.is_dangerous:
         return _observe_danger_trend(context)
-    return _observe_rated_trend(context) or _observe_worded_trend(context)
+    return (
+        _observe_subject_trend(context)
+        or _observe_rated_trend(context)
+        or _observe_worded_trend(context)
+    )

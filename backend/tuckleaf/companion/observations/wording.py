@@ -16,10 +16,14 @@ _OWN_REACTION = re.compile(r"(and )?(i|i'?m|i'?ve|i'?d|felt|cried)\b")
 _SPEECH = re.compile(r"(?:^|\b(?:he|she|they|and) )(?:said|says|told me|called me|calls me)\b|^\"")
 _OWN_SPEECH = re.compile(
     r"\bi (?:\w+ )?(?:said|told|asked|replied|answered|laughed)|^(?:told|asked) (?!me)|\bwe\b"
+    r"|^(?:said|brought up|mentioned) "
 )
 _OWN_QUESTION = re.compile(
-    r"[.?!] ((?:why|what|when|how|am|is) (?:do|did|does|am|is|i|this|that|it)(?: [\w']+){1,8})\?*$"
+    r"[.?!] ((?:why|what|when|how|am|is) (?:do|did|does|am|is|i|this|that|it)(?: [\w']+){1,8})"
+    r"(?:\?|$)"
 )
+_DENIAL = re.compile(r"never|\?")
+_FIRST_PERSON = re.compile(r"\b(i|i'?m|i'?ve|myself)\b")
 _OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s)\b")
 
 
@@ -28,9 +32,15 @@ def _observe_marker(context: Context, anchor: Anchor, marker: str) -> Observatio
     if marker not in entry.markers:
         return None
     matches = [item for item in context.entries if marker in item.markers]
+    phrase = entry.extract_clause(entry.markers[marker])
+    distinct = [
+        item
+        for item in matches
+        if item.extract_clause(item.markers[marker]).lower() != phrase.lower()
+    ]
     slots: dict[str, SlotValue] = {}
-    if len(matches) > 1:
-        other = select_other(entry, matches, context.list_used("entryIds"))
+    if distinct and marker != "bid":
+        other = select_other(entry, distinct, context.list_used("entryIds"))
         other_phrase = quote_inline(other, other.extract_clause(other.markers[marker]))
         slots = {"count": len(matches), "other_phrase": other_phrase}
     return Observation(
@@ -38,7 +48,7 @@ def _observe_marker(context: Context, anchor: Anchor, marker: str) -> Observatio
         f"{marker}_repeated" if slots else marker,
         entry,
         strength=(1.0 if marker == "bid" else 1.5) + 0.1 * min(len(matches), 5),
-        phrase=entry.extract_clause(entry.markers[marker]),
+        phrase=phrase,
         slots=slots,
         counted=matches,
     )
@@ -70,7 +80,7 @@ def observe_bid(context: Context, anchor: Anchor) -> Observation | None:
 
 
 def observe_own_question(_context: Context, anchor: Anchor) -> Observation | None:
-    """The entry ends on a question that the user asks herself."""
+    """The entry holds a question that the user asks herself."""
     entry = anchor.entry
     match = _OWN_QUESTION.search(entry.folded_text)
     if match is None or entry.is_crisis:
@@ -101,7 +111,7 @@ def observe_carrying_word(_context: Context, anchor: Anchor) -> Observation | No
     for key, pattern in PIVOTS.items():
         match = pattern.search(entry.folded_text)
         fits_tone = (key in _GOOD_PIVOTS) == (entry.tone == "good")
-        is_denied = key == "again" and "never" in entry.folded_text
+        is_denied = key in ("again", "supposed") and bool(_DENIAL.search(entry.folded_text))
         if (
             match
             and fits_tone
@@ -113,7 +123,7 @@ def observe_carrying_word(_context: Context, anchor: Anchor) -> Observation | No
                 "carrying_word",
                 f"word_{key}",
                 entry,
-                0.6 if key in _COMMON_PIVOTS else 1.1,
+                0.1 if key in _COMMON_PIVOTS else 1.1,
                 slots={"word": word},
             )
     return None
@@ -148,7 +158,9 @@ def observe_reported_words(_context: Context, anchor: Anchor) -> Observation | N
     speech = _SPEECH.search(entry.folded_text)
     if speech is None or entry.tone != "hard" or entry.is_about_writer or entry.is_crisis:
         return None
-    if _OWN_SPEECH.search(entry.folded_text, speech.end()) or entry.source.kind == "did":
+    if "promise" in entry.themes:
+        return None
+    if _OWN_SPEECH.search(entry.folded_text) or entry.source.kind == "did":
         return None
     if count_words(entry.folded_text[speech.end() :]) < 2:
         return None
@@ -163,7 +175,13 @@ def observe_own_entry(context: Context, anchor: Anchor) -> Observation | None:
     own_count = sum(entry.is_about_writer for entry in context.entries)
     if not anchor.entry.is_about_writer or own_count > len(context.entries) / 3:
         return None
-    return Observation("own_entry", "own_entry", anchor.entry, 1.1)
+    text = anchor.entry.folded_text
+    if _OTHER_PERSON.search(text) and not _FIRST_PERSON.search(text):
+        return None
+    variant = (
+        "own_entry_another" if "own_entry" in context.list_used("observationKind") else "own_entry"
+    )
+    return Observation("own_entry", variant, anchor.entry, 1.1)
 
 
 def observe_ending(_context: Context, anchor: Anchor) -> Observation | None:
