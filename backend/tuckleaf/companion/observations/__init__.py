@@ -32,7 +32,6 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     sequence.observe_swing,
     sequence.observe_sequel,
     sequence.observe_lead_up,
-    trend.observe_trend,
     details.observe_detail,
     details.observe_entry_kind,
     details.observe_borrowed_word,
@@ -145,8 +144,9 @@ def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
         for entry_id in turn.metadata.get("entryIds", [])
     }
     scored = []
-    for anchor in retrieve_anchors(context):
-        for observe in _OBSERVERS:
+    for rank, anchor in enumerate(retrieve_anchors(context)):
+        # The trend does not depend on the anchor, so it is computed once.
+        for observe in _OBSERVERS if rank else (trend.observe_trend, *_OBSERVERS):
             observation = observe(context, anchor)
             if observation is None or _sets_kindness_against_crisis(observation):
                 continue

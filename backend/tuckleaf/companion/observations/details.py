@@ -2,8 +2,10 @@
 
 import re
 
+from tuckleaf.classifier.crisis_phrases import match_crisis_phrase
 from tuckleaf.companion.concerns import DETAILS
 from tuckleaf.companion.context import Context
+from tuckleaf.companion.crisis import DANGER_THEMES
 from tuckleaf.companion.lexicon import FEELING_WORD
 from tuckleaf.companion.observations.base import Observation, quote_inline
 from tuckleaf.companion.retrieval import MIN_MATCH, Anchor
@@ -12,6 +14,7 @@ _SELF_DESCRIPTION = re.compile(
     r"\b(?:i'?m|i am|am i|i was)(?: (?:just|being|too|so|a|an|really|actually|bit))* (\w{4,})"
 )
 _REPORTED_LABEL = r"\b(?:call(?:ed|s) me|(?:said|says|told me|tells me) (?:i|you))[^.!?]{0,30}?\b"
+_SPEECH = re.compile(r'\b(?:said|says|told|asked|texted|wrote)\b|"')
 _MIN_ENTRIES_FOR_OWN_STEP = 4
 _KIND_VARIANTS = ("kind_withheld_hard", "kind_did_good", "kind_said_good")
 
@@ -39,6 +42,8 @@ def observe_entry_kind(context: Context, anchor: Anchor) -> Observation | None:
     variant = f"kind_{entry.kind}_{entry.tone}"
     if variant not in _KIND_VARIANTS or entry.is_crisis or entry.source.kind is None:
         return None
+    if (entry.kind == "said") != bool(_SPEECH.search(entry.folded_text)) and entry.tone == "good":
+        return None
     return Observation("entry_kind", variant, entry, 0.6 if context.is_dangerous else 0.9)
 
 
@@ -62,6 +67,10 @@ def observe_crisis_precedent(context: Context, anchor: Anchor) -> Observation | 
     is_disclosure = context.message_crisis == "abuse" and context.intent in ("event", "disclosure")
     earlier = [entry for entry in context.entries if entry.is_crisis or "violence" in entry.themes]
     if anchor.entry in earlier:
+        entry = anchor.entry
+        is_explicit = entry.themes.keys() & DANGER_THEMES or match_crisis_phrase(entry.source.text)
+        if not (is_explicit or is_disclosure):
+            return None
         variant = "crisis_precedent" if is_disclosure else "crisis_entry"
         return Observation("crisis_precedent", variant, anchor.entry, 2.6 if is_disclosure else 0.9)
     if (
