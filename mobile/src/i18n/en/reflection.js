@@ -7,7 +7,7 @@ export default {
   aiNotice: `Wren is an AI. It reflects your words ${preventWrapping('and gives no advice.')}`,
   counter: (count, total) => `${count} of ${total} left`,
   allowance: (count, total) => `${count} of ${total} free reflections left`,
-  allowanceUsed: (date) => `Your free reflections return on ${date}`,
+  allowanceUsed: (date) => `Your free reflections return on ${preventWrapping(date)}`,
   allowanceUnlimited: 'Unlimited reflections',
   continueOpen: 'Continue your reflection',
 

@@ -66,6 +66,7 @@ export default {
       therapist: 'This is exactly what your therapist will see.',
     },
     hiddenNameCount: (name, count) => `${name}’s name is hidden in ${pluralize(count, 'place')}.`,
+    noNameFound: (name) => `We didn’t find “${name}” here, so check for other names.`,
     visibleName: (word) =>
       `“${word}” still shows, since it can be an everyday word. Tap it if it’s the name.`,
     tapToHide: 'Tap any word to hide it everywhere.',

@@ -30,9 +30,12 @@ const text = strings.shares.builder;
 
 function PreviewNotice({ preview: { snapshot, hiddenNameCount }, name }) {
   const visibleNameWord = findVisibleNameWord(snapshot, name);
+  // A diary can be named with an initial while its entries hold the whole name.
+  const isNameMissing = !snapshot.name && hiddenNameCount === 0 && !visibleNameWord;
   const sentences = [
     text.exactly[snapshot.type],
     hiddenNameCount > 0 && text.hiddenNameCount(name, hiddenNameCount),
+    isNameMissing && text.noNameFound(name),
     visibleNameWord ? text.visibleName(visibleNameWord) : text.tapToHide,
   ];
   return <Notice icon="eye" message={sentences.filter(Boolean).join(' ')} />;

@@ -166,6 +166,14 @@ test('the preview points out a name that the server left in lower case', async (
   expect(await screen.findByText(/“daniel” still shows/)).toBeOnTheScreen();
 });
 
+test('the preview says so when it hid no name', async () => {
+  await openEntriesStep();
+  await press(/Brought soup/, 'checkbox');
+  await press('Next');
+  await press('Preview');
+  expect(await screen.findByText(/We didn’t find “Daniel” here/)).toBeOnTheScreen();
+});
+
 test('no link can be created while the preview lacks a hidden word', async () => {
   const { server } = await openPreview();
   server.setFault('POST /shares/preview', 'serverError');
