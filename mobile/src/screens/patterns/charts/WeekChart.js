@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Line } from 'react-native-svg';
-import { VictoryBar } from 'victory-native';
 
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
@@ -34,6 +33,8 @@ function computeLayout(weeks) {
 }
 
 function Bars({ weeks, rating, layout: { dayHeight, sideHeights, height }, width }) {
+  // An import would evaluate every Victory package at start-up.
+  const { VictoryBar } = require('victory-native');
   const { colors } = useAppearance();
   const sign = SIGNS_BY_RATING[rating];
   const limit = (sideHeights[rating] - AXIS_GAP) / dayHeight;
