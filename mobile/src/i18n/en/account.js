@@ -101,7 +101,7 @@ export default {
     },
     billing:
       'Tuckleaf Plus isn’t cancelled by this. The store keeps billing you until you cancel it there.',
-    openStore: 'Open store',
+    openStore: 'Cancel it in the store',
     offline: 'You’re offline, so nothing has been deleted. Connect to delete your account.',
     submit: 'Delete everything',
   },

@@ -32,7 +32,7 @@ export default {
   keepPin: 'Keep my current PIN',
   enabledToast: 'App lock is on',
   disabledToast: 'App lock is off',
-  pinSetToast: 'PIN set. Only it opens Tuckleaf now.',
+  pinSetToast: 'PIN set. Use it to open Tuckleaf from now on.',
   pinRemovedToast: 'PIN removed. Your phone’s lock opens Tuckleaf.',
   offer: {
     title: 'Keep this to yourself?',

@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 
+import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
@@ -37,12 +38,10 @@ export default function DeleteAccountScreen() {
         ))}
       </RowGroup>
       {isSubscribed && (
-        <Notice
-          icon="card"
-          message={text.billing}
-          actionLabel={text.openStore}
-          onAction={openStoreSubscriptions}
-        />
+        <>
+          <Notice icon="card" message={text.billing} />
+          <Button variant="link" label={text.openStore} onPress={openStoreSubscriptions} />
+        </>
       )}
       <FormCard form={form} submitLabel={text.submit} submitVariant="danger" disabled={!isOnline}>
         <PasswordField form={form} label={strings.account.yourPassword} />

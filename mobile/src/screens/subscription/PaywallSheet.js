@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
@@ -19,6 +20,9 @@ import ProductOffer from './ProductOffer';
 import usePaywall from './usePaywall';
 
 const text = strings.subscription;
+
+/** Above this font scale, a fixed footer would leave no room for the price and the terms. */
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
 
 function describeAllowance(freeSessionsLeft, today) {
   const date = formatLongDate(getNextMonthStart(today));
@@ -45,6 +49,7 @@ export default function PaywallSheet({ onClose }) {
   const isOnline = useIsOnline();
   const freeSessionsLeft = useFreeSessionsLeft();
   const paywall = usePaywall();
+  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const isSubscribed = freeSessionsLeft === null;
   const outcomeMessage = text.outcomes[paywall.outcome];
   useAnnouncement(outcomeMessage);
@@ -57,23 +62,26 @@ export default function PaywallSheet({ onClose }) {
     if (isSubscribed) handleSubscribed();
   }, [isSubscribed]);
 
+  const actions = (
+    <>
+      {outcomeMessage && <Notice message={outcomeMessage} />}
+      {isOnline && <ErrorNotice error={paywall.error ?? paywall.productError} />}
+      {isOnline && <Button {...getMainButton(paywall)} />}
+      {!isOnline && <Notice variant="offline" message={text.offline} />}
+      <PaywallLinks canRestore={isOnline && !paywall.isBusy} onRestore={paywall.restore} />
+    </>
+  );
+
   return (
     <Sheet
       title={text.paywallTitle}
       subtitle={describeAllowance(freeSessionsLeft, today)}
       leading={<CompanionMark size={sizes.avatar} />}
       onClose={onClose}
-      footer={
-        <>
-          {outcomeMessage && <Notice message={outcomeMessage} />}
-          {isOnline && <ErrorNotice error={paywall.error ?? paywall.productError} />}
-          {isOnline && <Button {...getMainButton(paywall)} />}
-          {!isOnline && <Notice variant="offline" message={text.offline} />}
-          <PaywallLinks canRestore={isOnline && !paywall.isBusy} onRestore={paywall.restore} />
-        </>
-      }
+      footer={isFooterFixed && actions}
     >
       <ProductOffer product={paywall.product} isLoading={!paywall.productError} />
+      {!isFooterFixed && actions}
     </Sheet>
   );
 }

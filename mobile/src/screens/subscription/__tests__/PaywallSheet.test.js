@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import createFakeBilling from '../../../../../dev/fakes/createFakeBilling';
 import { CREDENTIALS, press, renderSignedInApp } from '../../../../../dev/testing/renderApp';
@@ -122,6 +123,14 @@ test('a renewal reaches the server when the app returns to the foreground', asyn
   expect(await screen.findByRole('button', PAID_PLAN)).toBeOnTheScreen();
 });
 
+test('a renewal reaches the server at start, without opening Settings', async () => {
+  const services = await renderSignedInApp({
+    prepare: (_store, preparedServices) => purchaseAtStore(preparedServices),
+  });
+
+  await waitFor(() => expect(getUser(services).tier).toBe('paid'));
+});
+
 test('the last known tier holds while the store is unreachable', async () => {
   await openSettings({
     async prepare(store) {
@@ -151,4 +160,17 @@ test.each([
   await press(name, 'link');
 
   expect(openUrl).toHaveBeenCalledWith(apiBaseUrl + path);
+});
+
+test.each([
+  [1, false],
+  [2, true],
+])('at font scale %i, Subscribe scrolls with the price: %s', async (fontScale, expected) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  await openPaywall();
+
+  let scrollView = screen.getByText('$4.99');
+  while (scrollView.type !== 'RCTScrollView') scrollView = scrollView.parent;
+
+  expect(within(scrollView).queryByText('Subscribe') !== null).toBe(expected);
 });
