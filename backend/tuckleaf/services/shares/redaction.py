@@ -20,7 +20,7 @@ _MIN_STEM_LENGTH = 3
 _FOLDED_CHARACTERS = str.maketrans(
     {"ø": "o", "ł": "l", "đ": "d", "ð": "d", "ħ": "h", "ı": "i", "æ": "ae", "œ": "oe", "þ": "th"}
     | dict.fromkeys("’‘ʼʻ`´", "'")
-    | dict.fromkeys("\u00ad\ufe0e\ufe0f", "")
+    | dict.fromkeys("\u00ad\u200b\u2060\ufe0e\ufe0f", "")
 )
 # Thai, Lao, Hangul, kana and Han, in which no space marks the end of a name.
 _UNSPACED_SCRIPTS = r"\u0e00-\u0eff\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff"
@@ -28,6 +28,8 @@ _UNSPACED_SCRIPTS = r"\u0e00-\u0eff\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff"
 _INDIC_SCRIPTS = r"\u0900-\u0963\u0970-\u0dff"
 _LETTER = rf"(?:[^\W\d_{_UNSPACED_SCRIPTS}]|[{_INDIC_SCRIPTS}])"
 _WORD = re.compile(rf"{_LETTER}+(?:'{_LETTER}+)*|[{_UNSPACED_SCRIPTS}]+")
+# A name typed with its surname's initial attached, such as "DanielK".
+_WORD_WITH_INITIAL = re.compile(rf"({_LETTER}{{2,}}[a-z])[A-Z]\.?")
 # A run of letters, a run of digits, or any other character. A term matches only whole tokens.
 _TOKEN = re.compile(rf"{_LETTER}+|(?:(?!{_LETTER})\d)+|.")
 # The endings of "don't" and "he'd" belong to those words, so "Don" and "D" do not match them.
@@ -66,6 +68,8 @@ def _list_name_terms(name: str) -> set[str]:
     folded_name = _fold_text(name)
     words = [word.removesuffix("'s") for word in _WORD.findall(folded_name)]
     terms = {folded_name, "".join(words), *words}
+    if with_initial := _WORD_WITH_INITIAL.fullmatch(name):
+        terms.add(_fold_text(with_initial[1]))
     for word in words:
         terms.add(word.replace("'", ""))
         terms.update(part for part in word.split("'") if len(part) >= _MIN_STEM_LENGTH)
@@ -105,8 +109,8 @@ class Redactor:
             previous_state, state = state, state.read_token(token)
             if state is not self._matcher and not _NEGATION_ENDING.match(folded_text, end):
                 yield end, state.list_terms()
-            # A possessive "s" without its apostrophe.
-            if len(token) > 1 and token.endswith("s"):
+            # A possessive "s" without its apostrophe. "less" is no possessive of "Les".
+            if len(token) > 1 and token.endswith("s") and not token.endswith("ss"):
                 terms = previous_state.read_token(token[:-1]).list_terms()
                 yield end - 1, (term for term in terms if len(term) >= _MIN_STEM_LENGTH)
 
