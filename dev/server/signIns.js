@@ -4,7 +4,7 @@ export function createSignIn(database, account, deviceName = null) {
   const token = database.createToken(account);
   const createdAt = new Date().toISOString();
   Object.assign(database.signInsByToken.get(token), { deviceName, createdAt });
-  return { token, user: account.user };
+  return { token, restoreTicket: `ticket-${account.user.id}`, user: account.user };
 }
 
 /** Revokes each sign-in of `account` for whose id `isRevoked` returns true. */

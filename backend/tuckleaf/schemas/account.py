@@ -56,15 +56,16 @@ TimeZone = Annotated[str, AfterValidator(check_time_zone), Field(examples=["Euro
 DeviceName = Annotated[StorableText, Field(max_length=200)]
 
 
-class LoginRequest(ApiModel):
+class SignupRequest(ApiModel):
     email: Email
-    password: Password
+    password: NewPassword
     time_zone: TimeZone | None = None
     device_name: DeviceName | None = None
 
 
-class SignupRequest(LoginRequest):
-    password: NewPassword
+class LoginRequest(SignupRequest):
+    password: Password
+    restore_ticket: Annotated[StorableText, Field(max_length=2000)] | None = None
 
 
 class PasswordCheck(ApiModel):
@@ -125,4 +126,7 @@ class SignInList(ApiModel):
 
 class AuthResponse(ApiModel):
     token: str
+    restore_ticket: str = Field(
+        description="Sent with the next login, it restores an account that a backup lacks."
+    )
     user: Account

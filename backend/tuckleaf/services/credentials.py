@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
 
 from tuckleaf.config import Settings
 from tuckleaf.database import SessionFactory
@@ -13,6 +14,12 @@ from tuckleaf.schemas.account import AuthResponse, LoginRequest, SignupRequest
 from tuckleaf.services.accounts import build_account, get_month_start
 from tuckleaf.services.passwords import hash_password, verify_password
 from tuckleaf.services.rate_limits import RateLimit
+from tuckleaf.services.restore_tickets import (
+    RestoreTicket,
+    issue_restore_ticket,
+    read_restore_ticket,
+    restore_user,
+)
 from tuckleaf.services.sign_ins import create_sign_in
 from tuckleaf.services.users import lock_user
 
@@ -23,6 +30,25 @@ LOGIN_FAILURES_PER_EMAIL = RateLimit("login_email", 10, timedelta(minutes=15))
 
 def build_email_taken_error() -> ApiError:
     return ApiError(409, "email_taken", "An account with this email already exists.")
+
+
+def sign_device_in(
+    session: Session, settings: Settings, user: User, device_name: str | None
+) -> AuthResponse:
+    return AuthResponse(
+        token=create_sign_in(session, settings, user.id, device_name),
+        restore_ticket=issue_restore_ticket(settings, user),
+        user=build_account(user),
+    )
+
+
+def find_login_candidate(
+    session: Session, settings: Settings, request: LoginRequest
+) -> User | RestoreTicket | None:
+    user = session.scalar(select(User).where(User.email == request.email))
+    if user is None and request.restore_ticket:
+        return read_restore_ticket(settings, request.restore_ticket, request.email)
+    return user
 
 
 def sign_up(
@@ -45,8 +71,7 @@ def sign_up(
         user = session.scalar(statement)
         if user is None:
             raise build_email_taken_error()
-        token = create_sign_in(session, settings, user.id, request.device_name)
-        return AuthResponse(token=token, user=build_account(user))
+        return sign_device_in(session, settings, user, request.device_name)
 
 
 def log_in(
@@ -58,7 +83,7 @@ def log_in(
     refusal = ApiError(401, "invalid_credentials", "The email or the password is wrong.")
 
     with database.begin() as session:
-        candidate = session.scalar(select(User).where(User.email == request.email))
+        candidate = find_login_candidate(session, settings, request)
     is_verified = verify_password(request.password, candidate.password_hash if candidate else None)
     if candidate is None or not is_verified:
         raise refusal
@@ -66,10 +91,11 @@ def log_in(
     LOGIN_FAILURES_PER_ADDRESS.refund_attempt(database, settings, client_address)
     LOGIN_FAILURES_PER_EMAIL.refund_attempt(database, settings, request.email)
     with database.begin() as session:
+        if isinstance(candidate, RestoreTicket) and not restore_user(session, candidate):
+            raise refusal
         user = lock_user(session, candidate.id)
         # A password change during the check signs other devices out, this one included.
         if user.password_hash != candidate.password_hash:
             raise refusal
         user.time_zone = request.time_zone or user.time_zone
-        token = create_sign_in(session, settings, user.id, request.device_name)
-        return AuthResponse(token=token, user=build_account(user))
+        return sign_device_in(session, settings, user, request.device_name)

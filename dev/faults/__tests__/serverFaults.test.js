@@ -149,6 +149,7 @@ describe('after an older backup is restored', () => {
   let shares;
   let correctedId;
   let states;
+  let lateAccountState;
 
   async function restoreBackup(dumpPath) {
     await api.stop();
@@ -158,6 +159,13 @@ describe('after an older backup is restored', () => {
     await cluster.runClient('pg_restore', ['--no-owner', databaseOption, dumpPath]);
     await runPythonModule(['tuckleaf.commands', 'reset-epoch'], environment);
     await launchApi();
+  }
+
+  async function signInAgain(phone, login) {
+    phone.setOnline(true);
+    await waitUntil(() => selectSessionStatus(phone.getState()) === 'signedOut');
+    await phone.dispatch(signIn(login));
+    await phone.dispatch(syncNow());
   }
 
   beforeAll(async () => {
@@ -191,15 +199,19 @@ describe('after an older backup is restored', () => {
     await addEntry(phone, keptId, 'Unsent');
     await phone.dispatch(deleteRelationship(formerId));
 
+    const lateLogin = createLogin();
+    const latePhone = await startPhone(signUp, lateLogin);
+    await addEntry(latePhone, await addDiary(latePhone, 'Sam'), 'In a new account');
+    await latePhone.dispatch(syncNow());
+    latePhone.setOnline(false);
+
     await restoreBackup(dumpPath);
     await rm(dumpDirectory, { recursive: true });
 
-    for (const returningPhone of [phone, stalePhone]) {
-      returningPhone.setOnline(true);
-      await waitUntil(() => selectSessionStatus(returningPhone.getState()) === 'signedOut');
-      await returningPhone.dispatch(signIn(login));
-      await returningPhone.dispatch(syncNow());
-    }
+    await signInAgain(phone, login);
+    await signInAgain(stalePhone, login);
+    await signInAgain(latePhone, lateLogin);
+    lateAccountState = (await startPhone(signIn, lateLogin)).getState();
     await phone.dispatch(syncNow());
     const allPhones = [phone, stalePhone, await startPhone(signIn, login)];
     // Stopping a phone clears its store.
@@ -209,6 +221,10 @@ describe('after an older backup is restored', () => {
   test('every phone holds every relationship and entry, and nothing deleted', () => {
     const expectedDiaries = { Daniel: ['Edited', 'Moved', 'Unsent'], Priya: ['After the backup'] };
     expect(states.map(readDiaries)).toEqual(Array(3).fill(expectedDiaries));
+  });
+
+  test('an account that was created after the backup returns with its diary', () => {
+    expect(readDiaries(lateAccountState)).toEqual({ Sam: ['In a new account'] });
   });
 
   test('corrected labels reach a new phone', () => {

@@ -1,6 +1,7 @@
-/** The token and its user, in secure storage. */
+/** The token, its user and the restore ticket, in secure storage. */
 
 const CREDENTIALS_KEY = 'credentials';
+const RESTORE_TICKET_KEY = 'restoreTicket';
 const INSTALLATION_KEY = 'hasSignedIn';
 
 /**
@@ -21,3 +22,12 @@ export async function writeCredentials({ keyValueStorage, secureStorage }, crede
 export function removeCredentials({ secureStorage }) {
   return secureStorage.removeItem(CREDENTIALS_KEY);
 }
+
+/** The ticket outlives a 401, like the vault: it restores an account that a backup lacks. */
+export const readRestoreTicket = ({ secureStorage }) => secureStorage.getItem(RESTORE_TICKET_KEY);
+
+export const writeRestoreTicket = ({ secureStorage }, restoreTicket) =>
+  secureStorage.setItem(RESTORE_TICKET_KEY, restoreTicket);
+
+export const removeRestoreTicket = ({ secureStorage }) =>
+  secureStorage.removeItem(RESTORE_TICKET_KEY);

@@ -1,7 +1,14 @@
 import { postLogin, postLogout, postSignup } from '../../api/auth';
 import { eraseVault } from '../persistence/vaultKeys';
 import { applyVaultChanges } from '../vaultState';
-import { readCredentials, removeCredentials, writeCredentials } from './credentialStorage';
+import {
+  readCredentials,
+  readRestoreTicket,
+  removeCredentials,
+  removeRestoreTicket,
+  writeCredentials,
+  writeRestoreTicket,
+} from './credentialStorage';
 import { receiveUser, selectSessionStatus, updateSession } from './slice';
 
 /** Runs `change({dispatch, getState, services, api, account})` after any earlier change of session. */
@@ -55,8 +62,10 @@ function authenticate(postCredentials, { email, password }, getCheckpoint) {
       password,
       timeZone: services.getTimeZone(),
       deviceName: services.deviceName,
+      restoreTicket: await readRestoreTicket(services),
     };
-    const { token, user } = await sendCredentials(postCredentials, api, body);
+    const { token, restoreTicket, user } = await sendCredentials(postCredentials, api, body);
+    await writeRestoreTicket(services, restoreTicket);
     await writeCredentials(services, { token, user });
     try {
       await account.open({ token, user });
@@ -82,7 +91,10 @@ async function endSession({ dispatch, services, account }, { signOutReason, shou
   dispatch(updateSession({ status: 'loading' }));
   await account.close();
   try {
-    if (shouldErase) await eraseVault(services, user.id);
+    if (shouldErase) {
+      await eraseVault(services, user.id);
+      await removeRestoreTicket(services);
+    }
     await removeCredentials(services);
   } catch (error) {
     dispatch(updateSession({ status: 'loadFailed' }));
