@@ -1,4 +1,4 @@
-import { use, useEffect } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { CoveredContext } from '../context/CoveredContext';
@@ -6,7 +6,10 @@ import { CoveredContext } from '../context/CoveredContext';
 /** Has the screen reader speak `message` whenever it changes, but never behind the lock. */
 export default function useAnnouncement(message) {
   const isCovered = use(CoveredContext);
+  const previousMessage = useRef(null);
   useEffect(() => {
-    if (message && !isCovered) AccessibilityInfo.announceForAccessibility(message);
+    if (isCovered || message === previousMessage.current) return;
+    previousMessage.current = message;
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message, isCovered]);
 }

@@ -2,7 +2,10 @@ import FormField from '../../components/FormField';
 import { strings } from '../../i18n';
 import getReturnKeyProps from './getReturnKeyProps';
 
-/** A password field of `form`. `isNew` marks a password that she is choosing. */
+/**
+ * A password field of `form`. `isNew` marks a password that she is choosing. Autofill is off,
+ * because a saved password would open the diary to anyone who knows the phone's passcode.
+ */
 export default function PasswordField({ form, name = 'password', label, isNew = false, nextName }) {
   return (
     <FormField
@@ -12,7 +15,8 @@ export default function PasswordField({ form, name = 'password', label, isNew = 
       label={label}
       hint={isNew ? strings.auth.newPasswordHint : undefined}
       icon="lock-closed-outline"
-      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoComplete="off"
+      importantForAutofill="no"
       {...getReturnKeyProps(form, nextName)}
     />
   );

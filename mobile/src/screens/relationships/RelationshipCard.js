@@ -10,12 +10,11 @@ import Row from '../../components/Row';
 import Typography from '../../components/Typography';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
+import { preventWrapping } from '../../i18n/preventWrapping';
 import { selectDiaryEntries } from '../../store/entries';
 import { countRatings, listRecentRatings } from '../../store/patterns';
 import { formatRecentDate } from '../../utils/formatDate';
 import { getLocalDate } from '../../utils/localDate';
-
-const preventLineBreaks = (phrase) => phrase.replaceAll(' ', '\u00A0');
 
 export default function RelationshipCard({ relationship }) {
   const { id, name, role } = relationship;
@@ -40,7 +39,7 @@ export default function RelationshipCard({ relationship }) {
             {name}
           </Typography>
           <Typography variant="caption" color="caption">
-            {[strings.labels.role[role], ...activity].map(preventLineBreaks).join(' · ')}
+            {[strings.labels.role[role], ...activity].map(preventWrapping).join(' · ')}
           </Typography>
         </View>
         <Icon name="chevron-forward" color="caption" />

@@ -65,6 +65,7 @@ function ShareEntriesScreen({ navigation }) {
         <EntryList
           entries={search.results}
           query={search.appliedQuery}
+          filters={search.filters}
           selectedIds={selectedIds}
           onPressEntry={toggleEntry}
         />

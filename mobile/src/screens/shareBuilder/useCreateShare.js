@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { showErrorToast } from '../../components/ToastHost';
 import { useServices } from '../../context/ServicesContext';
 import useRequireUnlock from '../../hooks/useRequireUnlock';
+import { selectChallenge } from '../../store/lock';
 import { clearShareDraft, createShare } from '../../store/shares';
 
 /** Creates the link, replaces the builder's screens with the share's, and opens the share sheet. */
 export default function useCreateShare({ onPreviewChanged }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
   const requireUnlock = useRequireUnlock();
   const { sharing } = useServices();
@@ -25,7 +27,8 @@ export default function useCreateShare({ onPreviewChanged }) {
       routes: [...routes.slice(0, builderIndex), shareRoute],
     });
     dispatch(clearShareDraft());
-    sharing.shareLink(share.url).catch(showErrorToast);
+    // The system sheet would open above the lock screen, with the link in it.
+    if (!selectChallenge(store.getState())) sharing.shareLink(share.url).catch(showErrorToast);
   };
 
   const createLink = async (request) => {

@@ -35,3 +35,12 @@ test('a message that arrived while covered is announced once uncovered', () => {
 
   expect(announce.mock.calls).toEqual([[MESSAGE]]);
 });
+
+test('a message is not repeated when the screen is covered and uncovered', () => {
+  render(buildTree(false));
+
+  screen.rerender(buildTree(true));
+  screen.rerender(buildTree(false));
+
+  expect(announce).toHaveBeenCalledTimes(1);
+});
