@@ -12,6 +12,6 @@ try {
   console.error(
     `Seeding ${API_URL} failed. It needs \`npm run dev\`, and runs once. (${error.message})`,
   );
-  process.exitCode = 1;
+  process.exit(1);
 }
 console.log(`Test login: ${TEST_LOGIN.email}, password "${TEST_LOGIN.password}"`);

@@ -3,7 +3,7 @@ import { create } from 'axios';
 
 import ApiError, { toApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const getAuthorizationHeader = (token) => ({ Authorization: `Bearer ${token}` });
 

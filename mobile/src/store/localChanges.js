@@ -1,7 +1,7 @@
 /** What every local edit of a relationship or an entry has in common. */
 
 /** Returns the current time, or 1 ms after `row.updatedAt` if the phone's clock is behind it. */
-export function getNextUpdatedAt(row) {
+function getNextUpdatedAt(row) {
   const earliestTime = row ? Date.parse(row.updatedAt) + 1 : 0;
   return new Date(Math.max(Date.now(), earliestTime)).toISOString();
 }

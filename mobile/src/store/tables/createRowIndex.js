@@ -1,7 +1,7 @@
 /** Sorted groups of a table's rows, updated from the changed chunks instead of rebuilt. */
 import { diffTables } from './table';
 
-export const NO_ROWS = Object.freeze([]);
+const NO_ROWS = Object.freeze([]);
 
 /** Above this many changes in a group, one sort is faster than a splice per row. */
 const MAX_SPLICE_COUNT = 200;
