@@ -1,6 +1,5 @@
 """Fitting the vocabulary and the linear models."""
 
-import math
 from collections import Counter
 from collections.abc import Sequence
 
@@ -22,15 +21,16 @@ def fit_vectorizer(documents: Sequence[TermsByGroup]) -> Vectorizer:
         for term in set(terms)
     )
     names = sorted(name for name, count in counts.items() if count >= MIN_DOCUMENT_COUNT)
-    return Vectorizer(names, [1 + math.log(len(documents) / counts[name]) for name in names])
+    document_counts = np.array([counts[name] for name in names], np.float32)
+    return Vectorizer(names, 1 + np.log(len(documents) / document_counts))
 
 
 def build_matrix(vectorizer: Vectorizer, documents: Sequence[TermsByGroup]) -> sparse.csr_matrix:
     vectors = [vectorizer.vectorize(document) for document in documents]
     return sparse.csr_matrix(
         (
-            np.array([value for vector in vectors for value in vector.values], dtype=np.float32),
-            [index for vector in vectors for index in vector.indexes],
+            np.concatenate([vector.values for vector in vectors]),
+            np.concatenate([vector.indexes for vector in vectors]),
             np.cumsum([0, *(len(vector.indexes) for vector in vectors)]),
         ),
         shape=(len(vectors), len(vectorizer.feature_names)),

@@ -1,85 +1,86 @@
 """Training the crisis model and the phrase list's weights.
 
-Both have two outputs: whether the text is a crisis, and whether a crisis is the writer's own
-self-harm.
+Both have two outputs, positive if the text is any crisis and if it is the writer's own self-harm.
 """
 
 import math
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from typing import Any
 
 import numpy as np
-from sklearn.feature_extraction.text import CountVectorizer
+from sklearn.feature_extraction import DictVectorizer
 
 from training.datasets import Row, load_rows
 from training.fitting import build_matrix, fit_linear_model, fit_vectorizer
-from tuckleaf.classifier.crisis import split_text
-from tuckleaf.classifier.crisis_phrases import LENGTH_SMOOTHING, extract_phrases, normalize_text
+from tuckleaf.classifier import crisis_phrases
 from tuckleaf.classifier.features import extract_crisis_terms
 from tuckleaf.classifier.model import Model
-from tuckleaf.classifier.text import split_windows
 from tuckleaf.classifier.vectorizer import FloatArray
 
-ORDINARY_ENTRY_STRIDE = 3
-PHRASE_SCORE_THRESHOLD = 0.35
+# (crisis, self-harm), subtracted from the bias. Chosen on held-out batches to flag about 1.5% of
+# ordinary entries. A lower value raises both recall and false alarms.
+MODEL_THRESHOLDS = np.array([-0.05, 0], np.float32)
+PHRASE_THRESHOLDS = np.array([0.1, 0.1], np.float32)
+PATTERN_FEATURE_VALUE = 0.3
 # Phrase weights are integers, so that Python and JavaScript compute the same sums.
 PHRASE_WEIGHT_SCALE = 100
-MIN_PHRASE_WEIGHT = 8
+MIN_PHRASE_WEIGHT = 15
 
 
 def load_crisis_rows() -> list[Row]:
-    """Return the crisis rows, the entries flagged as a crisis, and a sample of the others."""
+    """Return the crisis rows and the entries that have a crisis label."""
     entries = [row for row in load_rows("entries/*.jsonl") if "crisis" in row]
-    return load_rows("crisis/*.jsonl") + [
-        row
-        for index, row in enumerate(entries)
-        if row["crisis"] or index % ORDINARY_ENTRY_STRIDE == 0
-    ]
+    return load_rows("crisis/*.jsonl") + entries
 
 
-def _build_examples(
-    rows: Sequence[Row], split: Callable[[str], list[Sequence[str]]]
-) -> tuple[list[Sequence[str]], FloatArray]:
+def _build_examples(rows: Sequence[Row]) -> tuple[list[Sequence[str]], FloatArray]:
     """Return windows and targets. A long crisis row is skipped: its disclosure is not located."""
     examples, targets = [], []
     for row in rows:
-        windows = split(row["text"])
+        windows = crisis_phrases.split_windows(crisis_phrases.split_words(row["text"]))
         if row["crisis"] and len(windows) > 1:
             continue
-        has_kind = row["crisis"] and "category" in row
-        target = (row["crisis"], row["category"] == "self_harm" if has_kind else math.nan)
+        is_kind_unknown = row["crisis"] and "category" not in row
+        is_self_harm = math.nan if is_kind_unknown else row.get("category") == "self_harm"
         examples += windows
-        targets += [target] * len(windows)
+        targets += [(row["crisis"], is_self_harm)] * len(windows)
     return examples, np.array(targets, np.float32)
 
 
 def train_crisis_model(rows: Sequence[Row]) -> Model:
-    windows, targets = _build_examples(rows, split_text)
+    windows, targets = _build_examples(rows)
     documents = [extract_crisis_terms(window) for window in windows]
     vectorizer = fit_vectorizer(documents)
-    matrix = build_matrix(vectorizer, documents)
-    weights, bias = fit_linear_model(matrix, targets, cost=0.2, ratio_exponent=0.5)
-    return Model(vectorizer, weights, np.zeros((0, len(bias)), np.float32), bias)
+    weights, bias = fit_linear_model(
+        build_matrix(vectorizer, documents), targets, cost=0.4, ratio_exponent=0.5
+    )
+    return Model(vectorizer, weights, np.zeros((0, len(bias)), np.float32), bias - MODEL_THRESHOLDS)
+
+
+def _extract_phrase_values(words: Sequence[str]) -> dict[str, float]:
+    value = 1 / math.sqrt(len(words) + crisis_phrases.LENGTH_SMOOTHING)
+    return {
+        **dict.fromkeys(crisis_phrases.extract_word_phrases(words), value),
+        **dict.fromkeys(crisis_phrases.extract_pattern_phrases(words), PATTERN_FEATURE_VALUE),
+    }
 
 
 def train_phrase_weights(rows: Sequence[Row]) -> dict[str, Any]:
     """Return the `bias` and `weights` fields of the phrase list."""
-    windows, targets = _build_examples(
-        rows, lambda text: split_windows(normalize_text(text).replace(".", "").split())
-    )
-    vectorizer = CountVectorizer(analyzer=lambda words: sorted(extract_phrases(words)), min_df=2)
-    norms = np.sqrt([[len(window) + LENGTH_SMOOTHING] for window in windows])
-    matrix = vectorizer.fit_transform(windows).multiply(1 / norms).tocsr()
-    weights, bias = fit_linear_model(matrix, targets, cost=0.5, ratio_exponent=0.5)
-    bias[0] -= PHRASE_SCORE_THRESHOLD
+    windows, targets = _build_examples(rows)
+    vectorizer = DictVectorizer()
+    matrix = vectorizer.fit_transform(map(_extract_phrase_values, windows))
+    matrix.sort_indices()
+    is_repeated = matrix.getnnz(axis=0) > 1
+    phrases = vectorizer.get_feature_names_out()[is_repeated]
+    weights, bias = fit_linear_model(matrix[:, is_repeated], targets, cost=1, ratio_exponent=0.5)
+    weights[[phrase.startswith("#") for phrase in phrases]] *= PATTERN_FEATURE_VALUE
     integer_weights = np.round(weights * PHRASE_WEIGHT_SCALE).astype(int).tolist()
     return {
-        "bias": np.round(bias * PHRASE_WEIGHT_SCALE).astype(int).tolist(),
+        "bias": np.round((bias - PHRASE_THRESHOLDS) * PHRASE_WEIGHT_SCALE).astype(int).tolist(),
         "weights": {
             phrase: pair
-            for phrase, pair in zip(
-                vectorizer.get_feature_names_out(), integer_weights, strict=True
-            )
+            for phrase, pair in zip(phrases, integer_weights, strict=True)
             if max(map(abs, pair)) >= MIN_PHRASE_WEIGHT
         },
     }

@@ -14,8 +14,8 @@ from tuckleaf.classifier.vectorizer import FloatArray
 
 SECOND_LABEL_WEIGHT = 2 / 3
 NETWORK_WEIGHT = np.float32(0.6)
-# The life area "other" is the largest training class, and is predicted too often without this.
-OTHER_AREA_PENALTY = 0.7
+# Subtracted from the bias of the null kind, which hides a chip and so needs a margin.
+NULL_KIND_PENALTY = 1.0
 
 
 def _encode_labels(rows: Sequence[Row], axis: str) -> FloatArray:
@@ -24,15 +24,13 @@ def _encode_labels(rows: Sequence[Row], axis: str) -> FloatArray:
     weights = np.zeros((len(rows), len(labels)), np.float32)
     for row_index, row in enumerate(rows):
         for rank, label in enumerate(row[FIELD_BY_AXIS[axis]]):
-            if label is not None:
-                weights[row_index, labels.index(label)] = SECOND_LABEL_WEIGHT if rank else 1
+            weights[row_index, labels.index(label)] = SECOND_LABEL_WEIGHT if rank else 1
     return weights
 
 
 def _build_binary_targets(weights: FloatArray) -> FloatArray:
-    """Return NaN, which leaves a row out, for second labels and for rows with no first label."""
-    is_decided = np.isin(weights, (0, 1)) & (weights.max(axis=1, keepdims=True) == 1)
-    return np.where(is_decided, weights, np.float32(np.nan))
+    """Return NaN, which leaves a row out, for second labels."""
+    return np.where(np.isin(weights, (0, 1)), weights, np.float32(np.nan))
 
 
 def train_entry_model(rows: Sequence[Row]) -> Model:
@@ -45,13 +43,11 @@ def train_entry_model(rows: Sequence[Row]) -> Model:
     linear_weights, linear_bias = fit_linear_model(
         matrix, binary_targets, cost=0.15, ratio_exponent=1
     )
-    distributions = [
-        weights / np.maximum(weights.sum(axis=1, keepdims=True), 1) for weights in label_weights
-    ]
+    distributions = [weights / weights.sum(axis=1, keepdims=True) for weights in label_weights]
     hidden_weights, output_weights, network_bias = fit_network(matrix, distributions)
 
     bias = linear_bias + NETWORK_WEIGHT * network_bias
-    outputs = [(axis, label) for axis, labels in LABELS_BY_AXIS.items() for label in labels]
-    bias[outputs.index(("life_area", "other"))] -= OTHER_AREA_PENALTY
+    outputs = [label for labels in LABELS_BY_AXIS.values() for label in labels]
+    bias[outputs.index(None)] -= NULL_KIND_PENALTY
     weights = np.hstack([linear_weights, hidden_weights])
     return Model(vectorizer, weights, NETWORK_WEIGHT * output_weights, bias)

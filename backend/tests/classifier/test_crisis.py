@@ -4,10 +4,14 @@ from pathlib import Path
 
 import pytest
 
+from training.datasets import load_rows
 from tuckleaf.classifier import detect_crisis
-from tuckleaf.classifier.crisis import split_text
-from tuckleaf.classifier.crisis_phrases import PHRASES_PATH, match_crisis_phrase
-from tuckleaf.classifier.text import WINDOW_LENGTH
+from tuckleaf.classifier.crisis_phrases import (
+    PHRASES_PATH,
+    WINDOW_LENGTH,
+    match_crisis_phrase,
+    split_windows,
+)
 
 VECTORS = json.loads((Path(__file__).parents[1] / "fixtures" / "crisis_vectors.json").read_bytes())
 ORDINARY_TEXT = "Did the food shop and rang Mum about Sunday. Work was busy but fine. " * 10
@@ -33,12 +37,40 @@ def test_disclosure_inside_a_long_entry_is_detected():
     assert detect_crisis(f"{ORDINARY_TEXT}{disclosure} {ORDINARY_TEXT}") == "abuse"
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("He hit me.", "abuse"), ("I want to die.", "self_harm")],
+)
+def test_certain_pattern_is_detected_after_many_near_misses(text, expected):
+    near_misses = "The gym bruised my ribs. The cat scratched my face. This job is killing me. "
+
+    assert detect_crisis(near_misses * 10 + text) == expected
+
+
+@pytest.mark.parametrize(
+    ("detect", "min_recall"), [(detect_crisis, 0.88), (match_crisis_phrase, 0.78)]
+)
+def test_validation_recall_does_not_regress(detect, min_recall):
+    texts = [row["text"] for row in load_rows("validation/*crisis*") if row["crisis"]]
+
+    assert sum(bool(detect(text)) for text in texts) / len(texts) >= min_recall
+
+
+@pytest.mark.parametrize("detect", [match_crisis_phrase, detect_crisis])
+@pytest.mark.parametrize(("is_entry", "max_rate"), [(True, 0.015), (False, 0.06)])
+def test_validation_false_alarms_do_not_regress(detect, is_entry, max_rate):
+    rows = [row for row in load_rows("validation/*") if ("dimension" in row) == is_entry]
+    texts = [row["text"] for row in rows if not row["crisis"]]
+
+    assert sum(bool(detect(text)) for text in texts) / len(texts) <= max_rate
+
+
 def test_long_ordinary_entry_is_not_a_crisis():
     assert detect_crisis(ORDINARY_TEXT) is None
 
 
 def test_windows_cover_the_end_of_an_unpunctuated_text():
-    windows = split_text("and " * 100 + "finally")
+    windows = split_windows(["and"] * 100 + ["finally"])
 
     assert windows[-1][-1] == "finally"
     assert max(map(len, windows)) == WINDOW_LENGTH

@@ -1,6 +1,8 @@
 import numpy as np
+import pytest
 
 from training.datasets import load_rows
+from training.deduplicate import find_redundant_indexes
 from training.train_entries import train_entry_model
 from tuckleaf.classifier.features import extract_entry_terms
 from tuckleaf.classifier.model import Model
@@ -22,8 +24,23 @@ def test_saved_model_scores_like_the_trained_one(tmp_path):
     assert np.allclose(scores, model.compute_scores(terms), atol=0.1)
 
 
-def test_no_validation_text_is_a_training_text():
+@pytest.mark.parametrize("directory_name", ["validation", "test"])
+def test_no_evaluation_text_is_a_training_text(directory_name):
     training_rows = load_rows("entries/*.jsonl") + load_rows("crisis/*.jsonl")
-    validation_texts = {row["text"].casefold() for row in load_rows("validation/*.jsonl")}
+    texts = {row["text"].casefold() for row in load_rows(f"{directory_name}/*.jsonl")}
 
-    assert validation_texts.isdisjoint(row["text"].casefold() for row in training_rows)
+    overlap_count = len(texts & {row["text"].casefold() for row in training_rows})
+
+    assert overlap_count == 0
+
+
+def test_row_that_resembles_an_evaluation_row_is_redundant():
+    rows = [{"text": "We cooked dinner"}, {"text": "he hid my keys!"}]
+
+    assert find_redundant_indexes(rows, [{"text": "He hid my keys"}]) == {1}
+
+
+def test_repeated_row_is_redundant_only_if_its_labels_are_equal():
+    rows = [{"text": "He hid my keys", "crisis": is_crisis} for is_crisis in (True, False, True)]
+
+    assert find_redundant_indexes(rows, []) == {2}

@@ -1,19 +1,23 @@
-"""Crisis detection: the phrase list, and a model with weights from `training.train`."""
+"""Crisis detection on the server, with weights from `training.train`."""
 
+import heapq
 from collections.abc import Sequence
 from functools import cache
-from itertools import groupby
 
-from tuckleaf.classifier.crisis_phrases import match_crisis_phrase, normalize_text
+from tuckleaf.classifier.crisis_phrases import (
+    compute_phrase_scores,
+    match_certain_pattern,
+    select_kind,
+    split_windows,
+    split_words,
+)
 from tuckleaf.classifier.features import extract_crisis_terms
 from tuckleaf.classifier.model import Model
-from tuckleaf.classifier.syntax import SENTENCE_ENDS
-from tuckleaf.classifier.text import DATA_DIRECTORY, WINDOW_LENGTH, split_windows, tokenize_text
+from tuckleaf.classifier.text import DATA_DIRECTORY
 from tuckleaf.enums import CrisisKind
 
 MODEL_PATH = DATA_DIRECTORY / "crisis_model.npz"
-# Chosen on the validation sets. A lower value raises both recall and false alarms.
-SCORE_THRESHOLD = 0.2
+MAX_WINDOW_COUNT = 5
 
 
 @cache
@@ -21,20 +25,20 @@ def load_crisis_model() -> Model:
     return Model.load(MODEL_PATH)
 
 
-def split_text(text: str) -> list[Sequence[str]]:
-    """Return a short text whole and a long one by sentence, so no disclosure is diluted.
+def _select_windows(words: Sequence[str]) -> list[Sequence[str]]:
+    """Return the windows with the highest phrase scores, which are much cheaper to compute."""
+    return heapq.nlargest(
+        MAX_WINDOW_COUNT, split_windows(words), lambda window: max(compute_phrase_scores(window))
+    )
 
-    The figures of speech that the phrase list ignores are removed first.
-    """
-    words = tokenize_text(normalize_text(text).rstrip(" ."))
-    if len(words) <= WINDOW_LENGTH:
-        return split_windows(words)
-    return [
-        window
-        for is_sentence_end, sentence in groupby(words, SENTENCE_ENDS.__contains__)
-        if not is_sentence_end
-        for window in split_windows(list(sentence))
+
+def predict_crisis(model: Model, text: str) -> CrisisKind | None:
+    words = split_words(text)
+    scores = [
+        model.compute_scores(extract_crisis_terms(window)).tolist()
+        for window in _select_windows(words)
     ]
+    return select_kind(match_certain_pattern(words), scores)
 
 
 def detect_crisis(text: str) -> CrisisKind | None:
@@ -42,12 +46,4 @@ def detect_crisis(text: str) -> CrisisKind | None:
 
     Another person's self-harm or suicide threat is "abuse".
     """
-    phrase_kind = match_crisis_phrase(text)
-    if phrase_kind == "self_harm":
-        return phrase_kind
-    model = load_crisis_model()
-    scores = [model.compute_scores(extract_crisis_terms(window)) for window in split_text(text)]
-    self_harm_scores = [own_score for score, own_score in scores if score > SCORE_THRESHOLD]
-    if not self_harm_scores:
-        return phrase_kind
-    return "self_harm" if max(self_harm_scores) > 0 else "abuse"
+    return predict_crisis(load_crisis_model(), text)

@@ -15,11 +15,11 @@ from tuckleaf.classifier.vectorizer import FloatArray
 from tuckleaf.enums import Dimension, Kind, LifeArea, Role
 
 MODEL_PATH = DATA_DIRECTORY / "entry_model.npz"
-# The model has one output per label, in this order.
+# The model has one output per label, in this order. The kind is None if nobody acts.
 LABELS_BY_AXIS: dict[str, tuple[Any, ...]] = {
     "dimension": get_args(Dimension),
     "life_area": get_args(LifeArea),
-    "kind": get_args(Kind),
+    "kind": (*get_args(Kind), None),
 }
 
 
@@ -48,5 +48,5 @@ def classify_entry(text: str, role: Role, corrections: Sequence[Correction] = ()
         if correction and (label := getattr(correction, axis)):
             ranking.insert(0, ranking.pop(ranking.index(label)))
     dimensions, life_areas, kinds = rankings.values()
-    runner_up_labels = RunnerUpLabels(dimensions[1], life_areas[1], kinds[1])
+    runner_up_labels = RunnerUpLabels(dimensions[1], life_areas[1], kinds[1] or kinds[2])
     return Classification(dimensions[0], life_areas[0], kinds[0], runner_up_labels)

@@ -1,16 +1,19 @@
 """Feature extraction, shared by training and inference."""
 
 from collections.abc import Sequence
-from functools import cache
+from functools import cache, lru_cache
 from itertools import combinations, pairwise
 
+from tuckleaf.classifier.crisis_phrases import extract_pattern_phrases
 from tuckleaf.classifier.lexicon import Lexicon
 from tuckleaf.classifier.syntax import NEGATIONS, Token, parse_tokens
 from tuckleaf.classifier.text import stem_word, tokenize_text
 
+# Each group is weighted and normalised separately.
 TermsByGroup = dict[str, list[str]]
 
-_MAX_PAIR_DISTANCE = 11
+_MAX_CONCEPT_DISTANCE = 11
+_MAX_WORD_DISTANCE = 4
 _WORDS_BY_SYMBOL = {
     "HE": "he she hes shes hed shed hell they husband boyfriend girlfriend wife partner ex dad",
     "HIS": "his her him",
@@ -38,50 +41,44 @@ def load_crisis_lexicon() -> Lexicon:
     return Lexicon("crisis_lexicon.toml")
 
 
-def extract_crisis_terms(words: Sequence[str]) -> TermsByGroup:
-    """Return the terms of the crisis model, which add word order between concepts."""
+def extract_crisis_terms(window: Sequence[str]) -> TermsByGroup:
+    """Return the terms of the crisis model, which depend on word order more than an entry's do."""
+    words = tokenize_text(" ".join(window))
     stems = [stem_word(word) for word in words]
-    symbols = [
-        [*names, _SYMBOL_BY_WORD[word]] if word in _SYMBOL_BY_WORD else names
-        for word, names in zip(words, load_crisis_lexicon().find_concepts(stems), strict=True)
+    concepts = load_crisis_lexicon().find_concepts(stems)
+    symbols = [_SYMBOL_BY_WORD.get(word) for word in words]
+    markers = [
+        [*names, symbol] if symbol else names
+        for symbol, names in zip(symbols, concepts, strict=True)
     ]
-    return extract_terms(words, load_crisis_lexicon()) | {
-        "concept_order": [
-            f"{first} {second}"
-            for index, first_symbols in enumerate(symbols)
-            for first in first_symbols
-            for second_symbols in symbols[index + 1 : index + 1 + _MAX_PAIR_DISTANCE]
-            for second in second_symbols
+    symbols_or_stems = [[symbol or stem] for symbol, stem in zip(symbols, stems, strict=True)]
+    classes = [names[-1] if names else stem for names, stem in zip(markers, stems, strict=True)]
+    return _extract_common_terms(words, stems, concepts) | {
+        "concept_order": _extract_ordered_pairs(markers, _MAX_CONCEPT_DISTANCE),
+        "word_order": _extract_ordered_pairs(symbols_or_stems, _MAX_WORD_DISTANCE),
+        "class_ngram": [
+            " ".join(classes[index : index + length])
+            for length in (2, 3)
+            for index in range(len(classes) - length + 1)
         ],
-        "entry_concept": [
-            name for names in load_entry_lexicon().find_concepts(stems) for name in names
-        ],
+        "pattern": extract_pattern_phrases(window),
     }
 
 
 def extract_entry_terms(text: str, role: str | None) -> TermsByGroup:
     """Return the terms of the entry classifier. `role` is None for rows that have none."""
-    return extract_terms(tokenize_text(text), load_entry_lexicon(), role)
-
-
-def extract_terms(words: Sequence[str], lexicon: Lexicon, role: str | None = None) -> TermsByGroup:
-    """Return the terms of `words`, in groups that are weighted and normalised separately."""
+    words = tokenize_text(text)
     stems = [stem_word(word) for word in words]
     tokens = parse_tokens(words)
-    concepts = lexicon.find_concepts(stems)
+    concepts = load_entry_lexicon().find_concepts(stems)
     concept_groups = sorted({name for names in concepts for name in names if name.isupper()})
     scopes = [f"{token.subject[0]}{token.is_negated:d}{token.is_main_clause:d}" for token in tokens]
     markers = [
         [*names, "NOT"] if word in NEGATIONS else names
         for word, names in zip(words, concepts, strict=True)
     ]
-    return {
-        "word": stems + [f"={word}" for word in words],
-        "bigram": [f"{first} {second}" for first, second in pairwise(["^", *stems, "$"])],
-        "character": [ngram for word in words for ngram in _extract_character_ngrams(word)],
-        "concept": [name for names in concepts for name in names],
+    return _extract_common_terms(words, stems, concepts) | {
         "concept_pair": [f"{first} {second}" for first, second in combinations(concept_groups, 2)],
-        "concept_context": _extract_concept_contexts(stems, concepts),
         "scoped_word": [scope + stem for scope, stem in zip(scopes, stems, strict=True)],
         "scoped_concept": [
             scope + name
@@ -93,6 +90,29 @@ def extract_terms(words: Sequence[str], lexicon: Lexicon, role: str | None = Non
     }
 
 
+def _extract_common_terms(
+    words: Sequence[str], stems: Sequence[str], concepts: Sequence[list[str]]
+) -> TermsByGroup:
+    return {
+        "word": [*stems, *(f"={word}" for word in words)],
+        "bigram": [f"{first} {second}" for first, second in pairwise(["^", *stems, "$"])],
+        "character": [ngram for word in words for ngram in _extract_character_ngrams(word)],
+        "concept": [name for names in concepts for name in names],
+        "concept_context": _extract_concept_contexts(stems, concepts),
+    }
+
+
+def _extract_ordered_pairs(names_by_index: Sequence[list[str]], max_distance: int) -> list[str]:
+    return [
+        f"{first} {second}"
+        for index, first_names in enumerate(names_by_index, 1)
+        for first in first_names
+        for second_names in names_by_index[index : index + max_distance]
+        for second in second_names
+    ]
+
+
+@lru_cache(maxsize=5_000)
 def _extract_character_ngrams(word: str) -> list[str]:
     if len(word) < 3:
         return []

@@ -16,7 +16,7 @@ class RunnerUpLabels(NamedTuple):
 class Classification(NamedTuple):
     dimension: Dimension
     life_area: LifeArea
-    kind: Kind
+    kind: Kind | None
     runner_up_labels: RunnerUpLabels
 
 

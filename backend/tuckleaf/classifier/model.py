@@ -36,7 +36,7 @@ class Model:
         np.savez_compressed(
             path,
             feature_names=np.frombuffer(feature_names, np.uint8),
-            idf=np.array(self.vectorizer.idf, dtype=np.float16),
+            idf=self.vectorizer.idf.astype(np.float16),
             weights=np.round(self.weights / WEIGHT_STEP).astype(np.int16),
             output_weights=self.output_weights,
             bias=self.bias,
@@ -47,7 +47,7 @@ class Model:
         with np.load(path) as arrays:
             feature_names = arrays["feature_names"].tobytes().decode().split("\t")
             return cls(
-                Vectorizer(feature_names, arrays["idf"].tolist()),
+                Vectorizer(feature_names, arrays["idf"].astype(np.float32)),
                 arrays["weights"] * np.float32(WEIGHT_STEP),
                 arrays["output_weights"],
                 arrays["bias"],

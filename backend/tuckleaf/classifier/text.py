@@ -3,7 +3,6 @@
 import json
 import re
 import unicodedata
-from collections.abc import Sequence
 from functools import lru_cache
 from pathlib import Path
 
@@ -11,7 +10,6 @@ import snowballstemmer
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 MAX_WORD_LENGTH = 30
-WINDOW_LENGTH = 30
 
 _WORD_FORMS = json.loads((DATA_DIRECTORY / "word_forms.json").read_text(encoding="utf-8"))
 _SPELLINGS: dict[str, str] = _WORD_FORMS["spellings"]
@@ -43,10 +41,3 @@ def stem_word(word: str) -> str:
     """Return the stem of `word`. Irregular verb forms share the stem of their infinitive."""
     # A Snowball stemmer holds mutable state, so request threads cannot share an instance.
     return str(snowballstemmer.stemmer("english").stemWord(_LEMMAS.get(word, word)))
-
-
-def split_windows(words: Sequence[str]) -> list[Sequence[str]]:
-    """Return overlapping windows that cover `words`, each of at most `WINDOW_LENGTH` words."""
-    stride = WINDOW_LENGTH // 2
-    starts = range(0, max(len(words) - stride, 1), stride)
-    return [words[start : start + WINDOW_LENGTH] for start in starts] if words else []

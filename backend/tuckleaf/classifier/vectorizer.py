@@ -1,6 +1,5 @@
 """Sparse TF-IDF vectors, shared by training and inference."""
 
-import math
 from collections import Counter
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple
@@ -25,23 +24,25 @@ GROUP_NORMS = {
     "main_clause": 0.4,
     "role": 0.4,
     "concept_order": 0.8,
-    "entry_concept": 0.4,
+    "word_order": 0.8,
+    "class_ngram": 0.7,
+    "pattern": 0.3,
 }
 
 
 class SparseVector(NamedTuple):
-    indexes: list[int]
-    values: list[float]
+    indexes: NDArray[np.intp]
+    values: FloatArray
 
     def multiply(self, weights: FloatArray) -> FloatArray:
         """Return the product with `weights`, which has one row per feature."""
-        return np.array(self.values, dtype=np.float32) @ weights[self.indexes]
+        return self.values @ weights[self.indexes]
 
 
 class Vectorizer:
     """Converts terms to a vector. A feature name is "<group>:<term>"."""
 
-    def __init__(self, feature_names: Sequence[str], idf: Sequence[float]) -> None:
+    def __init__(self, feature_names: Sequence[str], idf: FloatArray) -> None:
         self.feature_names = feature_names
         self.idf = idf
         self._indexes: Mapping[str, dict[str, int]] = {group: {} for group in GROUP_NORMS}
@@ -51,16 +52,22 @@ class Vectorizer:
 
     def get_idf(self, group: str, term: str, default: float) -> float:
         index = self._indexes[group].get(term)
-        return default if index is None else self.idf[index]
+        return default if index is None else float(self.idf[index])
 
     def vectorize(self, terms_by_group: TermsByGroup) -> SparseVector:
         """Return the sublinear TF-IDF vector. Terms outside the vocabulary are dropped."""
-        vector = SparseVector([], [])
+        indexes: list[int | None] = []
+        counts: list[int] = []
+        group_sizes = []
         for group, terms in terms_by_group.items():
-            index_by_term = self._indexes[group]
-            counts = Counter(index_by_term[term] for term in terms if term in index_by_term)
-            values = [(1 + math.log(count)) * self.idf[index] for index, count in counts.items()]
-            norm = math.hypot(*values) / GROUP_NORMS[group]
-            vector.indexes.extend(counts)
-            vector.values.extend(value / norm for value in values)
-        return vector
+            count_by_index = Counter(map(self._indexes[group].get, terms))
+            del count_by_index[None]
+            indexes += count_by_index
+            counts += count_by_index.values()
+            group_sizes.append(len(count_by_index))
+        index_array = np.array(indexes, np.intp)
+        values = (1 + np.log(counts)) * self.idf[index_array]
+        groups = np.repeat(np.arange(len(group_sizes)), group_sizes)
+        values /= np.sqrt(np.bincount(groups, values**2))[groups]
+        values *= np.array([GROUP_NORMS[group] for group in terms_by_group])[groups]
+        return SparseVector(index_array, values.astype(np.float32))

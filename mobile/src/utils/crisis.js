@@ -14,38 +14,59 @@ function compilePatterns(patterns, { prefix = '', flags } = {}) {
   return new RegExp(source.replace(/\{([a-z_]+)\}/g, expandTerm), flags);
 }
 
+function compilePatternSet(patterns) {
+  return {
+    // One alternation of all these patterns runs several times slower than separate expressions.
+    abuse: patterns.abuse.map((pattern) => compilePatterns([pattern])),
+    selfHarm: compilePatterns(patterns.self_harm),
+    thirdParty: compilePatterns(patterns.self_harm, {
+      prefix: phrases.third_party_prefix,
+      flags: 'g',
+    }),
+  };
+}
+
 const IGNORED = compilePatterns(phrases.ignored, { flags: 'g' });
-// One alternation of all these patterns runs several times slower than separate expressions.
-const ABUSE_PATTERNS = phrases.patterns.abuse.map((pattern) => compilePatterns([pattern]));
-const SELF_HARM = compilePatterns(phrases.patterns.self_harm);
-const THIRD_PARTY_SELF_HARM = compilePatterns(phrases.patterns.self_harm, {
-  prefix: phrases.third_party_prefix,
-  flags: 'g',
-});
+const CERTAIN_PATTERNS = compilePatternSet(phrases.certain_patterns);
+const PATTERNS = compilePatternSet(phrases.patterns);
 const WEIGHTS = new Map(Object.entries(phrases.weights));
 
-const splitWords = (text) => text.match(/[a-z0-9]+/g) ?? [];
+function matchKind({ abuse, selfHarm, thirdParty }, literalText) {
+  if (!selfHarm.test(literalText)) {
+    return abuse.some((pattern) => pattern.test(literalText)) ? 'abuse' : null;
+  }
+  return selfHarm.test(literalText.replace(thirdParty, ' .')) ? 'self_harm' : 'abuse';
+}
 
-/** Returns space-delimited words. " . " ends each sentence and replaces each ignored phrase. */
-function normalizeText(text) {
-  const sentences = text
+/** Returns the folded words of each sentence that has any. */
+function splitSentences(text) {
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’ʼ`]/g, '')
-    .split(/[.!?]+/);
-  const joinedText = sentences.map((sentence) => splitWords(sentence).join(' ')).join(' . ');
-  return ` ${joinedText} . `.replace(IGNORED, ' .');
+    .split(/[.!?]+/)
+    .map((sentence) => sentence.match(/[a-z0-9]+/g))
+    .filter(Boolean);
 }
 
-function splitWindows(words) {
+function splitWindows(sentence) {
   const stride = WINDOW_LENGTH / 2;
-  const windowCount = words.length && Math.max(Math.ceil(words.length / stride) - 1, 1);
+  const windowCount = Math.max(Math.ceil(sentence.length / stride) - 1, 1);
   return Array.from({ length: windowCount }, (_, index) =>
-    words.slice(index * stride, index * stride + WINDOW_LENGTH),
+    sentence.slice(index * stride, index * stride + WINDOW_LENGTH),
   );
 }
 
-function extractPhrases(words) {
+const joinWords = (words) => ` ${words.join(' ')} . `;
+
+function extractPatternPhrases(words) {
+  const text = joinWords(words);
+  const literalText = text.replace(IGNORED, ' .');
+  const names = [literalText !== text && 'ignored', matchKind(PATTERNS, literalText)];
+  return names.filter(Boolean).map((name) => `#${name}`);
+}
+
+function extractWordPhrases(words) {
   const prefixes = words
     .filter((word) => word.length >= PREFIX_LENGTH)
     .map((word) => `${word.slice(0, PREFIX_LENGTH)}*`);
@@ -53,26 +74,30 @@ function extractPhrases(words) {
   return [...new Set([...words, ...prefixes, ...pairs])];
 }
 
-function scoreWindow(words) {
-  const weights = extractPhrases(words).map((phrase) => WEIGHTS.get(phrase) ?? [0, 0]);
+const sumWeights = (matchedPhrases, column) =>
+  matchedPhrases.reduce((sum, phrase) => sum + (WEIGHTS.get(phrase)?.[column] ?? 0), 0);
+
+/** Returns the crisis and self-harm scores. */
+function computeScores(words) {
+  const wordPhrases = extractWordPhrases(words);
+  const patternPhrases = extractPatternPhrases(words);
   const norm = Math.sqrt(words.length + LENGTH_SMOOTHING);
-  const [crisisScore, selfHarmScore] = phrases.bias.map(
-    (bias, index) => weights.reduce((sum, pair) => sum + pair[index], 0) / norm + bias,
+  return phrases.bias.map(
+    (bias, column) =>
+      sumWeights(wordPhrases, column) / norm + sumWeights(patternPhrases, column) + bias,
   );
-  if (crisisScore <= 0) return null;
-  return selfHarmScore > 0 ? 'self_harm' : 'abuse';
 }
 
 /** Returns 'self_harm' for the writer's own, 'abuse' for any other crisis, or null. */
 export function detectCrisis(text) {
-  const normalizedText = normalizeText(text);
-  const hasSelfHarm = SELF_HARM.test(normalizedText);
-  if (hasSelfHarm && SELF_HARM.test(normalizedText.replace(THIRD_PARTY_SELF_HARM, ' .'))) {
-    return 'self_harm';
-  }
-  if (hasSelfHarm || ABUSE_PATTERNS.some((pattern) => pattern.test(normalizedText))) return 'abuse';
-  const kinds = normalizedText.split('.').map(splitWords).flatMap(splitWindows).map(scoreWindow);
-  return ['self_harm', 'abuse'].find((crisisKind) => kinds.includes(crisisKind)) ?? null;
+  const sentences = splitSentences(text);
+  if (sentences.length === 0) return null;
+  const words = sentences.flatMap((sentence) => ['.', ...sentence]).slice(1);
+  const certainKind = matchKind(CERTAIN_PATTERNS, joinWords(words).replace(IGNORED, ' .'));
+  const windows = words.length <= WINDOW_LENGTH ? [words] : sentences.flatMap(splitWindows);
+  const scores = windows.map(computeScores);
+  if (certainKind === 'self_harm' || scores.some(([, score]) => score > 0)) return 'self_harm';
+  return certainKind || scores.some(([score]) => score > 0) ? 'abuse' : null;
 }
 
 // Keyed weakly, so that no diary text stays in memory after its entry is released.

@@ -107,7 +107,8 @@ def merge_labels(stored: RowValues, pushed: PushedEntry, has_pushed_won: bool) -
         return {}
     # A phone holds automatic labels that the server lacks after a backup is restored.
     is_text_edit = bool(stored["text"]) and not is_same_text
-    if pushed.class_status == "done" and all(labels.values()) and not is_text_edit:
+    # The kind of a classified entry is null if nobody acts in it.
+    if pushed.class_status == "done" and pushed.dimension and pushed.life_area and not is_text_edit:
         return {**labels, "class_status": "done"}
     return {**NO_LABELS, "class_status": "failed" if pushed.class_status == "failed" else "pending"}
 
