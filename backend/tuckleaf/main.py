@@ -1,6 +1,7 @@
 """The application factory: `uvicorn tuckleaf.main:create_app --factory`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -8,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from tuckleaf.classifier import load_models
 from tuckleaf.config import Settings
 from tuckleaf.database import close_connections, create_session_factory
 from tuckleaf.errors import add_error_handlers
@@ -61,7 +63,10 @@ def get_operation_id(route: APIRoute) -> str:
 
 
 @asynccontextmanager
-async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    load_models()
+    # Otherwise reading a long diary triggers collections that traverse every model and module.
+    gc.freeze()
     listener_task = asyncio.create_task(app.state.change_listener.run())
     yield
     listener_task.cancel()
@@ -81,7 +86,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = FastAPI(
         title="Tuckleaf",
         version="1.0.0",
-        lifespan=manage_connections,
+        lifespan=manage_lifespan,
         responses=COMMON_ERRORS,
         generate_unique_id_function=get_operation_id,
         # Swagger UI loads scripts from a CDN.
