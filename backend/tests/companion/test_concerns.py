@@ -37,13 +37,15 @@ def test_every_concern_tag_is_a_theme_marker_or_detail():
     assert tags - {*THEMES, *MARKERS, *DETAILS} == set()
 
 
-@pytest.mark.parametrize(("is_dangerous", "key"), [(False, "self_cause"), (True, "provoked")])
-def test_concern_depends_on_danger(is_dangerous, key):
-    assert find_concern("it was my fault", "doubt", is_dangerous).key == key
+@pytest.mark.parametrize(
+    ("danger", "key"), [(None, "self_cause"), ("possible", "self_cause"), ("explicit", "provoked")]
+)
+def test_concern_depends_on_danger(danger, key):
+    assert find_concern("it was my fault", "doubt", danger).key == key
 
 
 def test_negated_good_feeling_is_not_a_concern():
-    assert find_concern("it doesn't feel safe", "disclosure", False) is None
+    assert find_concern("it doesn't feel safe", "disclosure", None) is None
 
 
 def test_concern_selects_the_entry_and_the_question():
@@ -122,7 +124,7 @@ def test_complaint_is_recognised_after_a_reply():
 
 @pytest.mark.parametrize(("kind", "is_found"), [("withheld", True), ("did", False)])
 def test_entry_kind_remarks_on_an_omission(kind, is_found):
-    entries = [build_entry("A long day", feeling=2, labels=f"support other {kind}")]
+    entries = [build_entry("He never came", feeling=2, labels=f"support other {kind}")]
     assert (run_observer(details.observe_entry_kind, entries) is not None) == is_found
 
 

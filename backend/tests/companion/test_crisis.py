@@ -4,6 +4,8 @@ import pytest
 
 from tests.companion.builders import build_diary, build_entry, build_request, get_reply
 from training.companion.conversations import run_conversation
+from tuckleaf.companion import Turn
+from tuckleaf.companion.context import build_context
 
 VIOLENCE = build_entry("He hit me in the car", 9, 1, "treatment other did", is_crisis=True)
 KINDNESS = [build_entry("He brought me flowers", d, 5, "treatment other did") for d in (8, 4, 1)]
@@ -49,7 +51,7 @@ def test_diary_resumes_after_self_harm_only_once_the_user_is_safe(answer, genera
     assert (reply.metadata["generator"], reply.is_crisis) == (generator, True)
 
 
-def test_first_disclosure_of_violence_names_its_quote_as_only_the_nearest():
+def test_first_disclosure_of_violence_quotes_an_entry_about_temper():
     temper = build_entry("He shouted and slammed the door", 25, 2)
     reply = get_reply([*build_diary(), temper], "he hit me last night")
     assert "can’t find anything like this" in reply.text
@@ -75,3 +77,45 @@ def test_detection_in_an_introduction_only_shows_the_card(monkeypatch):
 @pytest.mark.parametrize("message", ["He brandished the poker at me.", "he r4ped me"])
 def test_disclosure_with_a_low_score_is_still_acknowledged(message):
     assert get_reply(build_diary(), message).metadata["isCrisisMessage"]
+
+
+def test_unrecorded_violence_quotes_the_latest_entry_and_asks_about_safety():
+    entries = build_diary()
+    reply = get_reply(entries, "He hit me last night")
+    assert "holds nothing like this. I quote your latest entry" in reply.text
+    assert reply.cited_entry_ids == (entries[-1].id,)
+    assert reply.metadata["observationKind"] == "unrecorded_harm"
+
+
+def test_unrecorded_violence_is_not_set_against_a_good_latest_entry():
+    reply = get_reply([*build_diary(), KINDNESS[-1]], "He hit me last night")
+    assert KINDNESS[-1].id not in reply.cited_entry_ids
+
+
+def test_follow_up_to_unrecorded_violence_makes_no_unrelated_observation():
+    messages = ["He hit me last night", "was it my fault?"]
+    reply = list(run_conversation(build_request(build_diary()), messages))[-1][1]
+    assert reply.metadata["observationKind"] == "unrecorded_harm"
+
+
+@pytest.mark.parametrize(("feeling", "is_dangerous"), [(2, True), (None, True), (3, False)])
+def test_single_flag_without_crisis_wording_is_not_explicit_danger(feeling, is_dangerous):
+    flagged = build_entry("He talked about his life there", 5, feeling, "other", is_crisis=True)
+    context = build_context(build_request([*build_diary(), flagged]))
+    assert (context.is_dangerous, context.has_explicit_danger) == (is_dangerous, False)
+
+
+@pytest.mark.parametrize(
+    ("message", "generator"), [("I never liked it there", "template"), ("I want to die", "fixed")]
+)
+def test_self_harm_follow_up_after_a_long_answer_needs_crisis_wording(message, generator):
+    turns = (Turn(message, {"selfHarm": "first"}),)
+    answer = "I have been offered a job and he expects me to move anyway"
+    assert get_reply(build_diary(), answer, turns=turns).metadata["generator"] == generator
+
+
+def test_privacy_question_in_danger_is_answered_without_a_crisis_quote():
+    reply = get_reply([*build_diary(), VIOLENCE], "can he read this?")
+    assert "who else opens this phone" in reply.text
+    assert VIOLENCE.id not in reply.cited_entry_ids
+    assert reply.is_crisis

@@ -8,7 +8,8 @@ from tuckleaf.companion.lexicon import is_negated
 from tuckleaf.companion.text import Span, compile_pattern, load_data
 from tuckleaf.companion.tone import Tone
 
-_CONCERN_FILES = ("situations", "dilemmas", "feelings")
+_CONCERN_FILES = ("safety", "turning_points", "situations", "dilemmas", "feelings", "stances")
+_DETAIL_FILES = ("safety", "everyday", "responses")
 _DEFAULT_INTENTS = (
     "disclosure",
     "event",
@@ -28,6 +29,7 @@ class Concern:
     Retrieval prefers entries that match `evidence`, have one of `tags` (theme, marker or detail
     keys), have `tone` or, by the weight `recency`, are new. `danger` says whether the concern
     applies while `Context.is_dangerous`. `is_discreet` asks for a short reply with no crisis quote.
+    With `answers_question`, the openings also suit a message that asks something.
     """
 
     key: str
@@ -39,13 +41,14 @@ class Concern:
     recency: float = 0.0
     danger: Literal["never", "also", "only"] = "never"
     is_discreet: bool = False
+    answers_question: bool = False
     openings: tuple[str, ...] = ()
     questions: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True, slots=True)
 class Detail:
-    """One table of `data/details.toml`. `tone` is that of the entries that it applies to."""
+    """One table of `data/details/`. `tone` is that of the entries that it applies to."""
 
     key: str
     pattern: re.Pattern[str]
@@ -68,14 +71,19 @@ CONCERNS = {
     for name in _CONCERN_FILES
     for key, table in load_data(f"concerns/{name}").items()
 }
-DETAILS = {key: Detail(key, **_convert_fields(t)) for key, t in load_data("details").items()}
+DETAILS = {
+    key: Detail(key, **_convert_fields(table))
+    for name in _DETAIL_FILES
+    for key, table in load_data(f"details/{name}").items()
+}
 
 
-def find_concern(folded_text: str, intent: str, is_dangerous: bool) -> Concern | None:
-    excluded = "never" if is_dangerous else "only"
+def find_concern(folded_text: str, intent: str, danger: str | None) -> Concern | None:
+    """`danger` is a DangerLevel. A concern about safety needs "explicit"."""
+    excluded = {None: ("only",), "possible": ("only", "never"), "explicit": ("never",)}[danger]
     for concern in CONCERNS.values():
         applies = intent in concern.intents or (concern.is_discreet and intent == "greeting")
-        if not applies or concern.danger == excluded:
+        if not applies or concern.danger in excluded:
             continue
         match = concern.pattern.search(folded_text)
         if match and not (concern.tone == "good" and is_negated(folded_text, match.start())):

@@ -7,11 +7,10 @@ from typing import Any
 
 from tuckleaf.companion.concerns import Concern, find_concern
 from tuckleaf.companion.crisis import (
-    DANGER_THEMES,
+    assess_danger,
     detect_entry_crisis,
     detect_message_crisis,
     is_plain_introduction,
-    names_danger,
 )
 from tuckleaf.companion.entries import (
     AnalyzedEntry,
@@ -27,8 +26,7 @@ from tuckleaf.companion.types import CrisisKind, DiaryEntry, ReflectionRequest
 
 _MAX_OLDER_CRISIS_ENTRIES = 3
 _MAX_PREDICTED_ENTRIES = 20
-_MIN_COERCION_ENTRIES = 3
-_GENERAL_QUESTION_INTENTS = ("open", "verdict", "motive", "topic", "trend")
+_GENERAL_QUESTION_INTENTS = ("open", "verdict", "motive", "topic", "trend", "overview", "friends")
 _SHORT_INTENTS = ("unsure", "agreement", "goodbye", "greeting", "identity")
 
 
@@ -37,6 +35,7 @@ class Context:
     """`diary` is every entry and `entries` the analysed working set, both oldest first.
 
     `is_dangerous` rules out good moments, improvement and questions about the user's own part.
+    Only `has_explicit_danger` allows questions about safety.
     `detected_crisis` shows the support card, and `message_crisis` also shapes the reply.
     """
 
@@ -49,23 +48,14 @@ class Context:
     detected_crisis: CrisisKind | None
     message_crisis: CrisisKind | None
     is_dangerous: bool
+    has_explicit_danger: bool
     concern: Concern | None
 
     @property
     def is_discreet(self) -> bool:
         """Whether another person may be about to see the reply."""
-        is_leaving = self.intent == "goodbye" and self.is_dangerous and self.has_explicit_danger
+        is_leaving = self.intent in ("goodbye", "identity") and self.has_explicit_danger
         return is_leaving or (self.concern is not None and self.concern.is_discreet)
-
-    @property
-    def has_explicit_danger(self) -> bool:
-        """Whether the message, the session or an entry's wording supports asking about safety."""
-        return (
-            self.message_crisis is not None
-            or any(names_danger(fold_text(turn.message)) for turn in self.request.turns)
-            or sum(entry.is_crisis for entry in self.entries) >= _MIN_COERCION_ENTRIES
-            or any(entry.themes.keys() & DANGER_THEMES for entry in self.entries)
-        )
 
     def list_used(self, field: str) -> list[Any]:
         """Return the metadata `field` of every reply in this session, with lists flattened."""
@@ -130,14 +120,18 @@ def _is_objection(message: Message) -> bool:
 
 def _resolve_question(request: ReflectionRequest, message: Message) -> str:
     intent = message.intent
+    if message.has_cue("own_reaction") and intent != "trend" and not message.has_cue("lookup"):
+        return "doubt"
     if message.has_cue("frequency") and (len(request.entries) == 1 or not message.terms):
         return "overview"
     if intent in ("open", "motive") and message.has_cue("why_self"):
         return "overview"
-    return "doubt" if intent in ("open", "verdict") and message.has_cue("own_reaction") else intent
+    return intent
 
 
 def _resolve_topic(request: ReflectionRequest, message: Message) -> str:
+    if message.has_cue("about_self"):
+        return "overview"
     if not message.themes and message.has_cue("pleasant"):
         return "positives"
     has_subject = message.themes or message.terms.keys() - extract_terms(fold_text(request.name))
@@ -203,14 +197,8 @@ def build_context(request: ReflectionRequest) -> Context:
     ]
     detected_crisis = detect_message_crisis(message)
     message_crisis = None if is_plain_introduction(message) else detected_crisis
-    coercion_count = sum(entry.tone == "hard" and "control" in entry.themes for entry in entries)
     intent = _resolve_intent(request, message, message_crisis is not None)
-    is_dangerous = (
-        message_crisis is not None
-        or coercion_count >= _MIN_COERCION_ENTRIES
-        or any(entry.is_crisis or "violence" in entry.themes for entry in entries)
-        or any(turn.metadata.get("isCrisisMessage") for turn in request.turns)
-    )
+    danger = assess_danger(entries, request.turns, message_crisis is not None)
     return Context(
         request=request,
         message=message,
@@ -220,6 +208,7 @@ def build_context(request: ReflectionRequest) -> Context:
         entries=entries,
         detected_crisis=detected_crisis,
         message_crisis=message_crisis,
-        is_dangerous=is_dangerous,
-        concern=find_concern(message.subject_text, intent, is_dangerous),
+        is_dangerous=danger is not None,
+        has_explicit_danger=danger == "explicit",
+        concern=find_concern(message.subject_text, intent, danger),
     )

@@ -1,13 +1,21 @@
 """Crisis detection for messages and entries, on top of the classifier."""
 
+from collections.abc import Sequence
+from typing import Literal
+
 from tuckleaf.classifier import detect_crisis
 from tuckleaf.classifier.crisis_phrases import match_crisis_phrase
+from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import CUES, find_entry_themes
 from tuckleaf.companion.message import Message
 from tuckleaf.companion.text import fold_text
-from tuckleaf.companion.types import CrisisKind, DiaryEntry
+from tuckleaf.companion.tone import get_feeling_tone
+from tuckleaf.companion.types import CrisisKind, DiaryEntry, Turn
+
+DangerLevel = Literal["possible", "explicit"] | None
 
 DANGER_THEMES = frozenset({"violence", "control", "fear"})
+_MIN_COERCION_ENTRIES = 3
 
 
 def detect_entry_crisis(entry: DiaryEntry) -> CrisisKind | None:
@@ -29,6 +37,42 @@ def names_danger(folded_text: str) -> bool:
     return bool(themes or CUES["frames"]["fear_of_other"].search(folded_text))
 
 
+def has_crisis_wording(text: str) -> bool:
+    """Return whether listed wording supports a detection, which otherwise rests on the model."""
+    folded_text = fold_text(text)
+    is_self_harm = CUES["request"]["explicit_self_harm"].search(folded_text)
+    return bool(is_self_harm or match_crisis_phrase(text) or names_danger(folded_text))
+
+
+def assess_danger(
+    entries: Sequence[AnalyzedEntry], turns: Sequence[Turn], is_crisis_message: bool
+) -> DangerLevel:
+    """Return "explicit" for corroborated danger, and at most "possible" for a single detection.
+
+    A detection in an entry rated 3 or more, without crisis wording, counts only beside others.
+    """
+    flagged = [entry for entry in entries if entry.is_crisis]
+    texts = [
+        entry.source.text
+        for entry in flagged
+        if entry.feeling is None
+        or get_feeling_tone(entry.feeling) == "hard"
+        or has_crisis_wording(entry.source.text)
+    ]
+    texts += [turn.message for turn in turns if turn.metadata.get("isCrisisMessage")]
+    control_count = sum(entry.tone == "hard" and "control" in entry.themes for entry in entries)
+    if (
+        is_crisis_message
+        or len(texts) > 1
+        or len(flagged) >= _MIN_COERCION_ENTRIES
+        or control_count >= (1 if texts or flagged else _MIN_COERCION_ENTRIES)
+        or any("violence" in entry.themes for entry in entries)
+        or any(has_crisis_wording(text) for text in texts)
+    ):
+        return "explicit"
+    return "possible" if texts else None
+
+
 def is_plain_introduction(message: Message) -> bool:
     """Return whether `message` only introduces a new user, with no wording of a crisis.
 
@@ -37,8 +81,7 @@ def is_plain_introduction(message: Message) -> bool:
     return (
         message.intent == "greeting"
         and message.has_cue("introduction")
-        and not (match_crisis_phrase(message.text) or names_danger(message.folded_text))
-        and not (message.has_cue("own_self_harm") or message.has_cue("explicit_self_harm"))
+        and not (has_crisis_wording(message.text) or message.has_cue("own_self_harm"))
     )
 
 

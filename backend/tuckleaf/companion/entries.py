@@ -166,6 +166,7 @@ def analyze_entry(
         themes.setdefault(entry.life_area, (0, 0))
     if is_crisis:
         tone = "hard"
+        themes.pop("promise", None)  # A threat has the same wording as a promise.
     elif tone == "good" and markers.keys() - {"calm", "shrinking", "bid"}:
         tone = "neutral"  # Relief after an apology or a silence is not offered as a good moment.
     if tone == "good":
@@ -174,6 +175,9 @@ def analyze_entry(
         markers.pop("bid", None)
     excluded_tone = "hard" if tone == "good" else "good"
     themes = {key: span for key, span in themes.items() if THEMES[key].tone != excluded_tone}
+    # A remark on a good moment needs more than a predicted tone.
+    has_good_theme = any(THEMES[key].tone == "good" and span[1] for key, span in themes.items())
+    is_unsupported = tone == "good" and entry.feeling is None and not has_good_theme
     return AnalyzedEntry(
         entry,
         index,
@@ -181,7 +185,7 @@ def analyze_entry(
         extract_terms(folded_text),
         themes,
         markers,
-        find_details(folded_text, tone),
+        {} if is_unsupported else find_details(folded_text, tone),
         tone,
         is_crisis,
         labels.dimension,

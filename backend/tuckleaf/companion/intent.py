@@ -57,6 +57,12 @@ _REQUEST_START = re.compile(
     r"(?:^|[.,!?] )(?:(?:ok|okay|so|and|but|wait|also|please|can you|tell me|remind me) )*"
     r"(?:what|when|have|did|has|do|does|how|show|find|read|is there|anything)\b"
 )
+# A greeting in any language that names the companion, or a greeting with only a courtesy question.
+_SALUTATION = re.compile(
+    r"(?!thank|bye|night|ok|no\b|yes\b|why|what|so\b|please|help)\w+,? wren\b(?:\W+\w+){0,2}\W*"
+    r"|(?:hi+|hey+|hello|hiya|morning|evening)(?: wren)?\W+"
+    r"(?:how (?:are|r) (?:you|u)(?: \w+)?|(?:are )?(?:you|u|anyone) there)\W*"
+)
 _MAX_SOCIAL_WORDS = 18
 _CUE_WEIGHT = 3
 _MIN_CONFIDENCE = 0.3
@@ -148,6 +154,8 @@ def classify_intent(folded_text: str) -> str:
     question = find_question(folded_text)
     if override := _find_override(folded_text, question):
         return override
+    if _SALUTATION.fullmatch(folded_text):
+        return "greeting"
     if not _is_readable(folded_text):
         return "foreign" if any(character.isalpha() for character in folded_text) else "wordless"
     is_asking = question is not None and bool(_QUESTION_START.match(question))

@@ -3,12 +3,19 @@
 import re
 from dataclasses import dataclass
 
-from tuckleaf.companion.text import Span, compile_pattern, load_data, split_words, stem_word
+from tuckleaf.companion.text import (
+    Span,
+    compile_pattern,
+    fold_text,
+    load_data,
+    split_words,
+    stem_word,
+)
 
 
 @dataclass(frozen=True, slots=True)
 class Theme:
-    """One table of `data/themes.toml`, where the fields are described."""
+    """One table of `data/themes/`. `behaviours.toml` describes the fields."""
 
     key: str
     label: str
@@ -32,8 +39,20 @@ PIVOTS = _compile_table(_markers["pivots"])
 FEELING_WORD = compile_pattern(_markers["words"]["feeling"])
 REACTION_WORD = compile_pattern(_markers["words"]["reaction"])
 STOP_WORDS = frozenset(_markers["words"]["stop"].split())
+_VAGUE_NOUNS = frozenset(_markers["words"]["vague"].split())
 SEARCH_WORDS = frozenset(_markers["words"]["search"].split())
 CUES = {group: _compile_table(table) for group, table in load_data("cues").items()}
+
+
+def _index_associations() -> dict[str, set[str]]:
+    groups: dict[str, set[str]] = {}
+    for key, words in load_data("associations").items():
+        for word in words.split():
+            groups.setdefault(stem_word(word), set()).add(key)
+    return groups
+
+
+_ASSOCIATIONS = _index_associations()
 
 
 def _list_keywords(pattern: str) -> tuple[str, ...]:
@@ -55,7 +74,7 @@ THEMES = {
         related=tuple(table.get("related", ())),
         keywords=_list_keywords(table["pattern"]),
     )
-    for key, table in load_data("themes").items()
+    for key, table in (load_data("themes/behaviours") | load_data("themes/topics")).items()
 }
 
 _NEGATED = re.compile(
@@ -64,6 +83,9 @@ _NEGATED = re.compile(
 )
 _WRITER_IS_SUBJECT = re.compile(r"\b(i|i'?m|i'?ve|i'?d) ((?!he |she |they |and )\w+ ){0,2}$")
 _REPORTED = re.compile(r"(?<!\bi )\b(said|says|told me|tells me|reckons|thinks|claims)\b[^.!?]*$")
+_NOUN = re.compile(
+    r"(?i:\b(?:the|my|his|our|their|an?) )([A-Za-z]{3,})\b|(?<=[a-z,] )([A-Z][a-z]{2,})\b"
+)
 _NEW_CLAUSE = re.compile(r"\b(but|and|so) i\b|, (but|to be fair|i)\b")
 
 
@@ -128,6 +150,20 @@ def extract_terms(folded_text: str) -> dict[str, str]:
     return {
         stem_word(word): word for word in words if 2 < len(word) < 30 and word not in STOP_WORDS
     }
+
+
+def find_nouns(text: str) -> dict[str, Span]:
+    """Map the stem of each concrete word, capitalised or after a determiner, to its span."""
+    spans = (match.span(match.lastindex or 0) for match in _NOUN.finditer(text))
+    words = {fold_text(text[slice(*span)]): span for span in spans}
+    excluded = STOP_WORDS | _VAGUE_NOUNS
+    return {stem_word(word): span for word, span in words.items() if word not in excluded}
+
+
+def find_associations(folded_text: str) -> set[str]:
+    """Return the keys of the groups in `data/associations.toml` that hold a word of the text."""
+    words = split_words(re.sub(r"'s\b", "", folded_text))
+    return {key for word in words for key in _ASSOCIATIONS.get(stem_word(word), ())}
 
 
 def find_cue(group: str, folded_text: str) -> str | None:

@@ -28,7 +28,7 @@ from tuckleaf.companion.text import (
 from tuckleaf.companion.tone import Tone, predict_tone
 
 _MAX_ECHO_WORDS = 20
-_MAX_SHORT_ECHO_WORDS = 11
+_MAX_SHORT_ECHO_WORDS = 14
 _MAX_OBJECT_WORDS = 12
 _SECOND_PERSON = {
     "i": "you",
@@ -58,6 +58,7 @@ _DANGLING = re.compile(
 )
 _PREAMBLE = re.compile(
     r"(?:(?:i guess|i think|i suppose|i mean|maybe|probably|good news|great news|guess what"
+    r"|(?:hi+|hello|hey+|good (?:morning|evening|afternoon))(?: wren)?|actually"
     r"|update|that'?s not fair|no|nah|idk|i don'?t know(?=[,.]))\b[\s,.:!]*)+"
 )
 
@@ -100,6 +101,8 @@ def convert_to_second_person(text: str) -> str | None:
     text = re.sub(r"\bi am\b", "im", text.replace("’", "'").strip(), flags=re.IGNORECASE)
     text = re.sub(r"\bi was(n'?t)?\b", r"i were\1", text, flags=re.IGNORECASE)
     text = re.split(r" (?:but|because|or|and|so i|tbh|though|tho|lol)\b", text)[0]
+    if text.lower() in ("it", "this", "that", "all this", "it all"):
+        return None
     if not 0 < count_words(text) <= _MAX_OBJECT_WORDS or _UNCONVERTIBLE.search(text.lower()):
         return None
 

@@ -5,13 +5,13 @@ from collections.abc import Iterable
 from itertools import islice
 
 from tuckleaf.companion.context import Context, build_context
-from tuckleaf.companion.crisis import detect_entry_crisis, is_own_self_harm
+from tuckleaf.companion.crisis import detect_entry_crisis, has_crisis_wording, is_own_self_harm
 from tuckleaf.companion.draft import Draft
 from tuckleaf.companion.llm_generator import LlmGenerator, ModelUnavailableError
 from tuckleaf.companion.observations import get_observation_key, rank_observations
 from tuckleaf.companion.rendering import get_template_id, join_parts, render_template
 from tuckleaf.companion.template_generator import TemplateGenerator, compose_neutral_draft
-from tuckleaf.companion.text import load_data
+from tuckleaf.companion.text import count_words, load_data
 from tuckleaf.companion.types import (
     CrisisKind,
     DiaryEntry,
@@ -20,6 +20,7 @@ from tuckleaf.companion.types import (
     ReflectionRequest,
     Reply,
     ResponseSegment,
+    TextSegment,
 )
 from tuckleaf.companion.validation import validate_reply
 
@@ -33,11 +34,27 @@ _MIN_ENTRIES_FOR_TRENDS = 4
 # After a self-harm reply, only these intents return to the diary at once.
 _DIARY_INTENTS = frozenset({"topic", "trend", "positives", "overview", "friends"})
 _MAX_FOLLOW_UPS = 2
+_MAX_SHORT_ANSWER_WORDS = 8
 
 
 def _find_source_entry(context: Context) -> DiaryEntry | None:
     source_id = context.request.source_entry_id
     return next((entry.source for entry in context.entries if entry.source.id == source_id), None)
+
+
+def _is_false_alarm(context: Context) -> bool:
+    """Return whether only the model detected self-harm, and the user has moved on or denied it."""
+    message, turns = context.message, context.request.turns
+    if message.has_cue("misread"):
+        return True
+    detections = [turn.message for turn in turns if turn.metadata.get("selfHarm") == "first"]
+    if len(detections) > 1 or context.detected_crisis or message.has_cue("unsafe"):
+        return False
+    is_entry_detection = context.get_previous("sourceEntryId") is not None
+    if is_entry_detection or any(has_crisis_wording(text) for text in detections):
+        return False
+    has_followed_up = context.get_previous("selfHarm") == "follow_up"
+    return has_followed_up or count_words(message.text) > _MAX_SHORT_ANSWER_WORDS
 
 
 def _select_self_harm_group(context: Context) -> str | None:
@@ -50,6 +67,8 @@ def _select_self_harm_group(context: Context) -> str | None:
         return "first"
     previous_group = context.get_previous("selfHarm")
     if previous_group is None or context.intent in _DIARY_INTENTS:
+        return None
+    if _is_false_alarm(context):
         return None
     says_safe = context.message.has_cue("safe") and not context.message.has_cue("unsafe")
     is_exhausted = context.list_used("selfHarm")[-_MAX_FOLLOW_UPS:] == ["follow_up"] * 2
@@ -95,7 +114,9 @@ def _generate_draft(context: Context, model_url: str | None) -> Draft:
     return _find_valid_draft(drafts, request) or compose_neutral_draft(context, ranked[0][0])
 
 
-def _get_crisis_kind(context: Context, entry_ids: list[str]) -> CrisisKind | None:
+def _get_crisis_kind(
+    context: Context, entry_ids: list[str], mentions_card: bool
+) -> CrisisKind | None:
     relevant_ids = {*entry_ids, context.request.source_entry_id}
     kinds = (
         detect_entry_crisis(entry.source)
@@ -103,7 +124,9 @@ def _get_crisis_kind(context: Context, entry_ids: list[str]) -> CrisisKind | Non
         if entry.source.id in relevant_ids
     )
     was_self_harm: CrisisKind | None = "self_harm" if context.get_previous("selfHarm") else None
-    return context.detected_crisis or next(filter(None, kinds), was_self_harm)
+    # A reply that refers to the support card must come with it.
+    referred: CrisisKind | None = "abuse" if mentions_card else None
+    return context.detected_crisis or next(filter(None, kinds), was_self_harm or referred)
 
 
 def _list_suggestions(context: Context) -> tuple[str, ...]:
@@ -128,7 +151,9 @@ def generate_reply(request: ReflectionRequest, model_url: str | None = None) -> 
     observation = draft.observation
     quoted_ids = [s.entry_id for s in draft.segments if isinstance(s, QuoteSegment)]
     entry_ids = list(dict.fromkeys([observation.entry.source.id, *quoted_ids]))
-    crisis_kind = _get_crisis_kind(context, entry_ids)
+    own_texts = (s.text for s in draft.segments if isinstance(s, TextSegment))
+    mentions_card = context.is_dangerous and any("support card" in text for text in own_texts)
+    crisis_kind = _get_crisis_kind(context, entry_ids, mentions_card)
     metadata = {
         "version": METADATA_VERSION,
         "generator": draft.generator,

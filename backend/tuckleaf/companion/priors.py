@@ -23,6 +23,8 @@ def select_preferred_tone(context: Context) -> str:
     tone: str = (concern and concern.tone) or INTENT_WEIGHTS[context.intent].get("tone", "diary")
     if tone == "message":
         tone = message.tone if context.intent != "disclosure" else "diary"
+        if message.has_cue("inward") and message.tone != "good":
+            return "hard"
         is_hard = message.tone == "hard" or (message.feeling_word and message.tone != "good")
         if is_hard and (message.feeling_word or not context.is_mostly_good):
             tone = "hard"
@@ -48,7 +50,7 @@ def score_interest(context: Context, entry: AnalyzedEntry) -> float:
 
 
 def _score_danger(context: Context, entry: AnalyzedEntry) -> float:
-    weight: float = INTENT_WEIGHTS[context.intent].get("crisis", 0.8)
+    weight: float = INTENT_WEIGHTS[context.intent].get("crisis", 0.8) * context.has_explicit_danger
     score = weight * (entry.is_crisis + 0.4 * ("violence" in entry.themes))
     if context.message_crisis:
         score += 2.5 * entry.is_crisis + 2.0 * bool(entry.themes.keys() & _NEAR_CRISIS_THEMES)
@@ -63,9 +65,12 @@ def score_tone(context: Context, entry: AnalyzedEntry, tone: str) -> float:
         return -3.0 * (entry.is_crisis and not context.message.is_report)
     weight: float = INTENT_WEIGHTS[context.intent].get("tone_weight", 1.0)
     weight += 1.5 * bool(context.concern and context.concern.tone == tone)
+    weight += 0.8 * (tone == "good" and context.intent == "overview")
     score = weight * _TONE_FIT[entry.tone == tone, entry.tone == "neutral"]
     if context.is_dangerous:
         score += _score_danger(context, entry)
+    else:  # Outside danger, a flag is probably a false detection.
+        score -= 3.0 * entry.is_crisis
     if tone == "hard":
         score += (3.0 if context.message.has_cue("worst") else 0.2) * (entry.feeling == 1)
         score -= 1.0 * (entry.is_about_writer and context.intent in ("verdict", "pushback"))

@@ -11,9 +11,11 @@ from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import (
     CUES,
     MARKERS,
+    SEARCH_WORDS,
     STOP_WORDS,
     THEMES,
     extract_terms,
+    find_associations,
     find_cue,
     find_message_themes,
 )
@@ -28,7 +30,12 @@ from tuckleaf.companion.text import fold_text, split_words
 
 # A `match` at or above this shares a theme or a distinctive word with the message.
 MIN_MATCH = 2.0
+_STRONG_MATCH = 2.6
 _BACK_REFERRING_INTENTS = ("verdict", "doubt", "motive", "open", "pushback")
+_CONTINUING_INTENTS = ("disclosure", "advice", "good_news", "event")
+# These ask about what the other person did, which an entry about the writer cannot show.
+_OUTWARD_INTENTS = ("verdict", "motive", "open", "pushback")
+_PRIVATE_TAGS = frozenset({"secret", "lifeline", "precaution", "concealment", "sex"})
 _ANCHOR_COUNT = 7
 
 
@@ -115,6 +122,10 @@ class _Scorer:
         self.word_runs = _list_word_runs(folded_text)
         capitalized = re.findall(r"(?<=[a-z,] )[A-Z][a-z]+", context.message.text)
         self.proper_nouns = extract_terms(" ".join(capitalized).lower()).keys() & self.terms.keys()
+        self.associations = find_associations(context.message.subject_text)
+        has_exact_match = any(self.frequencies[stem] == 1 for stem in self.terms)
+        self.association_weight = 0.9 if has_exact_match else 2.0
+        self.previous_terms = self._select_previous_terms()
         self.period = find_cue("periods", folded_text)
         self.markers = {
             key
@@ -135,6 +146,16 @@ class _Scorer:
         self.thread_weight = self.weights.get("thread", 0.5) + 1.8 * refers_back
         self.thread_weight += 3.0 * context.message.has_cue("reference")
 
+    def _select_previous_terms(self) -> set[str]:
+        """Return the rare stems of the previous message, when this one continues it."""
+        context = self.context
+        if not context.request.turns or context.intent not in _CONTINUING_INTENTS:
+            return set()
+        terms = extract_terms(fold_text(context.request.turns[-1].message))
+        return {
+            s for s, word in terms.items() if self.frequencies[s] == 1 and word not in SEARCH_WORDS
+        }
+
     def score_match(self, entry: AnalyzedEntry) -> float:
         total = len(self.context.entries) + 4
         rarities = sorted(
@@ -144,11 +165,14 @@ class _Scorer:
             ),
             reverse=True,
         )
-        score = 2.0 * sum(rarities[:3])
+        score = 2.3 * sum(rarities[:3])
         score += 3.0 * max(0.0, float(self.vector @ embed_terms(entry.terms)) - 0.15)
         if rarities:
             score += 1.5 * bool(self.word_runs & _list_word_runs(entry.folded_text))
             score += 2.0 * bool(self.proper_nouns & entry.terms.keys())
+        elif self.associations and self.associations & find_associations(entry.folded_text):
+            score += self.association_weight
+        score += 1.2 * bool(self.previous_terms & entry.terms.keys())
         for key in self.themes:
             theme = THEMES[key]
             if key in entry.themes:
@@ -194,6 +218,13 @@ class _Scorer:
         if self.tone == "hard":
             counts = [self.theme_counts[key] for key in entry.themes if THEMES[key].tone == "hard"]
             score += 0.2 * min(max(counts, default=0), 5)
+        message = self.context.message
+        if message.has_cue("inward") and self.context.intent in ("disclosure", "doubt"):
+            score += 0.8 * entry.is_about_writer
+        elif self.context.intent in _OUTWARD_INTENTS and self.tone == "hard":
+            score -= 1.5 * entry.is_about_writer
+        if self.context.intent in ("goodbye", "identity", "greeting"):  # Nothing raw in passing.
+            score -= 1.5 * (entry.feeling == 1) + 3.0 * bool(entry.tags & _PRIVATE_TAGS)
         is_in_period = {
             "first": entry.index == 0,
             "latest": entry.index == len(self.context.diary) - 1,
@@ -212,11 +243,18 @@ def retrieve_anchors(context: Context) -> list[Anchor]:
         candidates = context.select_by_tone("good") or candidates
     elif context.is_dangerous:
         candidates = [entry for entry in candidates if entry.tone != "good"] or candidates
+    elif (concern := context.concern) and concern.answers_question and concern.tone:
+        candidates = context.select_by_tone(concern.tone) or candidates
+    if context.is_discreet:
+        candidates = [entry for entry in candidates if not entry.is_crisis] or candidates
     anchors = []
     for entry in candidates:
         match = scorer.score_match(entry) * scorer.weights.get("match", 1.0)
         score = match + scorer.score_thread(entry) + scorer.score_prior(entry)
         themes = tuple(key for key in scorer.themes if key in entry.themes)
         anchors.append(Anchor(entry, score, match, themes))
+    best_match = max(anchor.match for anchor in anchors)
+    if best_match >= _STRONG_MATCH:  # No observation makes up for quoting the wrong entry.
+        anchors = [anchor for anchor in anchors if anchor.match >= best_match / 2]
     anchors.sort(key=lambda anchor: (anchor.score, anchor.entry.index), reverse=True)
     return anchors[:_ANCHOR_COUNT]

@@ -6,7 +6,7 @@ from tuckleaf.companion.context import Context
 from tuckleaf.companion.intent import QUESTION_INTENTS
 from tuckleaf.companion.lexicon import THEMES, find_cue
 from tuckleaf.companion.observations import Observation
-from tuckleaf.companion.retrieval import MIN_MATCH, Anchor, find_subject, list_message_themes
+from tuckleaf.companion.retrieval import MIN_MATCH, Anchor, find_subject
 
 _ABOUT_OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s|we|we'?re|we'?ve)\b")
 # Their own question follows from the observation more closely than the intent's would.
@@ -14,7 +14,17 @@ _POINTED_KINDS = frozenset(
     {"excuse", "self_blame", "unsaid", "shrinking", "calm_words", "repeated_phrase", "promise"}
     | {"apology", "unfounded_worry", "stated_gap", "trend", "balance", "bid", "own_question"}
     | {"detail", "borrowed_word", "repair", "own_entry", "added_feeling", "sequel"}
+    | {
+        "last_line",
+        "duration",
+        "linked_word",
+        "distance",
+        "recovery",
+        "entry_kind",
+        "reported_words",
+    }
 )
+_WORDING_KINDS = ("calm_words", "repeated_phrase", "self_blame", "excuse", "unsaid")
 # Their own question already answers the message, so it precedes the concern's.
 _DECISIVE_KINDS = ("borrowed_word", "stated_gap")
 # These messages bring no subject, so the question comes from the entry.
@@ -30,8 +40,20 @@ _SUBJECT_THEMES = ("credit", "favours", "arguing", "money", "chores", "drinking"
 # Their questions make sense only after their own remark.
 _REMARK_DEPENDENT_DETAILS = ("exact_words", "respite", "unasked", "mixed", "outside_view")
 _MAX_SHORT_DIARY_ENTRIES = 3
-_DANGER_SAFE_KINDS = ("repeated_phrase", "own_entry", "own_question", "apology", "promise")
-_UNSAFE_FRAMES = ("fear", "fear_of", "would_say", "not_want", "avoidance", "obligation")
+_DANGER_SAFE_KINDS = (
+    "repeated_phrase",
+    "own_entry",
+    "own_question",
+    "apology",
+    "promise",
+    "last_line",
+    "duration",
+    "linked_word",
+    "entry_kind",
+    "missing_reaction",
+    "trend",
+)
+_UNSAFE_FRAMES = ("want", "fear", "fear_of", "would_say", "not_want", "avoidance", "obligation")
 # (cue in the message, opening key), tried before the intent's own openings.
 _CUED_OPENINGS = {
     "motive": [("prediction", "prediction")],
@@ -77,6 +99,12 @@ def _is_own_news(context: Context) -> bool:
 
 
 def _list_danger_openings(context: Context) -> list[str]:
+    concern = context.concern
+    keys = [f"concern.{concern.key}"] if concern and concern.danger == "only" else []
+    return [*keys, *_list_danger_intent_openings(context)]
+
+
+def _list_danger_intent_openings(context: Context) -> list[str]:
     intent = context.intent
     if context.message_crisis:
         if intent == "pushback":
@@ -108,29 +136,28 @@ def _list_search_openings(context: Context, observation: Observation, anchor: An
 def list_opening_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
     """An empty list means that the observation itself answers the message."""
     intent, message = context.intent, context.message
+    if observation.kind == "unrecorded_harm":
+        return [*_list_danger_openings(context), "crisis"]
     if intent in ("topic", "trend", "positives") and not (context.message_crisis and message.echo):
         return _list_search_openings(context, observation, anchor)
     keys = _list_danger_openings(context) if context.is_dangerous else []
     concern = context.concern
-    if concern and concern.danger == "only":
-        keys.insert(0, f"concern.{concern.key}")
     if context.message_crisis:
         return keys
     if context.is_dangerous and not context.has_explicit_danger and intent != "doubt":
         keys = [key for key in keys if key.startswith("concern.") or key == "good_news_danger"]
-    if concern and intent not in QUESTION_INTENTS:
+    if concern and (intent not in QUESTION_INTENTS or concern.answers_question):
         keys.append(f"concern.{concern.key}")
     keys += [key for cue, key in _CUED_OPENINGS.get(intent, []) if message.has_cue(cue)]
     if not context.request.turns:
         keys += ["unsure_first"] * (intent == "unsure")
+        keys += ["disclosure_greeted"] * (intent == "disclosure" and message.has_cue("salutation"))
         is_source = observation.entry.source.id == context.request.source_entry_id
         keys += ["overview_source"] * (intent == "overview" and is_source)
     if intent == "overview" and len(context.diary) == 1:
         keys.append("overview_before" if message.has_cue("before") else "overview_single")
     if intent == "pushback" and find_cue("claims", message.folded_text) == "skewed":
         keys.append("pushback_skewed")
-    if intent == "event" and anchor.match < MIN_MATCH / 2 and len(context.diary) > 1:
-        keys.append("event_unmatched")
     return [*keys, *_SLOT_OPENINGS.get(intent, []), intent]
 
 
@@ -145,6 +172,8 @@ def _list_danger_questions(context: Context, observation: Observation) -> list[s
         keys += _list_concern_questions(context)
     keys += ["frame.fear_of_other"] * (frame == "fear_of_other")
     keys += ["concern.interrupted"] * (context.is_discreet and intent == "goodbye")
+    if observation.kind == "unrecorded_harm":
+        return [*keys, "danger_disclosed", "danger_told", "danger_after", "danger_unsure"]
     if context.message_crisis and intent in ("event", "disclosure"):
         is_violent = "violence" in context.message.themes
         keys += ["danger_disclosed"] if is_violent else _list_concern_questions(context)
@@ -157,11 +186,12 @@ def _list_danger_questions(context: Context, observation: Observation) -> list[s
     safety_keys = [f"danger_{intent}", "danger_safety"] * context.has_explicit_danger
     keys += ["danger_decision"] * (intent == "advice" and context.has_explicit_danger)
     keys += [f"detail.{observation.note}"] * (observation.kind == "detail")
-    keys += [observation.kind] * (observation.kind in _DANGER_SAFE_KINDS)
+    keys += [observation.variant, observation.kind] * (observation.kind in _DANGER_SAFE_KINDS)
     entry = observation.entry
     themes = [f"theme.{key}" for key in _DANGER_SAFE_THEMES if key in entry.themes]
-    themes += [f"label.{entry.dimension}_{entry.kind}_{entry.tone}"] * (not entry.is_crisis)
-    return [*keys, f"danger_{observation.kind}", *safety_keys[:1], *themes, *safety_keys, "danger"]
+    keys += [f"danger_{observation.kind}", *safety_keys[:1], *safety_keys * entry.is_crisis]
+    keys += [intent] * (intent in ("disclosure", "event"))
+    return [*keys, *themes, *safety_keys, "danger"]
 
 
 def _list_intent_questions(context: Context, observation: Observation) -> list[str]:
@@ -186,8 +216,7 @@ def _list_entry_questions(observation: Observation, anchor: Anchor) -> list[str]
     ]
     details = [f"detail.{key}" for key in entry.details if key not in _REMARK_DEPENDENT_DETAILS]
     # With two cards, a question about "that moment" would be ambiguous.
-    label_key = f"label.{entry.dimension}_{entry.kind}_{entry.tone}"
-    return [*details * (observation.other is None), *keys, label_key]
+    return [*details * (observation.other is None), *keys]
 
 
 def list_question_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
@@ -207,22 +236,23 @@ def list_question_keys(context: Context, observation: Observation, anchor: Ancho
         keys.append(outcome)
     elif intent == "disclosure":
         keys += [f"frame.{context.message.frame}", "disclosure_feeling"]
-        keys += [*pointed_keys, *entry_keys * (anchor.match >= MIN_MATCH), *intent_keys]
+        is_on_subject = kind == "detail" and anchor.match >= MIN_MATCH
+        keys += [*pointed_keys * (is_on_subject or kind in _WORDING_KINDS), *intent_keys]
     elif intent == "event":
-        behaviours = [key for key in list_message_themes(context) if THEMES[key].tone == "hard"]
+        behaviours = [key for key in anchor.themes if THEMES[key].tone == "hard"]
         keys += own_keys * (kind in ("promise", "apology", "unfounded_worry"))
         keys += [*(f"theme.{key}" for key in behaviours), *intent_keys]
     elif intent in ("good_news", "friends", "safe_now"):
         keys += intent_keys
     elif intent in ("advice", "unsure"):
         keys += [
-            *["advice_decision"] * (intent == "advice"),
+            *["advice_decision", "advice_method"] * (intent == "advice"),
             *pointed_keys,
-            *entry_keys,
+            *own_keys,
             *intent_keys,
         ]
     elif intent in _SUBJECTLESS_INTENTS:
-        keys += [*pointed_keys, *entry_keys, *own_keys]
+        keys += [*pointed_keys, *own_keys, *entry_keys]
         keys += ["short_diary"] * (len(context.diary) <= _MAX_SHORT_DIARY_ENTRIES)
     else:
         keys += [*pointed_keys, *intent_keys]

@@ -34,7 +34,6 @@ QUESTIONS: dict[str, list[str]] = {
     **load_data("questions/intents"),
     **{f"frame.{key}": value for key, value in load_data("questions/frames").items()},
     **{f"theme.{key}": value for key, value in load_data("questions/themes").items()},
-    **{f"label.{key}": value for key, value in load_data("questions/labels").items()},
     **{f"concern.{key}": list(concern.questions) for key, concern in CONCERNS.items()},
     **{f"detail.{key}": list(detail.questions) for key, detail in DETAILS.items()},
 }
@@ -45,7 +44,7 @@ _NEUTRAL_QUESTIONS = QUESTIONS["neutral"] + [
     for lead in _NEUTRAL_LEADS
     for question in QUESTIONS["neutral"]
 ]
-_MAX_PHRASE_WORDS = 6
+_MAX_PHRASE_WORDS = 10
 _CARD_WORD_LIMITS = (34, 22, 12)
 # These slots hold the user's words in the second person, so they count as the companion's own.
 _CONVERTED_SLOTS = frozenset({"object", "decision", "method"})
@@ -146,8 +145,12 @@ class TemplateGenerator:
         body = self._render_body(observation, values)
         if not body:
             return None
-        opening = self._select_opening(list_opening_keys(context, observation, anchor), values)
         question = self._select_question(list_question_keys(context, observation, anchor), values)
+        # The message is repeated once at most, except where a crisis must be acknowledged.
+        is_echoed = "{short_echo}" in question and not context.message_crisis
+        opening_values = {k: v for k, v in values.items() if not (is_echoed and "echo" in k)}
+        opening_keys = list_opening_keys(context, observation, anchor)
+        opening = self._select_opening(opening_keys, opening_values)
         parts = [render_template(opening, values), body]
         if context.intent == "friends":
             parts[:1] = report_responses(context, max(MIN_QUOTE_WORDS, max_card_words - 14))

@@ -20,7 +20,7 @@ _MACROS = {
     "( even| once| ever| really)?",
 }
 _WORD = re.compile(r"[^\W_]+(?:'[^\W_]+)*")
-_SENTENCE_BREAK = re.compile(r"(?<=[.!?…])\s+|\n+")
+_SENTENCE_BREAK = re.compile(r"(?<=[.!?…])(?<!\b[DM]r\.)(?<!\bMrs\.)\s+|\n+")
 _CLAUSE_BREAK = re.compile(
     r"[.!?…;:,]+(?:\s+|$)|[.!?,][\"”]\s+|[()\n?]|\s[-–—]+\s"
     r"|\s(?:(?:and |but )?then|but|because|bc|cos)\s"

@@ -9,7 +9,9 @@ from tuckleaf.companion.observations import (
     pairs,
     ratings,
     recurrence,
+    safety,
     sequence,
+    structure,
     trend,
     wording,
 )
@@ -32,10 +34,15 @@ _OBSERVERS: tuple[Callable[[Context, Anchor], Observation | None], ...] = (
     sequence.observe_swing,
     sequence.observe_sequel,
     sequence.observe_lead_up,
+    structure.observe_linked_word,
+    structure.observe_distance,
+    structure.observe_recovery,
+    structure.observe_duration,
+    structure.observe_last_line,
     details.observe_detail,
     details.observe_entry_kind,
     details.observe_borrowed_word,
-    details.observe_crisis_precedent,
+    safety.observe_crisis_precedent,
     details.observe_added_feeling,
     wording.observe_excuse,
     wording.observe_self_blame,
@@ -80,7 +87,7 @@ _EARLIER_SESSION_PENALTY = 0.5
 # These describe the diary as a whole, so a different quote does not make them new.
 _DIARY_WIDE_KINDS = frozenset(
     {"excuse", "self_blame", "unsaid", "shrinking", "crisis_record", "balance", "unfounded_worry"}
-    | {"streak", "trend", "repeated_phrase", "new_feeling", "hard_pair", "bid"}
+    | {"streak", "trend", "repeated_phrase", "new_feeling", "hard_pair", "bid", "distance"}
 )
 
 
@@ -95,8 +102,8 @@ def get_observation_key(observation: Observation) -> str:
         return f"label:{source.dimension}:{source.kind}"
     if observation.kind == "entry_kind":
         return observation.variant
-    if observation.kind == "sequel":
-        return f"sequel:{min(entry.source.id for entry in observation.quoted_entries)}"
+    if observation.kind in ("sequel", "linked_word"):
+        return f"{observation.kind}:{min(entry.source.id for entry in observation.quoted_entries)}"
     if observation.kind == "detail":
         return f"detail:{observation.note}"
     if observation.kind == "addition":
@@ -119,7 +126,7 @@ def _compute_quote_penalty(context: Context, observation: Observation, anchor: A
     """Return the cost of quoting entries again, or of adding a second one."""
     previous_ids = context.get_previous("entryIds") or []
     repeat_count = sum(entry.source.id in previous_ids for entry in observation.quoted_entries)
-    penalty = _CONSECUTIVE_QUOTE_PENALTY * repeat_count
+    penalty = _CONSECUTIVE_QUOTE_PENALTY * repeat_count / (2 if anchor.match >= MIN_MATCH else 1)
     if observation.other is None:
         return penalty
     second = observation.other if observation.entry is anchor.entry else observation.entry
@@ -134,6 +141,8 @@ def _compute_quote_penalty(context: Context, observation: Observation, anchor: A
 
 def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
     """Return what can be said about the retrieved entries, best first. Never empty."""
+    if unrecorded := safety.observe_unrecorded_harm(context):
+        return [(unrecorded, Anchor(unrecorded.entry, 0.0, 0.0, ()))]
     affinities = _WEIGHTS[context.intent]["affinity"]
     used_keys = context.list_used("observation")
     used_kinds = context.list_used("observationKind")

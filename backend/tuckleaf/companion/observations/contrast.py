@@ -35,6 +35,8 @@ def observe_exception(context: Context, anchor: Anchor) -> Observation | None:
     dimension = entry.source.dimension
     if context.is_dangerous or dimension not in _DIMENSIONS or entry.tone == "neutral":
         return None
+    if get_feeling_tone(entry.feeling) != entry.tone:
+        return None
     usual_tone = "hard" if entry.tone == "good" else "good"
     usual = [e for e in _select_rated(context, usual_tone) if e.source.dimension == dimension]
     alike = [e for e in context.select_by_tone(entry.tone) if e.source.dimension == dimension]
@@ -179,12 +181,12 @@ def observe_new_feeling(context: Context, anchor: Anchor) -> Observation | None:
 def observe_entry(context: Context, anchor: Anchor) -> Observation:
     """What the message adds to the entry, or else the entry's position. Holds for any entry."""
     entry = anchor.entry
-    is_new = context.message.terms.keys() - entry.terms.keys()
+    is_new = context.message.terms and context.message.terms.keys().isdisjoint(entry.terms)
     if context.intent == "disclosure" and context.message.echo and is_new:
-        return Observation("addition", "addition", entry, strength=0.3)
-    if context.intent in ("advice", "verdict", "doubt", "motive") and "?" not in entry.folded_text:
-        return Observation("addition", f"addition_{context.intent}", entry, strength=-0.1)
+        return Observation("addition", "addition", entry, strength=0.0)
+    if context.intent in ("verdict", "doubt", "motive") and "?" not in entry.folded_text:
+        return Observation("addition", f"addition_{context.intent}", entry, strength=0.1)
     if len(context.diary) == 1:
-        return Observation("entry", "entry_only", entry, strength=0.0)
+        return Observation("entry", "entry_only", entry, strength=-0.3)
     variant = "entry_latest" if entry.index == len(context.diary) - 1 else "entry"
     return Observation("entry", variant, entry, strength=-1.5)

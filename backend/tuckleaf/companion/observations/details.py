@@ -2,29 +2,26 @@
 
 import re
 
-from tuckleaf.classifier.crisis_phrases import match_crisis_phrase
 from tuckleaf.companion.concerns import DETAILS
 from tuckleaf.companion.context import Context
-from tuckleaf.companion.crisis import DANGER_THEMES
 from tuckleaf.companion.lexicon import FEELING_WORD
 from tuckleaf.companion.observations.base import Observation, quote_inline
-from tuckleaf.companion.retrieval import MIN_MATCH, Anchor
+from tuckleaf.companion.retrieval import Anchor
 
 _SELF_DESCRIPTION = re.compile(
     r"\b(?:i'?m|i am|am i|i was)(?: (?:just|being|too|so|a|an|really|actually|bit))* (\w{4,})"
 )
 _REPORTED_LABEL = r"\b(?:call(?:ed|s) me|(?:said|says|told me|tells me) (?:i|you))[^.!?]{0,30}?\b"
-_SPEECH = re.compile(r'\b(?:said|says|told|asked|texted|wrote)\b|"')
+_ABSENCE = re.compile(r"\b(?:no|not|nothing|never|(?:did|has|does|was|would)n'?t)\b")
 _MIN_ENTRIES_FOR_OWN_STEP = 4
-_KIND_VARIANTS = ("kind_withheld_hard", "kind_did_good", "kind_said_good")
 
 
 def observe_detail(context: Context, anchor: Anchor) -> Observation | None:
-    """The entry has a detail of `data/details.toml` that the session has not remarked on."""
+    """The entry has a detail of `data/details/` that the session has not remarked on."""
     entry = anchor.entry
     used_keys = context.list_used("observation")
     tags = context.concern.tags if context.concern else ()
-    for key in sorted(entry.details, key=lambda key: key not in tags):
+    for key in sorted(entry.details, key=lambda key: (DETAILS[key].is_minor, key not in tags)):
         detail = DETAILS[key]
         is_unsafe = (context.is_dangerous or entry.is_crisis) and not detail.is_danger_safe
         lacks_contrast = key == "own_step" and len(context.diary) < _MIN_ENTRIES_FOR_OWN_STEP
@@ -36,15 +33,14 @@ def observe_detail(context: Context, anchor: Anchor) -> Observation | None:
     return None
 
 
-def observe_entry_kind(context: Context, anchor: Anchor) -> Observation | None:
-    """The entry records an omission, or a good moment that was either an act or words."""
+def observe_entry_kind(_context: Context, anchor: Anchor) -> Observation | None:
+    """The entry is labelled as an omission, and its wording says so too."""
     entry = anchor.entry
-    variant = f"kind_{entry.kind}_{entry.tone}"
-    if variant not in _KIND_VARIANTS or entry.is_crisis or entry.source.kind is None:
+    if entry.source.kind != "withheld" or entry.tone != "hard" or entry.is_crisis:
         return None
-    if (entry.kind == "said") != bool(_SPEECH.search(entry.folded_text)) and entry.tone == "good":
+    if not _ABSENCE.search(entry.folded_text):
         return None
-    return Observation("entry_kind", variant, entry, 0.6 if context.is_dangerous else 0.9)
+    return Observation("entry_kind", "absence", entry, 0.6)
 
 
 def observe_borrowed_word(context: Context, anchor: Anchor) -> Observation | None:
@@ -58,28 +54,6 @@ def observe_borrowed_word(context: Context, anchor: Anchor) -> Observation | Non
         return None
     word = quote_inline(entry, entry.source.text[slice(*match.span(1))])
     return Observation("borrowed_word", "borrowed_word", entry, 6.0, slots={"word": word})
-
-
-def observe_crisis_precedent(context: Context, anchor: Anchor) -> Observation | None:
-    """The anchor records harm, or is the nearest entry to a first disclosure of it."""
-    if context.is_discreet or not context.has_explicit_danger:
-        return None
-    is_disclosure = context.message_crisis == "abuse" and context.intent in ("event", "disclosure")
-    earlier = [entry for entry in context.entries if entry.is_crisis or "violence" in entry.themes]
-    if anchor.entry in earlier:
-        entry = anchor.entry
-        is_explicit = entry.themes.keys() & DANGER_THEMES or match_crisis_phrase(entry.source.text)
-        if not (is_explicit or is_disclosure):
-            return None
-        variant = "crisis_precedent" if is_disclosure else "crisis_entry"
-        return Observation("crisis_precedent", variant, anchor.entry, 2.6 if is_disclosure else 0.9)
-    if (
-        is_disclosure
-        and not earlier
-        and (anchor.match < MIN_MATCH or "violence" in context.message.themes)
-    ):
-        return Observation("crisis_nearest", "crisis_nearest", anchor.entry, 5.0)
-    return None
 
 
 def observe_added_feeling(context: Context, anchor: Anchor) -> Observation | None:

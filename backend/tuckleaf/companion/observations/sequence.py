@@ -94,7 +94,7 @@ def observe_sequel(context: Context, anchor: Anchor) -> Observation | None:
         return None
     for first, last in pairwise(context.entries):
         is_close = last.index == first.index + 1 and 0 < (last.date - first.date).days <= 2
-        if entry in (first, last) and is_close and first.tone == "hard" and last.tone != "good":
+        if entry in (first, last) and is_close and first.tone == last.tone == "hard":
             other = last if entry is first else first
             return Observation("sequel", "sequel", entry, 1.3, other=other)
     return None

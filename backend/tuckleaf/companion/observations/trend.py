@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.entries import AnalyzedEntry, analyze_entry
+from tuckleaf.companion.lexicon import find_nouns
 from tuckleaf.companion.observations.base import Observation, SlotValue, summarize_ratings
 from tuckleaf.companion.observations.sequence import observe_promise
 from tuckleaf.companion.retrieval import Anchor, list_message_themes
@@ -119,14 +120,27 @@ def _observe_subject_trend(context: Context) -> Observation | None:
     return None
 
 
+def _observe_word_trend(context: Context) -> Observation | None:
+    """The first and last entries with a noun that the message asks about."""
+    for stem in sorted(find_nouns(context.message.text).keys() & context.message.terms.keys()):
+        matches = [entry for entry in context.entries if stem in entry.terms]
+        if len(matches) > 2 and matches[0].date < matches[-1].date:
+            slots = {"noun": f"‘{context.message.terms[stem]}’"}
+            return Observation("trend", "trend_word", matches[-1], 1.0, matches[0], slots=slots)
+    return None
+
+
 def observe_trend(context: Context, _anchor: Anchor) -> Observation | None:
     """Later entries against earlier ones, when asked. It never says "better" in danger."""
     if context.intent != "trend":
         return None
-    if context.is_dangerous:
+    if context.has_explicit_danger:
         return _observe_danger_trend(context)
-    return (
+    trend = (
         _observe_subject_trend(context)
+        or _observe_word_trend(context)
         or _observe_rated_trend(context)
         or _observe_worded_trend(context)
     )
+    is_better = trend is not None and trend.variant.endswith("better")
+    return _observe_danger_trend(context) if context.is_dangerous and is_better else trend

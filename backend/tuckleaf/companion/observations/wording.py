@@ -7,10 +7,10 @@ from tuckleaf.companion.lexicon import FEELING_WORD, PIVOTS, REACTION_WORD, is_r
 from tuckleaf.companion.message import find_feeling_word
 from tuckleaf.companion.observations.base import Observation, SlotValue, quote_inline, select_other
 from tuckleaf.companion.retrieval import Anchor
-from tuckleaf.companion.text import count_words, find_clause_spans, split_words
+from tuckleaf.companion.text import count_words, find_clause_spans, fold_text, split_words
 from tuckleaf.companion.tone import get_feeling_tone
 
-_COMMON_PIVOTS = ("count", "turn", "hedge", "only")
+_COMMON_PIVOTS = ("count", "only", "anyway")
 _GOOD_PIVOTS = ("for_once", "unprompted", "remembered")
 _OWN_REACTION = re.compile(r"(and )?(i|i'?m|i'?ve|i'?d|felt|cried)\b")
 _SPEECH = re.compile(r"(?:^|\b(?:he|she|they|and) )(?:said|says|told me|called me|calls me)\b|^\"")
@@ -145,11 +145,11 @@ def observe_missing_reaction(_context: Context, anchor: Anchor) -> Observation |
     text = entry.folded_text
     if REACTION_WORD.search(text) or FEELING_WORD.search(text) or len(split_words(text)) < 3:
         return None
-    if entry.source.dimension == "other" or entry.is_crisis:
+    if entry.is_about_writer or entry.is_crisis:
         return None
     is_rated = get_feeling_tone(entry.feeling) != "neutral"
     variant = "missing_reaction_rated" if is_rated else "missing_reaction"
-    return Observation("missing_reaction", variant, entry, 0.3 if entry.tone == "hard" else -0.5)
+    return Observation("missing_reaction", variant, entry, 0.5 if entry.tone == "hard" else -0.5)
 
 
 def observe_reported_words(_context: Context, anchor: Anchor) -> Observation | None:
@@ -176,7 +176,9 @@ def observe_own_entry(context: Context, anchor: Anchor) -> Observation | None:
     if not anchor.entry.is_about_writer or own_count > len(context.entries) / 3:
         return None
     text = anchor.entry.folded_text
-    if _OTHER_PERSON.search(text) and not _FIRST_PERSON.search(text):
+    is_named = fold_text(context.request.name) in text
+    is_doubtful = _OTHER_PERSON.search(text) or anchor.entry.source.dimension is None
+    if is_named or (is_doubtful and not _FIRST_PERSON.search(text)):
         return None
     variant = (
         "own_entry_another" if "own_entry" in context.list_used("observationKind") else "own_entry"
