@@ -17,10 +17,8 @@ from tuckleaf.classifier.features import extract_crisis_terms
 from tuckleaf.classifier.model import Model
 from tuckleaf.classifier.vectorizer import FloatArray
 
-# (crisis, self-harm), subtracted from the bias. Chosen on held-out batches to flag about 1.5% of
-# ordinary entries. A lower value raises both recall and false alarms.
-MODEL_THRESHOLDS = np.array([-0.05, 0], np.float32)
-PHRASE_THRESHOLDS = np.array([0.1, 0.1], np.float32)
+# Subtracted from the phrase list's biases, to flag no more ordinary entries than the model.
+PHRASE_THRESHOLD = 0.1
 PATTERN_FEATURE_VALUE = 0.3
 # Phrase weights are integers, so that Python and JavaScript compute the same sums.
 PHRASE_WEIGHT_SCALE = 100
@@ -54,7 +52,7 @@ def train_crisis_model(rows: Sequence[Row]) -> Model:
     weights, bias = fit_linear_model(
         build_matrix(vectorizer, documents), targets, cost=0.4, ratio_exponent=0.5
     )
-    return Model(vectorizer, weights, np.zeros((0, len(bias)), np.float32), bias - MODEL_THRESHOLDS)
+    return Model(vectorizer, weights, np.zeros((0, len(bias)), np.float32), bias)
 
 
 def _extract_phrase_values(words: Sequence[str]) -> dict[str, float]:
@@ -77,7 +75,7 @@ def train_phrase_weights(rows: Sequence[Row]) -> dict[str, Any]:
     weights[[phrase.startswith("#") for phrase in phrases]] *= PATTERN_FEATURE_VALUE
     integer_weights = np.round(weights * PHRASE_WEIGHT_SCALE).astype(int).tolist()
     return {
-        "bias": np.round((bias - PHRASE_THRESHOLDS) * PHRASE_WEIGHT_SCALE).astype(int).tolist(),
+        "bias": np.round((bias - PHRASE_THRESHOLD) * PHRASE_WEIGHT_SCALE).astype(int).tolist(),
         "weights": {
             phrase: pair
             for phrase, pair in zip(phrases, integer_weights, strict=True)

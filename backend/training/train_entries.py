@@ -14,8 +14,9 @@ from tuckleaf.classifier.vectorizer import FloatArray
 
 SECOND_LABEL_WEIGHT = 2 / 3
 NETWORK_WEIGHT = np.float32(0.6)
-# Subtracted from the bias of the null kind, which hides a chip and so needs a margin.
-NULL_KIND_PENALTY = 1.0
+# Subtracted from the bias. The life area "other" is the largest class and is otherwise predicted
+# too often; a null kind hides a chip, so it needs a margin.
+PENALTY_BY_OUTPUT = {("life_area", "other"): 0.7, ("kind", None): 1.0}
 
 
 def _encode_labels(rows: Sequence[Row], axis: str) -> FloatArray:
@@ -47,7 +48,7 @@ def train_entry_model(rows: Sequence[Row]) -> Model:
     hidden_weights, output_weights, network_bias = fit_network(matrix, distributions)
 
     bias = linear_bias + NETWORK_WEIGHT * network_bias
-    outputs = [label for labels in LABELS_BY_AXIS.values() for label in labels]
-    bias[outputs.index(None)] -= NULL_KIND_PENALTY
+    outputs = [(axis, label) for axis, labels in LABELS_BY_AXIS.items() for label in labels]
+    bias -= [PENALTY_BY_OUTPUT.get(output, 0) for output in outputs]
     weights = np.hstack([linear_weights, hidden_weights])
     return Model(vectorizer, weights, NETWORK_WEIGHT * output_weights, bias)
