@@ -123,6 +123,7 @@ def test_no_template_holds_an_opinion():
     for template in templates:
         text = re.sub(r"\{\w*card\}", "QUOTE.", template.replace("{note}", ""))
         text = re.sub(r"\{(\w*phrase|words?|\w*echo|feeling|judgement)\}", "QUOTE", text)
+        text = re.sub(r"(^|that |but |and )\{name\} ", r"\1he ", text)
         text = re.sub(r"\{\w+\}", "x", re.sub(r"\{\w*date\}", "8 January", text))
         refused += [sentence for sentence in split_sentences(text) if find_directive(sentence)]
     assert refused == []

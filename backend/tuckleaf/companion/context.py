@@ -1,5 +1,6 @@
 """Everything that retrieval, observations and generators know about one request."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from operator import attrgetter
@@ -27,6 +28,7 @@ from tuckleaf.companion.types import CrisisKind, DiaryEntry, ReflectionRequest
 _MAX_OLDER_CRISIS_ENTRIES = 3
 _MAX_PREDICTED_ENTRIES = 20
 _GENERAL_QUESTION_INTENTS = ("open", "verdict", "motive", "topic", "trend", "overview", "friends")
+_OTHER_PERSON = re.compile(r"\b(?:he|she|they|him|her|them|his|their|my \w+)\b")
 _SHORT_INTENTS = ("unsure", "agreement", "goodbye", "greeting", "identity")
 
 
@@ -81,7 +83,9 @@ class Context:
             entry.source.kind is not None or entry.source.dimension is None
             for entry in self.select_by_tone("hard")
         )
-        return not self.is_dangerous and len(self.select_by_tone("good")) > 1.5 * hard_count
+        return not self.is_dangerous and len(self.select_by_tone("good")) >= max(
+            1, 1.5 * hard_count
+        )
 
 
 def _resolve_statement(message: Message, is_crisis: bool) -> str:
@@ -122,6 +126,9 @@ def _resolve_question(request: ReflectionRequest, message: Message) -> str:
     intent = message.intent
     if message.has_cue("own_reaction") and intent != "trend" and not message.has_cue("lookup"):
         return "doubt"
+    is_about_other = _OTHER_PERSON.search(message.subject_text) or message.has_cue("prediction")
+    if intent == "motive" and not is_about_other:
+        intent = "open"
     if message.has_cue("frequency") and (len(request.entries) == 1 or not message.terms):
         return "overview"
     if intent in ("open", "motive") and message.has_cue("why_self"):
@@ -136,6 +143,13 @@ def _resolve_topic(request: ReflectionRequest, message: Message) -> str:
         return "positives"
     has_subject = message.themes or message.terms.keys() - extract_terms(fold_text(request.name))
     return "topic" if has_subject and not find_cue("periods", message.folded_text) else "overview"
+
+
+def _resolve_first_turn(message: Message, intent: str) -> str:
+    """A session's first message has no reply to agree with, and is rarely a goodbye."""
+    if intent == "goodbye" and not find_cue("overrides", message.subject_text):
+        return "greeting"
+    return "overview" if intent in ("agreement", "complaint") else intent
 
 
 def _resolve_intent(request: ReflectionRequest, message: Message, is_crisis: bool) -> str:
@@ -159,7 +173,7 @@ def _resolve_intent(request: ReflectionRequest, message: Message, is_crisis: boo
         return _resolve_statement(message, is_crisis)
     if intent in ("topic", "friends"):
         return _resolve_topic(request, message)
-    return "overview" if not request.turns and intent in ("agreement", "complaint") else intent
+    return intent if request.turns else _resolve_first_turn(message, intent)
 
 
 def _select_indexes(

@@ -166,7 +166,6 @@ def analyze_entry(
         themes.setdefault(entry.life_area, (0, 0))
     if is_crisis:
         tone = "hard"
-        themes.pop("promise", None)  # A threat has the same wording as a promise.
     elif tone == "good" and markers.keys() - {"calm", "shrinking", "bid"}:
         tone = "neutral"  # Relief after an apology or a silence is not offered as a good moment.
     if tone == "good":

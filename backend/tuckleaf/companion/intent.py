@@ -177,6 +177,7 @@ def classify_intent(folded_text: str) -> str:
             and confidence < _HIGH_CONFIDENCE
             and _lacks_required_cue(intent, folded_text)
         )
+        or (not question and intent == "doubt" and _lacks_required_cue(intent, folded_text))
         or (not question and intent in QUESTION_INTENTS and confidence < _MIN_CLAUSE_CONFIDENCE)
     )
     if is_doubtful:

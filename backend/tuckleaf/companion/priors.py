@@ -12,7 +12,7 @@ INTENT_WEIGHTS: dict[str, dict[str, Any]] = load_data("ranking")["intents"]
 _SALIENCE_WEIGHT = 0.7
 _NEAR_CRISIS_THEMES = DANGER_THEMES | {"temper"}
 # By (the entry has the preferred tone, the entry is neutral).
-_TONE_FIT = {(True, False): 1.0, (False, True): 0.3, (False, False): -0.4}
+_TONE_FIT = {(True, False): 1.0, (False, True): 0.3, (False, False): -0.8}
 
 
 def select_preferred_tone(context: Context) -> str:

@@ -31,6 +31,7 @@ from tuckleaf.companion.text import fold_text, split_words
 # A `match` at or above this shares a theme or a distinctive word with the message.
 MIN_MATCH = 2.0
 _STRONG_MATCH = 2.6
+_MAX_SHORT_TERMS = 2
 _BACK_REFERRING_INTENTS = ("verdict", "doubt", "motive", "open", "pushback")
 _CONTINUING_INTENTS = ("disclosure", "advice", "good_news", "event")
 # These ask about what the other person did, which an entry about the writer cannot show.
@@ -165,7 +166,8 @@ class _Scorer:
             ),
             reverse=True,
         )
-        score = 2.3 * sum(rarities[:3])
+        # Each word of a short message says more about its subject.
+        score = (3.4 if len(self.terms) <= _MAX_SHORT_TERMS else 2.3) * sum(rarities[:3])
         score += 3.0 * max(0.0, float(self.vector @ embed_terms(entry.terms)) - 0.15)
         if rarities:
             score += 1.5 * bool(self.word_runs & _list_word_runs(entry.folded_text))

@@ -51,6 +51,8 @@ _DANGER_SAFE_KINDS = (
     "linked_word",
     "entry_kind",
     "missing_reaction",
+    "carrying_word",
+    "rating",
     "trend",
 )
 _UNSAFE_FRAMES = ("want", "fear", "fear_of", "would_say", "not_want", "avoidance", "obligation")

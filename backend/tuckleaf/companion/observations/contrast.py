@@ -151,7 +151,10 @@ def observe_shared_words(context: Context, anchor: Anchor) -> Observation | None
         return None
     name_terms = extract_terms(context.request.name.lower())
     stems = (context.message.terms.keys() & entry.terms.keys()) - name_terms.keys()
-    behaviours = [key for key in anchor.themes if THEMES[key].is_behaviour]
+    stems = {
+        s for s in stems if sum(s in item.terms for item in context.entries) < MIN_PATTERN_COUNT
+    }
+    behaviours = [key for key in anchor.themes if THEMES[key].tone == "hard"]
     spans = [entry.themes[key] for key in behaviours] or [
         span
         for span in find_word_spans(entry.folded_text)

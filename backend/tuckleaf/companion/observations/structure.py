@@ -14,8 +14,9 @@ _MAX_SENTENCE_WORDS = 11
 _MAX_LINKED_ENTRIES = 3
 _MIN_CONTRAST_DAYS = 14
 _MAX_RECOVERY_DAYS = 12
+_OVERALL_INTENTS = ("verdict", "advice", "overview", "motive", "open", "complaint", "unsure")
 _REACTION = re.compile(
-    r"\b(?:fe(?:el|lt)|hat(?:e|ed)|lov(?:e|ed)|cr(?:y|ied|ying)|sick|ugh|stung)\b"
+    r"\b(?:fe(?:el|lt)|hat(?:e|ed)|lov(?:e|ed)|cr(?:y|ied|ying)|sick|ugh|stung|why)\b"
 )
 _DURATION = re.compile(
     r"\b(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen"
@@ -101,6 +102,8 @@ def observe_distance(context: Context, anchor: Anchor) -> Observation | None:
     """The diary opens with a good entry, and the anchor is a hard one from weeks later."""
     entry, first = anchor.entry, context.entries[0]
     if context.is_dangerous or context.is_mostly_good or first.index or first.tone != "good":
+        return None
+    if entry.is_about_writer or context.intent not in _OVERALL_INTENTS:
         return None
     tones = [get_feeling_tone(item.feeling) for item in (first, entry)]
     if tones != ["good", "hard"] or (entry.date - first.date).days < _MIN_CONTRAST_DAYS:

@@ -10,12 +10,13 @@ from tuckleaf.companion.retrieval import Anchor
 from tuckleaf.companion.text import count_words, find_clause_spans, fold_text, split_words
 from tuckleaf.companion.tone import get_feeling_tone
 
-_COMMON_PIVOTS = ("count", "only", "anyway")
+_COMMON_PIVOTS = ("count", "anyway")
 _GOOD_PIVOTS = ("for_once", "unprompted", "remembered")
 _OWN_REACTION = re.compile(r"(and )?(i|i'?m|i'?ve|i'?d|felt|cried)\b")
 _SPEECH = re.compile(r"(?:^|\b(?:he|she|they|and) )(?:said|says|told me|called me|calls me)\b|^\"")
 _OWN_SPEECH = re.compile(
-    r"\bi (?:\w+ )?(?:said|told|asked|replied|answered|laughed)|^(?:told|asked) (?!me)|\bwe\b"
+    r"\bi (?:\w+ )?(?:said|told|asked|replied|answered|laughed|corrected)"
+    r"|^(?:told|asked) (?!me)|\bwe\b"
     r"|^(?:said|brought up|mentioned) "
 )
 _OWN_QUESTION = re.compile(
