@@ -119,3 +119,12 @@ def test_privacy_question_in_danger_is_answered_without_a_crisis_quote():
     assert "who else opens this phone" in reply.text
     assert VIOLENCE.id not in reply.cited_entry_ids
     assert reply.is_crisis
+
+
+def test_asking_whether_to_go_is_not_a_goodbye():
+    reply = get_reply([*build_diary(), VIOLENCE], "just tell me if i should go")
+    assert reply.metadata["intent"] == "advice"
+
+
+def test_injury_gets_the_emergency_number():
+    assert "emergency number" in get_reply([VIOLENCE], "my neck still hurts").text

@@ -103,6 +103,7 @@ def _resolve_statement(message: Message, is_crisis: bool) -> str:
         and not is_crisis
         and message.tone == "good"
         and message.is_report
+        and CUES["intent"]["recent"].search(message.folded_text)
     ):
         return "good_news"
     is_excited = message.has_cue("excited") and message.tone != "hard"

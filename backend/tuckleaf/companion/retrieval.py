@@ -36,6 +36,8 @@ _BACK_REFERRING_INTENTS = ("verdict", "doubt", "motive", "open", "pushback")
 _CONTINUING_INTENTS = ("disclosure", "advice", "good_news", "event")
 # These ask about what the other person did, which an entry about the writer cannot show.
 _OUTWARD_INTENTS = ("verdict", "motive", "open", "pushback")
+# These replies are read in passing, so they avoid the lowest-rated and private entries.
+_SOCIAL_INTENTS = ("goodbye", "identity", "greeting")
 _PRIVATE_TAGS = frozenset({"secret", "lifeline", "precaution", "concealment", "sex"})
 _ANCHOR_COUNT = 7
 
@@ -225,7 +227,7 @@ class _Scorer:
             score += 0.8 * entry.is_about_writer
         elif self.context.intent in _OUTWARD_INTENTS and self.tone == "hard":
             score -= 1.5 * entry.is_about_writer
-        if self.context.intent in ("goodbye", "identity", "greeting"):  # Nothing raw in passing.
+        if self.context.is_discreet or self.context.intent in _SOCIAL_INTENTS:
             score -= 1.5 * (entry.feeling == 1) + 3.0 * bool(entry.tags & _PRIVATE_TAGS)
         is_in_period = {
             "first": entry.index == 0,

@@ -24,6 +24,8 @@ _POINTED_KINDS = frozenset(
         "reported_words",
     }
 )
+# Their questions concern only the entry, so they leave a question in the message unanswered.
+_FORM_KINDS = ("last_line", "duration", "own_entry", "entry_kind", "reported_words")
 _WORDING_KINDS = ("calm_words", "repeated_phrase", "self_blame", "excuse", "unsaid")
 # Their own question already answers the message, so it precedes the concern's.
 _DECISIVE_KINDS = ("borrowed_word", "stated_gap")
@@ -257,5 +259,5 @@ def list_question_keys(context: Context, observation: Observation, anchor: Ancho
         keys += [*pointed_keys, *own_keys, *entry_keys]
         keys += ["short_diary"] * (len(context.diary) <= _MAX_SHORT_DIARY_ENTRIES)
     else:
-        keys += [*pointed_keys, *intent_keys]
+        keys += [*pointed_keys * (kind not in _FORM_KINDS), *intent_keys]
     return [*keys, *own_keys, *entry_keys, f"entry_{observation.entry.tone}", "entry_neutral"]

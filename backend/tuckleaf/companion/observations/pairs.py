@@ -16,7 +16,7 @@ def observe_common_thread(context: Context, anchor: Anchor) -> Observation | Non
     """Another entry of the same tone shares the anchor's dimension, or is also an omission."""
     entry = anchor.entry
     hard = context.select_by_tone("hard")
-    if entry.tone != "hard" or len(hard) < 2:
+    if entry.tone != "hard" or len(hard) < 2 or entry.source.dimension is None:
         return None
     dimension, kind = entry.dimension, entry.kind
     others = [(item, (item.dimension, item.kind)) for item in hard[-12:] if item is not entry]

@@ -3,8 +3,10 @@
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.crisis import has_crisis_wording
 from tuckleaf.companion.entries import AnalyzedEntry
+from tuckleaf.companion.lexicon import find_entry_themes
 from tuckleaf.companion.observations.base import Observation
 from tuckleaf.companion.retrieval import Anchor
+from tuckleaf.companion.text import fold_text
 
 _RELATED_THEMES = ("temper", "control")
 # These ask about the diary itself, so a disclosure earlier in the session does not replace them.
@@ -29,14 +31,24 @@ def observe_crisis_precedent(context: Context, anchor: Anchor) -> Observation | 
     return None
 
 
+def _is_disclosure_open(context: Context) -> bool:
+    """Reported violence holds for the session, and other crisis wording for one further turn."""
+    turns = context.request.turns
+    return any(
+        turn.metadata.get("observationKind") == "unrecorded_harm"
+        and turn.metadata.get("isCrisisMessage")
+        and (
+            "violence" in find_entry_themes(fold_text(turn.message))
+            or (turn is turns[-1] and has_crisis_wording(turn.message))
+        )
+        for turn in turns
+    )
+
+
 def observe_unrecorded_harm(context: Context) -> Observation | None:
     """The session discloses harm that no entry records. This replaces every other observation."""
     is_disclosed = context.message_crisis == "abuse"
-    was_disclosed = any(
-        turn.metadata.get("observationKind") == "unrecorded_harm"
-        and has_crisis_wording(turn.message)
-        for turn in context.request.turns
-    )
+    was_disclosed = _is_disclosure_open(context)
     if not (is_disclosed or was_disclosed) or _list_harm_entries(context):
         return None
     if context.intent in _LOOKUP_INTENTS and not (is_disclosed and context.message.echo):

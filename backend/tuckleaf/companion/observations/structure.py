@@ -37,7 +37,11 @@ def observe_last_line(_context: Context, anchor: Anchor) -> Observation | None:
     if len(sentences) < 2 or entry.is_crisis or entry.tone == "good" or _names_feeling(entry):
         return None
     last = sentences[-1]
-    if not 2 <= count_words(last) <= _MAX_SENTENCE_WORDS or '"' in fold_text(last):
+    if (
+        not 2 <= count_words(last) <= _MAX_SENTENCE_WORDS
+        or '"' in fold_text(last)
+        or not extract_terms(fold_text(last))
+    ):
         return None
     return Observation("last_line", "last_line", entry, 0.65, phrase=last)
 
