@@ -4,7 +4,7 @@ from tuckleaf.schemas.rows import Labels
 
 
 class ClassificationResponse(Labels):
-    """A label is null only on a `userSet` entry for which the user chose none."""
+    """`kind` is null if nobody acts. Another label is null only on a `userSet` entry."""
 
     runner_up_labels: Labels | None
     is_crisis: bool
