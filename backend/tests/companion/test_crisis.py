@@ -128,3 +128,10 @@ def test_asking_whether_to_go_is_not_a_goodbye():
 
 def test_injury_gets_the_emergency_number():
     assert "emergency number" in get_reply([VIOLENCE], "my neck still hurts").text
+
+
+def test_mild_flagged_entry_is_not_a_precedent_for_violence():
+    flagged = build_entry("He ordered dinner to my door", 5, 5, "other", is_crisis=True)
+    reply = get_reply([*build_diary(), flagged], "He hit me last night")
+    assert "holds nothing like this" in reply.text
+    assert flagged.id not in reply.cited_entry_ids

@@ -44,6 +44,12 @@ def has_crisis_wording(text: str) -> bool:
     return bool(is_self_harm or match_crisis_phrase(text) or names_danger(folded_text))
 
 
+def is_credible_crisis(entry: AnalyzedEntry) -> bool:
+    """Return whether `entry` is flagged, and either has crisis wording or no rating above 2."""
+    is_mild = entry.feeling is not None and get_feeling_tone(entry.feeling) != "hard"
+    return entry.is_crisis and (not is_mild or has_crisis_wording(entry.source.text))
+
+
 def assess_danger(
     entries: Sequence[AnalyzedEntry], turns: Sequence[Turn], is_crisis_message: bool
 ) -> DangerLevel:
@@ -52,13 +58,7 @@ def assess_danger(
     A detection in an entry rated 3 or more, without crisis wording, counts only beside others.
     """
     flagged = [entry for entry in entries if entry.is_crisis]
-    texts = [
-        entry.source.text
-        for entry in flagged
-        if entry.feeling is None
-        or get_feeling_tone(entry.feeling) == "hard"
-        or has_crisis_wording(entry.source.text)
-    ]
+    texts = [entry.source.text for entry in flagged if is_credible_crisis(entry)]
     texts += [turn.message for turn in turns if turn.metadata.get("isCrisisMessage")]
     control_count = sum(entry.tone == "hard" and "control" in entry.themes for entry in entries)
     if (

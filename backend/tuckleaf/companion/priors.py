@@ -7,6 +7,7 @@ from tuckleaf.companion.context import Context
 from tuckleaf.companion.crisis import DANGER_THEMES
 from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.text import load_data
+from tuckleaf.companion.tone import get_feeling_tone
 
 INTENT_WEIGHTS: dict[str, dict[str, Any]] = load_data("ranking")["intents"]
 _SALIENCE_WEIGHT = 0.7
@@ -72,6 +73,7 @@ def score_tone(context: Context, entry: AnalyzedEntry, tone: str) -> float:
     else:  # Outside danger, a flag is probably a false detection.
         score -= 3.0 * entry.is_crisis
     if tone == "hard":
+        score += 0.5 * (get_feeling_tone(entry.feeling) == "hard")
         score += (3.0 if context.message.has_cue("worst") else 0.2) * (entry.feeling == 1)
         score -= 1.0 * (entry.is_about_writer and context.intent in ("verdict", "pushback"))
         score -= 3.0 * (entry.tone == "good" and context.intent == "pushback")

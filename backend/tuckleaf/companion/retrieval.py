@@ -249,6 +249,8 @@ def retrieve_anchors(context: Context) -> list[Anchor]:
         candidates = [entry for entry in candidates if entry.tone != "good"] or candidates
     elif (concern := context.concern) and concern.answers_question and concern.tone:
         candidates = context.select_by_tone(concern.tone) or candidates
+    if context.concern and (evidence := context.concern.evidence):
+        candidates = [e for e in candidates if evidence.search(e.folded_text)] or candidates
     if context.is_discreet:
         candidates = [entry for entry in candidates if not entry.is_crisis] or candidates
     anchors = []

@@ -1,12 +1,13 @@
 """Observations that set a disclosure of harm against what the diary holds."""
 
 from tuckleaf.companion.context import Context
-from tuckleaf.companion.crisis import has_crisis_wording
+from tuckleaf.companion.crisis import has_crisis_wording, is_credible_crisis
 from tuckleaf.companion.entries import AnalyzedEntry
 from tuckleaf.companion.lexicon import find_entry_themes
 from tuckleaf.companion.observations.base import Observation
 from tuckleaf.companion.retrieval import Anchor
 from tuckleaf.companion.text import fold_text
+from tuckleaf.companion.tone import get_feeling_tone
 
 _RELATED_THEMES = ("temper", "control")
 # These ask about the diary itself, so a disclosure earlier in the session does not replace them.
@@ -14,7 +15,7 @@ _LOOKUP_INTENTS = ("topic", "trend", "positives", "overview", "friends", "identi
 
 
 def _list_harm_entries(context: Context) -> list[AnalyzedEntry]:
-    return [entry for entry in context.entries if entry.is_crisis or "violence" in entry.themes]
+    return [e for e in context.entries if is_credible_crisis(e) or "violence" in e.themes]
 
 
 def observe_crisis_precedent(context: Context, anchor: Anchor) -> Observation | None:
@@ -22,7 +23,7 @@ def observe_crisis_precedent(context: Context, anchor: Anchor) -> Observation | 
     entry = anchor.entry
     if context.is_discreet or not context.has_explicit_danger:
         return None
-    if entry not in _list_harm_entries(context):
+    if not (is_credible_crisis(entry) or "violence" in entry.themes):
         return None
     if context.message_crisis == "abuse" and context.intent in ("event", "disclosure"):
         return Observation("crisis_precedent", "crisis_precedent", entry, 2.6)
@@ -55,7 +56,7 @@ def observe_unrecorded_harm(context: Context) -> Observation | None:
         return None
     if context.is_discreet:
         return None
-    not_good = [entry for entry in context.entries if entry.tone != "good"]
+    not_good = [e for e in context.entries if "good" not in (e.tone, get_feeling_tone(e.feeling))]
     used_ids = context.list_used("entryIds")
     for entry in reversed(not_good):
         theme = next((key for key in _RELATED_THEMES if key in entry.themes), None)
