@@ -58,6 +58,7 @@ a { color: var(--accent); }
 .overline { margin-bottom: 0.25rem; }
 .caption { color: var(--caption); font-size: 0.875rem; }
 .user-text { white-space: pre-wrap; unicode-bidi: plaintext; }
+.expiry-date { white-space: nowrap; }
 .long-heading { font-size: 1.25rem; }
 .card { margin: 0 0 0.75rem; padding: 1rem; border: 1px solid var(--border); border-radius: 1.125rem; background: var(--card); }
 .card > :first-child { margin-top: 0; }
@@ -90,7 +91,7 @@ input[aria-invalid], textarea[aria-invalid] { border: 2px solid var(--error); }
 .hint, .error { margin: 0.375rem 0 0; font-size: 0.875rem; }
 .hint { color: var(--caption); }
 .error { color: var(--error); font-weight: 600; }
-.error-summary { border: 2px solid var(--error); }
+.error-summary { margin-bottom: 1.5rem; border: 2px solid var(--error); }
 .choices { display: grid; grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr)); gap: 0.5rem; }
 .choices label { display: flex; align-items: center; gap: 0.5rem; min-height: 2.75rem; padding: 0 0.625rem; border: 1px solid var(--outline); border-radius: 2rem; color: var(--text); font-size: 0.875rem; letter-spacing: 0; text-transform: none; white-space: nowrap; cursor: pointer; }
 .choices label:has(:checked) { border-color: var(--accent); background: var(--accent-tint); color: var(--accent); }
@@ -101,6 +102,7 @@ button:active, .exit-link:active { opacity: 0.8; }
 
 @media print {
   @page { margin: 18mm; }
+  :root { color-scheme: light; }
   body { background: none; font-size: 11pt; }
   main { max-width: none; padding: 0; }
   .masthead, form { display: none; }

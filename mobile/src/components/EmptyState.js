@@ -49,5 +49,5 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accentTint,
   },
-  action: { marginTop: spacing.lg },
+  action: { minWidth: 160, marginTop: spacing.lg },
 }));

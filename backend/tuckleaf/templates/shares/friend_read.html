@@ -5,7 +5,7 @@
 {% if errors %}
 <div class="card error-summary" role="alert">
   <p><strong>Your read hasn’t been sent yet.</strong> Everything you typed is still here.</p>
-  <p><a href="#{{ errors | first }}">Go to what needs a change</a></p>
+  <p><a href="#{{ errors | first }}">See what to change</a></p>
 </div>
 {% endif %}
 {{ render_introduction(snapshot, "A friend asks", "What’s your honest read?", expiry_date) }}
@@ -15,7 +15,7 @@
   <h2>You’ve already answered</h2>
   <p>Your friend has your read. If there’s more to say, tell them when you can talk in private.</p>
   {% else %}
-  <h2>This link has all the reads it can take</h2>
+  <h2>This link isn’t taking more reads</h2>
   <p>You can still read what your friend shared, and tell them what you think when you can talk in private.</p>
   {% endif %}
   {% if values.standsOut or values.wantYouToKnow %}

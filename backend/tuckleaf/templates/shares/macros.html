@@ -9,7 +9,7 @@
 {% if snapshot.name %}
 <p>About <bdi>{{ snapshot.name }}</bdi></p>
 {% endif %}
-<p class="caption">Shared with you in confidence. This link expires on {{ format_date(expiry_date) }}.</p>
+<p class="caption">Shared with you in confidence. This link expires on <span class="expiry-date">{{ format_date(expiry_date) }}</span>.</p>
 {% endmacro %}
 
 {% macro render_entries(entries) %}

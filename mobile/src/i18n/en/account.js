@@ -83,7 +83,8 @@ export default {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your diaries are erased from this phone. They come back when you sign in again.',
+    message:
+      'Your diaries will be erased from this phone. What’s backed up returns when you sign in.',
     noRecovery: 'Recovery isn’t set up, so be sure you know your password.',
     unsent: (count) =>
       `${pluralize(count, 'change')} on this phone ${count === 1 ? 'isn’t' : 'aren’t'} backed up yet, and will be lost if you sign out now.`,
@@ -97,10 +98,11 @@ export default {
     consequences: {
       book: 'Every diary, entry and reflection is erased from our server.',
       link: 'Every link you’ve shared stops working.',
-      'phone-portrait': 'This phone’s copy is erased, and your other phones’ when they connect.',
+      'phone-portrait':
+        'The copy on this phone is erased now. Other devices erase theirs when they connect.',
     },
     billing:
-      'Tuckleaf Plus isn’t cancelled by this. The store keeps billing you until you cancel it there.',
+      'This doesn’t cancel Tuckleaf Plus. The store keeps billing you until you cancel it there.',
     openStore: 'Cancel it in the store',
     offline: 'You’re offline, so nothing has been deleted. Connect to delete your account.',
     submit: 'Delete everything',

@@ -17,7 +17,7 @@ export default {
   email: 'Email',
   emailPlaceholder: 'you@example.com',
   password: 'Password',
-  newPasswordHint: 'At least 8 characters, and one that nobody close to you could guess.',
+  newPasswordHint: 'At least 8 characters. Choose something nobody close to you could guess.',
   forgotPassword: 'Forgot your password?',
   startNewDiary: 'Start a new diary with this email',
   signInInstead: 'Sign in with this email',

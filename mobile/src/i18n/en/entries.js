@@ -55,7 +55,7 @@ export default {
   missingTitle: 'This entry is gone',
   missingMessage: 'It was deleted, here or on another device.',
   rejectedNotice:
-    'This entry is safe on this phone, but couldn’t be backed up. Editing or moving it tries again.',
+    'This entry is safe on this phone, but couldn’t be backed up. Edit or move it to try again.',
   orphanedNotice:
     'This entry is safe on this phone, but its diary was deleted on another device. Move it to another diary to back it up.',
   addPersonToMove: 'Then you can move this entry to their diary',

@@ -39,7 +39,7 @@ export default {
     message:
       'Lock Tuckleaf whenever you leave it. If someone else knows your passcode, or their face or finger opens this phone, choose a separate PIN.',
     warning:
-      'No lock can stop monitoring software. If you think this phone is watched, use one they’ve never had.',
+      'No lock can stop monitoring software. If you think this phone is watched, use one that nobody else has had access to.',
     decline: 'Don’t lock',
     usePin: 'Choose a separate PIN',
     useDevice: 'Use my phone’s lock',

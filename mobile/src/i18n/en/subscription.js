@@ -1,3 +1,5 @@
+import { preventWrapping } from '../preventWrapping';
+
 export default {
   productName: 'Tuckleaf Plus',
   freePlan: 'Free plan',
@@ -6,8 +8,10 @@ export default {
   staysFree: 'Diaries, patterns and shares stay free',
 
   paywallTitle: 'Keep reflecting with Wren',
-  allowanceReturns: (total, date) => `Your ${total} free reflections return on ${date}`,
-  allowanceResets: (count, total, date) => `${count} free left. Back to ${total} on ${date}`,
+  allowanceReturns: (total, date) =>
+    `Your ${total} free reflections return on ${preventWrapping(date)}`,
+  allowanceResets: (count, total, date) =>
+    `${count} free left. Back to ${total} on ${preventWrapping(date)}`,
   loadingPrice: 'Asking the store for the price',
   renews: { month: 'Renews monthly', year: 'Renews yearly' },
   renewalTerms: ({ price, period }) =>

@@ -8,6 +8,7 @@ import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/ToastHost';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import useIsOnline from '../../hooks/useIsOnline';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
@@ -21,8 +22,9 @@ import usePaywall from './usePaywall';
 
 const text = strings.subscription;
 
-/** Above this font scale, a fixed footer would leave no room for the price and the terms. */
+/** Past either limit, a fixed footer would leave no room for the price and the terms. */
 const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 640;
 
 function describeAllowance(freeSessionsLeft, today) {
   const date = formatLongDate(getNextMonthStart(today));
@@ -49,7 +51,10 @@ export default function PaywallSheet({ onClose }) {
   const isOnline = useIsOnline();
   const freeSessionsLeft = useFreeSessionsLeft();
   const paywall = usePaywall();
-  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+  const isNarrow = useIsNarrow();
+  const { fontScale, height } = useWindowDimensions();
+  const isFooterFixed =
+    fontScale <= MAX_FIXED_FOOTER_FONT_SCALE && height >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
   const isSubscribed = freeSessionsLeft === null;
   const outcomeMessage = text.outcomes[paywall.outcome];
   useAnnouncement(outcomeMessage);
@@ -76,7 +81,7 @@ export default function PaywallSheet({ onClose }) {
     <Sheet
       title={text.paywallTitle}
       subtitle={describeAllowance(freeSessionsLeft, today)}
-      leading={<CompanionMark size={sizes.avatar} />}
+      leading={!isNarrow && <CompanionMark size={sizes.avatar} />}
       onClose={onClose}
       footer={isFooterFixed && actions}
     >

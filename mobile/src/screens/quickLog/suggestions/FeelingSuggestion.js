@@ -24,6 +24,6 @@ export default function FeelingSuggestion({ entry }) {
 }
 
 const styles = StyleSheet.create({
-  suggestion: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.md },
+  suggestion: { gap: spacing.sm, padding: spacing.sm, paddingTop: spacing.md },
   title: { paddingHorizontal: spacing.sm },
 });

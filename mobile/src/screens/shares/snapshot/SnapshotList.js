@@ -93,7 +93,7 @@ const usePageStyles = createStyleHook((colors) => ({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  titles: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  titles: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.xs },
   entry: { gap: spacing.sm },
   pageTop: {
     borderTopWidth: 1,
