@@ -48,7 +48,8 @@ export default {
   deletedToast: 'Diary deleted',
   orphansNotice: (count) => `${pluralize(count, 'entry needs', 'entries need')} a new diary`,
   orphansTitle: 'Entries without a diary',
-  orphansMessage: 'Their diary was deleted on another device. Open an entry to move or delete it.',
+  orphansMessage:
+    'These were in a diary that was deleted on another device. Open one to move or delete it.',
   orphansEmptyTitle: 'Every entry has a diary',
   orphansEmptyMessage: 'There’s nothing left to sort out.',
 };

@@ -23,11 +23,11 @@ function SmallLink({ prefix, label, ...pressableProps }) {
   );
 }
 
-export default function PaywallLinks({ canRestore, onRestore }) {
+export default function PaywallLinks({ canRestore, isInFooter, onRestore }) {
   const navigation = useNavigation();
   const { apiBaseUrl, openUrl } = useServices();
   return (
-    <View style={styles.links}>
+    <View style={isInFooter && styles.footerLinks}>
       <Row isWrapping style={styles.row}>
         <SmallLink label={text.restore} disabled={!canRestore} onPress={onRestore} />
         <SmallLink role="link" label={text.terms} onPress={() => openUrl(`${apiBaseUrl}/terms`)} />
@@ -47,7 +47,7 @@ export default function PaywallLinks({ canRestore, onRestore }) {
 }
 
 const styles = StyleSheet.create({
-  links: { marginBottom: -spacing.md },
+  footerLinks: { marginBottom: -spacing.md },
   row: { justifyContent: 'space-around' },
   link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -73,7 +73,11 @@ export default function PaywallSheet({ onClose }) {
       {isOnline && <ErrorNotice error={paywall.error ?? paywall.productError} />}
       {isOnline && <Button {...getMainButton(paywall)} />}
       {!isOnline && <Notice variant="offline" message={text.offline} />}
-      <PaywallLinks canRestore={isOnline && !paywall.isBusy} onRestore={paywall.restore} />
+      <PaywallLinks
+        canRestore={isOnline && !paywall.isBusy}
+        isInFooter={isFooterFixed}
+        onRestore={paywall.restore}
+      />
     </>
   );
 
