@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
-from typing import Any, Literal
+from typing import Any, Literal, NamedTuple
 
 from tuckleaf.enums import Role
 
@@ -17,9 +17,11 @@ class EmptyDiaryError(ValueError):
     """The request has no entry to quote."""
 
 
-@dataclass(frozen=True, slots=True)
-class DiaryEntry:
-    """A non-deleted entry. `local_date` is the date at the UTC offset of `occurredAt`."""
+class DiaryEntry(NamedTuple):
+    """A non-deleted entry. `local_date` is the date at the UTC offset of `occurredAt`.
+
+    A tuple, because a frozen dataclass is several times slower to build for 20,000 rows.
+    """
 
     id: str
     text: str
