@@ -30,7 +30,7 @@ export default function Composer({
   return (
     <>
       {error && <Notice variant="error" message={error} />}
-      {suggestions.length > 0 && !text && (
+      {(hasSupportLink || suggestions.length > 0) && !text && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

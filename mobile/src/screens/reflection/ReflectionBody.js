@@ -43,7 +43,8 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
   const turns = reflection?.turns ?? NO_TURNS;
   const lastReply = turns.at(-1)?.reply;
   const outgoing = hasEnded ? null : sender.outgoing;
-  const isEntrySupportDue = entry && (isAtLimit || !isOnline) && isCrisisEntry(entry);
+  const isAboutCrisis = Boolean(entry) && isCrisisEntry(entry);
+  const isEntrySupportDue = isAboutCrisis && (isAtLimit || !isOnline);
   const isSupportDue = Boolean(sender.crisisKind || isEntrySupportDue);
   // A stored reply is not announced, so that opening a reflection does not read the diary aloud.
   const [initialReplyId] = useState(lastReply?.id);
@@ -122,7 +123,7 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
             <Composer
               text={composerText}
               suggestions={(isOnline && !outgoing && !sender.isSending && replySuggestions) || []}
-              hasSupportLink={lastReply?.isCrisis}
+              hasSupportLink={isAboutCrisis || lastReply?.isCrisis}
               error={sender.inputError}
               isBusy={sender.isSending}
               onChangeText={(text) => {

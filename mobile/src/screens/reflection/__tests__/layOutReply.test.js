@@ -53,8 +53,21 @@ test.each([
   expect(blocks.at(-1).showsDate).toBe(showsDate);
 });
 
-test('a blanked inline quote keeps its position', () => {
-  const [block] = layOutReply([toText('Why '), toQuote('', 'inline'), toText('?')]);
+test('a blanked inline quote keeps its position beside a quote that remains', () => {
+  const segments = [toQuote('“Fine”', 'card'), toText('Why '), toQuote('', 'inline'), toText('?')];
+
+  const [, block] = layOutReply(segments);
 
   expect(block.segments.map(({ type }) => type)).toEqual(['text', 'quote', 'text']);
+});
+
+test('a reply whose quoted entries are all deleted is one blank card', () => {
+  const segments = [
+    toText('You wrote:\n'),
+    toQuote('', 'card'),
+    toText('\nWhy '),
+    toQuote('', 'inline'),
+  ];
+
+  expect(describeLayout(segments)).toEqual([['card', '']]);
 });

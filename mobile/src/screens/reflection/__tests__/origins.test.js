@@ -70,3 +70,13 @@ test('an opener that she clears does not return', async () => {
   await screen.findByRole('button', { name: 'What do you notice about this?' });
   expect(screen.queryByDisplayValue(PATTERN_OPENER)).toBeNull();
 });
+
+test('coming from a crisis entry offers support before any message', async () => {
+  await renderSignedInApp({ diaries: [{ name: 'Daniel', entries: [{ text: 'He hit me' }] }] });
+  await press(/^Daniel/);
+  await press(/He hit me/);
+
+  await press(/^Ask Wren about this/);
+
+  expect(await screen.findByRole('button', { name: 'Get support' })).toBeOnTheScreen();
+});
