@@ -17,8 +17,7 @@ export async function postResponse(share, fields) {
   if (!response.ok) throw new Error(`The response was refused with status ${response.status}.`);
 }
 
-const fillShare = (share) =>
-  Promise.all(Array.from({ length: 12 }, () => postResponse(share)));
+const fillShare = (share) => Promise.all(Array.from({ length: 12 }, () => postResponse(share)));
 
 export async function submitRead(page, { nickname = 'Jo', standsOut = '' } = {}) {
   await fillField(page, 'Nickname', nickname);
