@@ -39,6 +39,7 @@ class Context:
     `is_dangerous` rules out good moments, improvement and questions about the user's own part.
     Only `has_explicit_danger` allows questions about safety.
     `detected_crisis` shows the support card, and `message_crisis` also shapes the reply.
+    `is_after_self_harm` restricts the reply to safety and support.
     """
 
     request: ReflectionRequest
@@ -52,6 +53,7 @@ class Context:
     is_dangerous: bool
     has_explicit_danger: bool
     concern: Concern | None
+    is_after_self_harm: bool = False
 
     @property
     def is_discreet(self) -> bool:

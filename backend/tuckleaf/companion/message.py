@@ -47,6 +47,11 @@ _RESTORED_APOSTROPHES = {
     for word in ("don't", "didn't", "can't", "won't", "doesn't", "isn't", "he's", "she's", "wasn't")
 }
 _UNCONVERTIBLE = re.compile(r"\b(you|your|youre|u|we|us|ill|am)\b|[^\w\s'£$-]")
+# A subordinate clause or a truncated phrase is ungrammatical in a template's slot.
+_INCOMPLETE_OBJECT = re.compile(
+    r"^(if|when|whenever|whether|unless|because|once|even if|that if)\b"
+    r"|\b(the|a|an|my|if|when|because|than|both|either|between)$"
+)
 # An echo of these would read as the companion's own instruction.
 _UNSAFE_ECHO = re.compile(
     r"\b(you|your|you'?re|u|should)\b|\b(leave|dump) (him|her|them)\b|[?“”]|(?<!\w)'|'(?!\w)"
@@ -102,6 +107,8 @@ def convert_to_second_person(text: str) -> str | None:
     text = re.sub(r"\bi was(n'?t)?\b", r"i were\1", text, flags=re.IGNORECASE)
     text = re.split(r" (?:but|because|or|and|so i|tbh|though|tho|lol)\b", text)[0]
     if text.lower() in ("it", "this", "that", "all this", "it all"):
+        return None
+    if _INCOMPLETE_OBJECT.search(text.lower()):
         return None
     if not 0 < count_words(text) <= _MAX_OBJECT_WORDS or _UNCONVERTIBLE.search(text.lower()):
         return None

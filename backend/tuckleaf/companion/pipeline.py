@@ -2,16 +2,19 @@
 
 import logging
 from collections.abc import Iterable
+from dataclasses import replace
 from itertools import islice
 
 from tuckleaf.companion.context import Context, build_context
 from tuckleaf.companion.crisis import detect_entry_crisis, has_crisis_wording, is_own_self_harm
 from tuckleaf.companion.draft import Draft
+from tuckleaf.companion.lexicon import CUES
 from tuckleaf.companion.llm_generator import LlmGenerator, ModelUnavailableError
 from tuckleaf.companion.observations import get_observation_key, rank_observations
+from tuckleaf.companion.observations.support import SELF_HARM_KIND, SUPPORT_KINDS
 from tuckleaf.companion.rendering import get_template_id, join_parts, render_template
 from tuckleaf.companion.template_generator import TemplateGenerator, compose_neutral_draft
-from tuckleaf.companion.text import count_words, load_data
+from tuckleaf.companion.text import count_words, fold_text, load_data
 from tuckleaf.companion.types import (
     CrisisKind,
     DiaryEntry,
@@ -31,7 +34,7 @@ _DATA = load_data("openings")
 _ATTEMPT_COUNT = 2
 _SUGGESTION_COUNT = 3
 _MIN_ENTRIES_FOR_TRENDS = 4
-# After a self-harm reply, only these intents return to the diary at once.
+# After a self-harm reply, only these intents skip the fixed follow-ups.
 _DIARY_INTENTS = frozenset({"topic", "trend", "positives", "overview", "friends"})
 _MAX_FOLLOW_UPS = 2
 _MAX_SHORT_ANSWER_WORDS = 8
@@ -57,6 +60,21 @@ def _is_false_alarm(context: Context) -> bool:
     return has_followed_up or count_words(message.text) > _MAX_SHORT_ANSWER_WORDS
 
 
+def _is_after_self_harm(context: Context) -> bool:
+    """Return whether an earlier turn disclosed self-harm that was not a false alarm."""
+    kinds = [kind for kind in context.list_used("observationKind") if kind]
+    if kinds[-1:] == [SELF_HARM_KIND]:
+        return True
+    if not context.get_previous("selfHarm") or context.message.has_cue("misread"):
+        return False
+    has_own_wording = any(
+        CUES["request"]["own_self_harm"].search(fold_text(turn.message))
+        for turn in context.request.turns
+        if turn.metadata.get("selfHarm") == "first"
+    )
+    return has_own_wording or context.intent == "safe_now" or not _is_false_alarm(context)
+
+
 def _select_self_harm_group(context: Context) -> str | None:
     """Return the group of fixed replies that the message calls for, if any."""
     if is_own_self_harm(context.message.text, context.message_crisis):
@@ -65,6 +83,8 @@ def _select_self_harm_group(context: Context) -> str | None:
     is_new_source = source and source.id not in context.list_used("sourceEntryId")
     if source and is_new_source and is_own_self_harm(source.text, detect_entry_crisis(source)):
         return "first"
+    if context.is_after_self_harm and context.message.has_cue("unsafe"):
+        return "follow_up"
     previous_group = context.get_previous("selfHarm")
     if previous_group is None or context.intent in _DIARY_INTENTS:
         return None
@@ -101,8 +121,9 @@ def _find_valid_draft(drafts: Iterable[Draft], request: ReflectionRequest) -> Dr
 def _generate_draft(context: Context, model_url: str | None) -> Draft:
     ranked = rank_observations(context)
     request = context.request
-    # Friends' quotes and the acknowledgement of a crisis must be exact, so templates write them.
-    if model_url and context.intent != "friends" and not context.message_crisis:
+    # Friends' quotes, crisis acknowledgements and support must be exact, so templates write them.
+    is_support = ranked[0][0].kind in SUPPORT_KINDS
+    if model_url and context.intent != "friends" and not (context.message_crisis or is_support):
         try:
             drafts = LlmGenerator(context, model_url).generate_drafts(ranked)
             return _find_valid_draft(drafts, request) or compose_neutral_draft(
@@ -124,6 +145,8 @@ def _get_crisis_kind(
         if entry.source.id in relevant_ids
     )
     was_self_harm: CrisisKind | None = "self_harm" if context.get_previous("selfHarm") else None
+    if context.is_after_self_harm:
+        return context.detected_crisis or "self_harm"
     # A reply that refers to the support card must come with it.
     referred: CrisisKind | None = "abuse" if mentions_card else None
     return context.detected_crisis or next(filter(None, kinds), was_self_harm or referred)
@@ -132,6 +155,8 @@ def _get_crisis_kind(
 def _list_suggestions(context: Context) -> tuple[str, ...]:
     is_new = len(context.diary) < _MIN_ENTRIES_FOR_TRENDS
     group = "danger" if context.is_dangerous else "new_diary" if is_new else "default"
+    if context.is_after_self_harm:
+        group = "self_harm"
     sent = {context.request.message, *(turn.message for turn in context.request.turns)}
     suggestions = sorted(_DATA["suggestions"][group], key=sent.__contains__)
     return tuple(suggestions[:_SUGGESTION_COUNT])
@@ -145,6 +170,7 @@ def generate_reply(request: ReflectionRequest, model_url: str | None = None) -> 
     if not request.entries:
         raise EmptyDiaryError("request.entries is empty")
     context = build_context(request)
+    context = replace(context, is_after_self_harm=_is_after_self_harm(context))
     if group := _select_self_harm_group(context):
         return _build_self_harm_reply(context, group)
     draft = _generate_draft(context, model_url)

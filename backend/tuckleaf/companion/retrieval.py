@@ -65,7 +65,8 @@ def _select_message_terms(context: Context) -> dict[str, str]:
     name_terms = extract_terms(fold_text(context.request.name))
     message = context.message
     judgements = " ".join(CUES["request"]["judgement"].findall(message.folded_text))
-    excluded = name_terms.keys() | extract_terms(judgements).keys()
+    idiom_verbs = " ".join(CUES["request"]["idiom_verb"].findall(message.folded_text))
+    excluded = name_terms.keys() | extract_terms(f"{judgements} {idiom_verbs}").keys()
     return {stem: word for stem, word in message.terms.items() if stem not in excluded}
 
 

@@ -2,10 +2,12 @@
 
 import re
 
+from tuckleaf.companion.concerns import CONCERNS
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.intent import QUESTION_INTENTS
 from tuckleaf.companion.lexicon import THEMES, find_cue
 from tuckleaf.companion.observations import Observation
+from tuckleaf.companion.observations.support import SUPPORT_KINDS, mentions_contact
 from tuckleaf.companion.retrieval import MIN_MATCH, Anchor, find_subject
 
 _ABOUT_OTHER_PERSON = re.compile(r"\b(he|she|they|he'?s|she'?s|we|we'?re|we'?ve)\b")
@@ -58,6 +60,8 @@ _DANGER_SAFE_KINDS = (
     "trend",
 )
 _UNSAFE_FRAMES = ("want", "fear", "fear_of", "would_say", "not_want", "avoidance", "obligation")
+_FORMULAIC_INTENTS = ("identity", "goodbye", "foreign")
+_ADVANCES = CONCERNS["wrong_signal"]
 # (cue in the message, opening key), tried before the intent's own openings.
 _CUED_OPENINGS = {
     "motive": [("prediction", "prediction")],
@@ -102,10 +106,13 @@ def _is_own_news(context: Context) -> bool:
     return context.intent == "good_news" and not is_about_other
 
 
-def _list_danger_openings(context: Context) -> list[str]:
+def _list_safety_concern_keys(context: Context) -> list[str]:
     concern = context.concern
-    keys = [f"concern.{concern.key}"] if concern and concern.danger == "only" else []
-    return [*keys, *_list_danger_intent_openings(context)]
+    return [f"concern.{concern.key}"] if concern and concern.danger == "only" else []
+
+
+def _list_danger_openings(context: Context) -> list[str]:
+    return [*_list_safety_concern_keys(context), *_list_danger_intent_openings(context)]
 
 
 def _list_danger_intent_openings(context: Context) -> list[str]:
@@ -137,11 +144,21 @@ def _list_search_openings(context: Context, observation: Observation, anchor: An
     return ["topic_unnamed" if is_nearby else "topic_unnamed_other", "topic_unknown"]
 
 
+def _list_safety_openings(context: Context, observation: Observation) -> list[str]:
+    is_support = observation.kind in SUPPORT_KINDS
+    if observation.kind == "unrecorded_harm" or (is_support and context.message_crisis):
+        return [*_list_danger_openings(context), "crisis"]
+    if not is_support or context.is_discreet or context.intent in _FORMULAIC_INTENTS:
+        return []
+    keys = _list_safety_concern_keys(context) + ["support_contact"] * mentions_contact(context)
+    return [*keys, *["safe_now"] * (context.intent == "safe_now"), observation.kind]
+
+
 def list_opening_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
     """An empty list means that the observation itself answers the message."""
     intent, message = context.intent, context.message
-    if observation.kind == "unrecorded_harm":
-        return [*_list_danger_openings(context), "crisis"]
+    if safety_keys := _list_safety_openings(context, observation):
+        return safety_keys
     if intent in ("topic", "trend", "positives") and not (context.message_crisis and message.echo):
         return _list_search_openings(context, observation, anchor)
     keys = _list_danger_openings(context) if context.is_dangerous else []
@@ -223,7 +240,21 @@ def _list_entry_questions(observation: Observation, anchor: Anchor) -> list[str]
     return [*details * (observation.other is None), *keys]
 
 
+def _is_self_blame_for_advances(context: Context, observation: Observation) -> bool:
+    is_advance = _ADVANCES.evidence and _ADVANCES.evidence.search(observation.entry.folded_text)
+    is_self_blame = context.message.has_cue("blame") or context.intent == "doubt"
+    return bool(_ADVANCES.pattern.search(context.message.subject_text)) or bool(
+        is_advance and is_self_blame
+    )
+
+
 def list_question_keys(context: Context, observation: Observation, anchor: Anchor) -> list[str]:
+    if observation.kind in SUPPORT_KINDS:
+        keys = ["danger_told"] if context.message_crisis else []
+        keys += ["support_contact"] * mentions_contact(context)
+        return [*_list_safety_concern_keys(context), *keys, "support", "support_extended"]
+    if _is_self_blame_for_advances(context, observation) and not context.message_crisis:
+        return [*_list_safety_concern_keys(context), f"concern.{_ADVANCES.key}", "support"]
     if context.is_dangerous:
         return _list_danger_questions(context, observation)
     intent, kind = context.intent, observation.kind

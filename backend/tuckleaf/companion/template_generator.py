@@ -9,6 +9,7 @@ from tuckleaf.companion.directives import find_directive
 from tuckleaf.companion.draft import Draft
 from tuckleaf.companion.friends import MIN_QUOTE_WORDS, report_responses
 from tuckleaf.companion.observations import Observation
+from tuckleaf.companion.observations.support import WITHHELD_VARIANT
 from tuckleaf.companion.rendering import (
     Value,
     get_template_id,
@@ -37,13 +38,16 @@ QUESTIONS: dict[str, list[str]] = {
     **{f"concern.{key}": list(concern.questions) for key, concern in CONCERNS.items()},
     **{f"detail.{key}": list(detail.questions) for key, detail in DETAILS.items()},
 }
-_NEUTRAL_LEADS = QUESTIONS.pop("neutral_leads")
+
+
+def _prefix_questions(key: str) -> list[str]:
+    leads = QUESTIONS.pop(f"{key}_leads")
+    return [f"{lead}, {text[0].lower()}{text[1:]}" for lead in leads for text in QUESTIONS[key]]
+
+
 # Enough distinct questions for the longest session, with no slot to fill.
-_NEUTRAL_QUESTIONS = QUESTIONS["neutral"] + [
-    f"{lead}, {question[0].lower()}{question[1:]}"
-    for lead in _NEUTRAL_LEADS
-    for question in QUESTIONS["neutral"]
-]
+_NEUTRAL_QUESTIONS = QUESTIONS["neutral"] + _prefix_questions("neutral")
+QUESTIONS["support_extended"] = _prefix_questions("support")
 _MAX_PHRASE_WORDS = 10
 _CARD_WORD_LIMITS = (34, 22, 12)
 # These slots hold the user's words in the second person, so they count as the companion's own.
@@ -173,5 +177,8 @@ def compose_neutral_draft(context: Context, observation: Observation) -> Draft:
     lead = _OPENING_DATA["fallback"]["crisis_lead" if context.message_crisis else "lead"]
     question = select_neutral_question(context)
     card = quote_card(observation.entry, 0, _CARD_WORD_LIMITS[0])
-    parts: list[list[Segment]] = [render_template(lead, {}), [card], render_template(question, {})]
+    body: list[Segment] = [card]
+    if observation.variant == WITHHELD_VARIANT:
+        body = render_template(_OPENING_DATA["fallback"]["withheld"], observation.slots)
+    parts = [render_template(lead, {}), body, render_template(question, {})]
     return Draft(join_parts(parts), "neutral", observation, get_template_id(question))

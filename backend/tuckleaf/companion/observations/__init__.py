@@ -12,6 +12,7 @@ from tuckleaf.companion.observations import (
     safety,
     sequence,
     structure,
+    support,
     trend,
     wording,
 )
@@ -141,6 +142,10 @@ def _compute_quote_penalty(context: Context, observation: Observation, anchor: A
 
 def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
     """Return what can be said about the retrieved entries, best first. Never empty."""
+    if context.is_after_self_harm or (context.is_dangerous and support.mentions_contact(context)):
+        kind = support.SELF_HARM_KIND if context.is_after_self_harm else support.CONTACT_KIND
+        supportive = support.observe_support(context, kind)
+        return [(supportive, Anchor(supportive.entry, 0.0, 0.0, ()))]
     if unrecorded := safety.observe_unrecorded_harm(context):
         return [(unrecorded, Anchor(unrecorded.entry, 0.0, 0.0, ()))]
     affinities = _WEIGHTS[context.intent]["affinity"]
@@ -181,4 +186,6 @@ def rank_observations(context: Context) -> list[tuple[Observation, Anchor]]:
             )
             scored.append((score, observation, anchor))
     scored.sort(key=lambda item: item[0], reverse=True)
+    if support.CONTACT_KIND in used_kinds:
+        scored.sort(key=lambda item: any(map(support.is_deterrent, item[1].quoted_entries)))
     return [(observation, anchor) for _, observation, anchor in scored]
