@@ -2,6 +2,7 @@
 
 import json
 import re
+from dataclasses import replace
 from pathlib import Path
 
 import pytest
@@ -35,6 +36,14 @@ FIXTURE_PATHS = sorted((Path(__file__).parent / "fixtures").glob("advice_sentenc
 
 def validate_text(*segments, message="Should I leave?"):
     return validate_reply(segments, build_request([ENTRY], message))
+
+
+@pytest.mark.parametrize("name", ["Will", "May"])
+def test_a_name_that_is_an_auxiliary_verb_does_not_close_a_question(name):
+    request = replace(build_request([ENTRY], "Hello"), name=name)
+    question = TextSegment(f"\nWith {name}’s reasons in mind, what was that like for you?")
+
+    assert validate_reply([CARD, question], request) == []
 
 
 def test_advice_inside_a_verified_quote_passes():

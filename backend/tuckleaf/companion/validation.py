@@ -49,9 +49,11 @@ def _mask_quotes(segments: Sequence[Segment], request: ReflectionRequest) -> str
         else:
             is_card = isinstance(segment, QuoteSegment) and segment.display == "card"
             parts.append("QUOTE.\n" if is_card else "QUOTE")
-    text = "".join(parts)
+    name = re.escape(request.name.strip())
+    # After a preposition, a name such as Will or May is not the verb of a closed question.
+    text = re.sub(rf"\b((?i:with|in) ){name}(?!\w)", r"\1them", "".join(parts))
     # The name counts as "he" only where it is the subject of a clause.
-    subject = rf"({_CLAUSE_START}){re.escape(request.name.strip())}(?= {_VERB})"
+    subject = rf"({_CLAUSE_START}){name}(?= {_VERB})"
     return re.sub(subject, r"\1he", text)
 
 
