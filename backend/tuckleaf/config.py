@@ -1,6 +1,7 @@
 """Settings, read from environment variables."""
 
 import base64
+import hmac
 from typing import Annotated
 
 from pydantic import Field, FilePath, NameEmail, SecretBytes, SecretStr, field_validator
@@ -49,3 +50,7 @@ class Settings(DatabaseSettings):
     @classmethod
     def remove_trailing_slash(cls, url: str) -> str:
         return url.rstrip("/")
+
+    def compute_hmac(self, message: str) -> bytes:
+        """Return the HMAC-SHA256 of `message` under SECRET_KEY. Each use has its own prefix."""
+        return hmac.digest(self.secret_key.get_secret_value().encode(), message.encode(), "sha256")

@@ -29,8 +29,7 @@ def generate_code() -> str:
 
 def hash_code(settings: Settings, code_id: UUID, code: str) -> bytes:
     """The hash is keyed, because a plain hash of a few digits is reversed by enumeration."""
-    secret_key = settings.secret_key.get_secret_value().encode()
-    return hmac.digest(secret_key, f"email_code:{code_id}:{code}".encode(), "sha256")
+    return settings.compute_hmac(f"email_code:{code_id}:{code}")
 
 
 def issue_code(

@@ -1,6 +1,5 @@
 """Fixed-window rate limits, counted in PostgreSQL so that they hold across workers."""
 
-import hmac
 import math
 from dataclasses import dataclass
 from datetime import timedelta
@@ -72,5 +71,4 @@ class RateLimit:
         session.execute(delete(RateLimitCounter).filter_by(key_hash=key_hash))
 
     def _hash_key(self, settings: Settings, subject: str) -> bytes:
-        secret_key = settings.secret_key.get_secret_value().encode()
-        return hmac.digest(secret_key, f"{self.name}:{subject}".encode(), "sha256")
+        return settings.compute_hmac(f"{self.name}:{subject}")

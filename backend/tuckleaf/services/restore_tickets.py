@@ -5,7 +5,6 @@ and the password hash, so that holding the phone is not enough to use it.
 """
 
 import base64
-import hmac
 from uuid import UUID
 
 from cryptography.fernet import Fernet, InvalidToken
@@ -26,7 +25,7 @@ class RestoreTicket(BaseModel, from_attributes=True):
 
 
 def build_cipher(settings: Settings) -> Fernet:
-    key = hmac.digest(settings.secret_key.get_secret_value().encode(), b"restore ticket", "sha256")
+    key = settings.compute_hmac("restore ticket")
     return Fernet(base64.urlsafe_b64encode(key))
 
 

@@ -1,6 +1,5 @@
 """Builds the snapshot that both the preview and the created share hold."""
 
-import hmac
 from collections import Counter
 from collections.abc import Sequence
 from datetime import date, timedelta, timezone
@@ -72,9 +71,8 @@ def list_patterns(entries: Sequence[Entry], today: date) -> list[SnapshotPattern
 
 def compute_digest(settings: Settings, user_id: UUID, snapshot: Snapshot) -> str:
     """The digest is keyed, so a client can only obtain it from a preview."""
-    secret_key = settings.secret_key.get_secret_value().encode()
     message = f"share-preview:{user_id}:{snapshot.model_dump_json()}"
-    return hmac.new(secret_key, message.encode(), "sha256").hexdigest()
+    return settings.compute_hmac(message).hex()
 
 
 def build_preview(
