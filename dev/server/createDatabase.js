@@ -7,8 +7,10 @@ export default function createDatabase(onChange) {
   const database = {
     epoch: createUuid(),
     accountsByEmail: new Map(),
-    /** Each value is `{id, account}`. A deleted account keeps its sign-ins, with `isDeleted`. */
+    /** Each value is `{id, account}`. */
     signInsByToken: new Map(),
+    /** Includes revoked tokens, which still name their account, as a signed token does. */
+    accountsByToken: new Map(),
 
     /** An account has one Map per table, from id to `{row, sequence, writerId}`. */
     createAccount({ email, password, timeZone }) {
@@ -40,6 +42,7 @@ export default function createDatabase(onChange) {
     createToken(account) {
       const token = createUuid();
       database.signInsByToken.set(token, { id: createUuid(), account });
+      database.accountsByToken.set(token, account);
       return token;
     },
 

@@ -17,9 +17,9 @@ export default function createMemoryServer() {
   const faultsByRoute = new Map();
 
   function authenticate(token) {
+    if (database.accountsByToken.get(token)?.isDeleted) throw new HttpError(401, 'account_deleted');
     const signIn = database.signInsByToken.get(token);
     if (!signIn) throw new HttpError(401, 'unauthorized');
-    if (signIn.account.isDeleted) throw new HttpError(401, 'account_deleted');
     return { account: signIn.account, signInId: signIn.id };
   }
 

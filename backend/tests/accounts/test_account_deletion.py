@@ -67,6 +67,13 @@ def test_every_device_learns_of_the_deletion(device, second_device):
         assert read_error(phone.get("/account")) == (401, "account_deleted")
 
 
+def test_token_revoked_before_the_deletion_reports_it(device, second_device):
+    device.delete("/account/sign-ins")
+    delete_account(device)
+
+    assert read_error(second_device.get("/account")) == (401, "account_deleted")
+
+
 def test_share_link_stops_working(client, database, device, relationship):
     share = insert_share(database, device, push_entry(device, relationship))
 

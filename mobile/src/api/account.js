@@ -1,6 +1,23 @@
 /** A request with a `password` rejects with the code 'wrong_password' or 'rate_limited'. */
+import { getAuthorizationHeader } from './createApiClient';
 
 /** @typedef {import('./generated/schema').components['schemas']} Schemas */
+
+/**
+ * Sends `token` instead of the current sign-in's. A token that is no longer valid is enough.
+ * A failed request gives false.
+ */
+export function getIsAccountDeleted(api, token) {
+  return api.get('/account', { headers: getAuthorizationHeader(token) }).then(
+    () => false,
+    ({ status, code }) => status === 401 && code === 'account_deleted',
+  );
+}
+
+/** @param {Schemas['AccountUpdate']} body */
+export async function patchAccount(api, body) {
+  await api.patch('/account', body);
+}
 
 export async function postVerifyPassword(api, password) {
   await api.post('/account/verify-password', { password });

@@ -24,8 +24,9 @@ export default function createApiClient(services, session) {
 
   function addToken(config) {
     const credentials = getCredentials();
-    if (!credentials) return config;
-    config.headers.set(getAuthorizationHeader(credentials.token), false);
+    // A request that carries its own token must not renew or end the current sign-in.
+    if (!credentials || config.headers.has('Authorization')) return config;
+    config.headers.set(getAuthorizationHeader(credentials.token));
     return { ...config, sender: { token: credentials.token, userId: credentials.user.id } };
   }
 

@@ -1,11 +1,13 @@
 import { configureStore } from '@reduxjs/toolkit';
 
 import createApiClient from '../api/createApiClient';
+import { updateTimeZone } from './account/thunks';
 import lockReducer from './lock/slice';
 import watchAppState from './lock/watchAppState';
 import watchSession from './lock/watchSession';
 import createSerialQueue from './persistence/createSerialQueue';
 import createAccount from './session/createAccount';
+import eraseDeletedAccounts from './session/eraseDeletedAccounts';
 import sessionReducer from './session/slice';
 import { handleUnauthorized, renewToken, startApp } from './session/thunks';
 import syncReducer from './sync/slice';
@@ -17,7 +19,7 @@ import vaultReducer from './vaultState';
  * resolves once the pending writes are stored.
  */
 export default function createAppStore(services) {
-  // If either fails to reach storage, the next request repeats the renewal or the 401.
+  // Each of these thunks runs again after a failure, at the next request or the next refresh.
   const dispatchInBackground = (thunk) => store.dispatch(thunk).catch(() => {});
   const api = createApiClient(services, {
     getCredentials: () => account.credentials,
@@ -39,13 +41,24 @@ export default function createAppStore(services) {
   const account = createAccount({ store, services, api });
   extraArgument.account = account;
 
-  const unsubscribers = [watchSession(store, extraArgument), watchAppState(store, services)];
+  function refreshAccounts() {
+    if (!services.network.isOnline()) return;
+    dispatchInBackground(eraseDeletedAccounts());
+    dispatchInBackground(updateTimeZone());
+  }
+
+  const unsubscribers = [
+    watchSession(store, extraArgument),
+    watchAppState(store, services),
+    services.network.subscribe(refreshAccounts),
+    services.appState.subscribe((state) => state === 'active' && refreshAccounts()),
+  ];
 
   function stop() {
     for (const unsubscribe of unsubscribers) unsubscribe();
     return account.enqueue(account.close);
   }
 
-  store.dispatch(startApp());
+  store.dispatch(startApp()).then(refreshAccounts);
   return { store, stop };
 }

@@ -76,3 +76,10 @@ test("a late response for one account never reaches another account's store", as
   };
   await expect(api.get('/account')).rejects.toMatchObject({ code: 'account_changed' });
 });
+
+test('a 401 for a request with its own token does not end the current sign-in', async () => {
+  respond = (_, response) => response.writeHead(401).end();
+  const request = api.get('/account', { headers: { Authorization: 'Bearer revoked-token' } });
+  await expect(request).rejects.toMatchObject({ status: 401 });
+  expect(session.onUnauthorized).not.toHaveBeenCalled();
+});

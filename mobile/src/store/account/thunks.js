@@ -1,6 +1,6 @@
 /** Changes to the account. Each needs the server, and rejects with an ApiError. */
 import * as requests from '../../api/account';
-import { eraseLocalAccount, receiveUser } from '../session';
+import { eraseLocalAccount, receiveUser, selectUser } from '../session';
 
 const createRequestThunk =
   (sendRequest) =>
@@ -25,6 +25,20 @@ export const revokeSignIn = createRequestThunk((api, signInId) =>
 export function confirmEmail(code) {
   return async (dispatch, _getState, { api }) => {
     dispatch(receiveUser(await requests.postEmail(api, code)));
+  };
+}
+
+/**
+ * Sends the phone's time zone if the account has another. The server derives the current date from
+ * it, for the companion, share counts and the free-session month. Never call it after a pull: two
+ * phones in different zones would trigger each other without end.
+ */
+export function updateTimeZone() {
+  return async (_dispatch, getState, { services, api, account }) => {
+    if (!account.credentials) return;
+    const timeZone = services.getTimeZone();
+    if (timeZone === selectUser(getState()).timeZone) return;
+    await requests.patchAccount(api, { timeZone });
   };
 }
 

@@ -1,4 +1,4 @@
-import { postVerifyPassword } from '../../api/account';
+import { patchAccount, postVerifyPassword } from '../../api/account';
 import { selectUser } from '../session/slice';
 import { readLockRecord, writeLockRecord } from './lockRecord';
 import { addFailure, canTryPin, hashPin, isMatchingPin, NO_FAILURES } from './pin';
@@ -48,7 +48,7 @@ export function mirrorLock() {
     const { isEnabled, isMirrored } = selectLockRecord(getState());
     if (isMirrored) return;
     try {
-      await api.patch('/account', { appLock: isEnabled });
+      await patchAccount(api, { appLock: isEnabled });
       await dispatch(changeRecord((record) => ({ isMirrored: record.isEnabled === isEnabled })));
     } catch {
       // `isMirrored` stays false, so the next sync repeats the request.

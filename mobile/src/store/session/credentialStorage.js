@@ -1,7 +1,8 @@
-/** The token, its user and the restore ticket, in secure storage. */
+/** The token, its user, the restore ticket and the tokens of retained vaults, in secure storage. */
 
 const CREDENTIALS_KEY = 'credentials';
 const RESTORE_TICKET_KEY = 'restoreTicket';
+const RETAINED_VAULTS_KEY = 'retainedVaults';
 const INSTALLATION_KEY = 'hasSignedIn';
 
 /**
@@ -31,3 +32,23 @@ export const writeRestoreTicket = ({ secureStorage }, restoreTicket) =>
 
 export const removeRestoreTicket = ({ secureStorage }) =>
   secureStorage.removeItem(RESTORE_TICKET_KEY);
+
+/** Lists `{userId, token}` for each vault that was retained after a 401, oldest first. */
+export async function readRetainedVaults({ secureStorage }) {
+  return JSON.parse((await secureStorage.getItem(RETAINED_VAULTS_KEY)) ?? '[]');
+}
+
+async function listOtherRetainedVaults(services, userId) {
+  return (await readRetainedVaults(services)).filter((vault) => vault.userId !== userId);
+}
+
+export async function addRetainedVault(services, vault) {
+  const vaults = [...(await listOtherRetainedVaults(services, vault.userId)), vault];
+  await services.secureStorage.setItem(RETAINED_VAULTS_KEY, JSON.stringify(vaults));
+}
+
+export async function removeRetainedVault(services, userId) {
+  const vaults = await listOtherRetainedVaults(services, userId);
+  if (vaults.length === 0) await services.secureStorage.removeItem(RETAINED_VAULTS_KEY);
+  else await services.secureStorage.setItem(RETAINED_VAULTS_KEY, JSON.stringify(vaults));
+}

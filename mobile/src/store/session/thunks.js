@@ -2,10 +2,12 @@ import { postLogin, postLogout, postSignup } from '../../api/auth';
 import { eraseVault } from '../persistence/vaultKeys';
 import { applyVaultChanges } from '../vaultState';
 import {
+  addRetainedVault,
   readCredentials,
   readRestoreTicket,
   removeCredentials,
   removeRestoreTicket,
+  removeRetainedVault,
   writeCredentials,
   writeRestoreTicket,
 } from './credentialStorage';
@@ -86,7 +88,7 @@ export const signUp = (form) =>
 export const signIn = (form) => authenticate(postLogin, form, () => ({}));
 
 async function endSession({ dispatch, services, account }, { signOutReason, shouldErase }) {
-  const { user } = account.credentials;
+  const { token, user } = account.credentials;
   // Signed-in screens unmount before their data is cleared.
   dispatch(updateSession({ status: 'loading' }));
   await account.close();
@@ -94,6 +96,9 @@ async function endSession({ dispatch, services, account }, { signOutReason, shou
     if (shouldErase) {
       await eraseVault(services, user.id);
       await removeRestoreTicket(services);
+      await removeRetainedVault(services, user.id);
+    } else {
+      await addRetainedVault(services, { userId: user.id, token });
     }
     await removeCredentials(services);
   } catch (error) {
