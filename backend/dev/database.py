@@ -11,14 +11,11 @@ from alembic import command
 from alembic.config import Config
 from psycopg import sql
 
+from dev.errors import SetupError
 from dev.settings import get_database_url
 from tuckleaf.database import CONNECT_TIMEOUT_SECONDS, build_libpq_url
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
-
-
-class DatabaseUnreachableError(Exception):
-    """Its message is one line that says what to do."""
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
@@ -30,8 +27,8 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_SECONDS,
         )
-    except psycopg.OperationalError as error:
-        raise DatabaseUnreachableError(
+    except psycopg.Error as error:
+        raise SetupError(
             "Cannot connect to PostgreSQL: start it, or set DATABASE_URL to "
             f"postgresql://user:password@host:port/database ({str(error).splitlines()[0]})"
         ) from None
@@ -39,9 +36,20 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
 
 def create_database_if_missing(database_url: str) -> None:
     name = urlsplit(database_url).path.removeprefix("/")
+    if not name:
+        raise SetupError(
+            "DATABASE_URL names no database: end it with a name, such as /tuckleaf_dev."
+        )
     with connect_to_server(database_url) as connection:
-        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
+        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
+            return
+        try:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+        except psycopg.errors.InsufficientPrivilege:
+            raise SetupError(
+                f"The PostgreSQL role cannot create the database {name}. As a superuser, run: "
+                f'ALTER ROLE "{connection.info.user}" CREATEDB'
+            ) from None
 
 
 def build_alembic_config(database_url: str) -> Config:

@@ -11,8 +11,9 @@ try:
     import uvicorn
 
     from dev.app import create_dev_app
-    from dev.database import DatabaseUnreachableError, prepare_database
-    from dev.settings import get_database_url, get_port
+    from dev.database import prepare_database
+    from dev.errors import SetupError, exit_on_setup_error
+    from dev.settings import build_dev_settings, get_port
 except ModuleNotFoundError as error:
     sys.exit(
         f"The Python package {error.name} is missing. From the repository root, run: "
@@ -20,7 +21,7 @@ except ModuleNotFoundError as error:
     )
 
 DEFAULT_HOST = "127.0.0.1"
-# uvicorn's default of 5 kills a worker that is still importing on a busy machine.
+# uvicorn's default of 5 kills a worker that is still importing under CPU load.
 WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 
@@ -28,19 +29,16 @@ def check_port(host: str, port: int) -> None:
     try:
         socket.create_server((host, port)).close()
     except OSError as error:
-        sys.exit(
+        raise SetupError(
             f"Cannot listen on {host}:{port} ({os.strerror(error.errno or 0)}): "
             "stop the process that uses the port, or set PORT to another."
-        )
+        ) from None
 
 
 def start_server() -> None:
     host, port = os.environ.get("HOST") or DEFAULT_HOST, get_port()
     check_port(host, port)
-    try:
-        prepare_database(get_database_url())
-    except DatabaseUnreachableError as error:
-        sys.exit(str(error))
+    prepare_database(build_dev_settings().database_url)
     uvicorn.run(
         f"dev.app:{create_dev_app.__name__}",
         factory=True,
@@ -52,4 +50,5 @@ def start_server() -> None:
 
 
 if __name__ == "__main__":
-    start_server()
+    with exit_on_setup_error():
+        start_server()

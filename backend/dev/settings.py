@@ -1,16 +1,23 @@
-"""Settings for a laptop. The keys are public, so they protect nothing."""
+"""Development settings. The keys are public, so they protect nothing."""
 
 import base64
 import os
 
+from pydantic import ValidationError
+
+from dev.errors import SetupError
 from tuckleaf.config import Settings
 
 DEFAULT_DATABASE_URL = "postgresql:///tuckleaf_dev"
 DEFAULT_PORT = 8000
+MAX_PORT = 65535
 
 
 def get_port() -> int:
-    return int(os.environ.get("PORT") or DEFAULT_PORT)
+    port = os.environ.get("PORT") or str(DEFAULT_PORT)
+    if not port.isdecimal() or int(port) > MAX_PORT:
+        raise SetupError(f"PORT must be an integer of at most {MAX_PORT}, not {port!r}.")
+    return int(port)
 
 
 def get_database_url() -> str:
@@ -30,4 +37,8 @@ def build_dev_settings(**overrides: object) -> Settings:
         "redis_url": "redis://redis.invalid",
     }
     values = {name: os.environ.get(name.upper()) or value for name, value in defaults.items()}
-    return Settings(**{**values, **overrides})  # type: ignore[arg-type]
+    try:
+        return Settings(**{**values, **overrides})  # type: ignore[arg-type]
+    except ValidationError as error:
+        details = error.errors()[0]
+        raise SetupError(f"{str(details['loc'][0]).upper()} is invalid: {details['msg']}") from None

@@ -7,7 +7,8 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import delete
 
-from dev.database import DatabaseUnreachableError, create_temporary_database
+from dev.database import create_temporary_database
+from dev.errors import SetupError
 from tests.support.devices import sign_up_device
 from tests.support.live_server import start_live_server
 from tests.support.rows import build_relationship
@@ -24,7 +25,7 @@ def database_url():
     try:
         with create_temporary_database() as url:
             yield url
-    except DatabaseUnreachableError as error:
+    except SetupError as error:
         pytest.exit(str(error), returncode=1)
 
 

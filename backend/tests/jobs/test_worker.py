@@ -11,8 +11,9 @@ from contextlib import contextmanager
 import pytest
 from redis import Redis
 
+from dev.server_process import find_free_port
 from tests.support.devices import read_json
-from tests.support.live_server import BACKEND_DIRECTORY, TIMEOUT_SECONDS, find_free_port, wait_until
+from tests.support.live_server import BACKEND_DIRECTORY, TIMEOUT_SECONDS, wait_until
 from tests.support.mail import extract_code, request_confirmation_code, submit_confirmation_code
 from tests.support.records import insert_share
 from tests.support.rows import push_entry

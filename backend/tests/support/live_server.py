@@ -1,7 +1,6 @@
 """A real uvicorn server, for tests of races, WebSockets and logs."""
 
 import os
-import socket
 import subprocess
 import sys
 import time
@@ -12,6 +11,7 @@ from pathlib import Path
 
 import httpx
 
+from dev.server_process import find_free_port
 from tests.support.settings import build_environment
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
@@ -42,11 +42,6 @@ def run_concurrently(function, arguments):
     arguments = list(arguments)
     with ThreadPoolExecutor(len(arguments)) as executor:
         return list(executor.map(function, arguments))
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 def run_module(arguments, environment):

@@ -5,7 +5,8 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
-from tests.support.live_server import TIMEOUT_SECONDS, find_free_port
+from dev.server_process import find_free_port
+from tests.support.live_server import TIMEOUT_SECONDS
 
 
 class Inbox:
