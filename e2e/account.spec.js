@@ -5,7 +5,14 @@ import {
   setStoreBehavior,
   tapRow,
 } from './support/account.js';
-import { fillCredentials, fillField, getText, openApp, signIn, tap } from './support/actions.js';
+import {
+  fillCredentials,
+  fillField,
+  getText,
+  openApp,
+  signIn,
+  tapControl,
+} from './support/actions.js';
 import { API_URL } from './support/environment.js';
 import { expect, test } from './support/fixtures.js';
 import { askWren, openReflection, spendSessions } from './support/reflections.js';
@@ -35,17 +42,17 @@ test('acceptance check 12: after deleting the account, the same email starts emp
 
   await openSetting(page, 'Delete account');
   await fillField(page, 'Your password', account.password);
-  await tap(page, 'Delete everything');
+  await tapControl(page, 'Delete everything');
 
   for (const phonePage of [page, otherPage]) {
     await expect(getText(phonePage, DELETED_NOTICE)).toBeVisible();
     expect(await listVaultKeys(phonePage)).toEqual([]);
   }
   await otherPage.close();
-  await tap(page, /Sign in$/);
+  await tapControl(page, /Sign in$/);
   await fillCredentials(page, account);
-  await tap(page, 'Sign in');
-  await tap(page, 'Start a new diary with this email');
+  await tapControl(page, 'Sign in');
+  await tapControl(page, 'Start a new diary with this email');
   await expect(getText(page, 'Add the first person you want to track.')).toBeVisible();
 });
 
@@ -57,7 +64,7 @@ test('a purchase through the fake store unlocks the sixth reflection', async ({
   await spendSessions(account, 5);
   await openReflection(page, account, 'Daniel');
 
-  await tap(page, 'Subscribe');
+  await tapControl(page, 'Subscribe');
 
   await expect(page.getByRole('dialog')).toBeHidden();
   const reply = await askWren(page, 'What do you notice?');
@@ -74,13 +81,13 @@ test('the last known tier holds when the store and the server are unreachable', 
   const readStoredUser = () =>
     page.evaluate((key) => localStorage.getItem(key), `vault/${account.user.id}/user`);
   const freeUser = await readStoredUser();
-  await tap(page, 'Subscribe');
+  await tapControl(page, 'Subscribe');
   await expect.poll(readStoredUser).not.toBe(freeUser);
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
   await setStoreBehavior(page, 'unreachable');
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
 
   await expect(getText(page, 'Tuckleaf Plus')).toBeVisible();
 });
@@ -95,17 +102,17 @@ test('recovery resets a forgotten password and signs the other phone out', async
   await openSetting(firstPage, 'Recovery');
   await requestCode(firstPage, account.password);
   await fillMailedCode(firstPage, account.email);
-  await tap(firstPage, 'Confirm');
+  await tapControl(firstPage, 'Confirm');
   await expect(getText(firstPage, 'Recovery is on')).toBeVisible();
 
   await openApp(page);
-  await tap(page, /Sign in$/);
+  await tapControl(page, /Sign in$/);
   await fillField(page, 'Email', account.email);
-  await tap(page, 'Forgot your password?');
-  await tap(page, 'Send me a code');
+  await tapControl(page, 'Forgot your password?');
+  await tapControl(page, 'Send me a code');
   await fillMailedCode(page, account.email);
   await fillField(page, 'New password', 'a different passphrase');
-  await tap(page, 'Save and sign in');
+  await tapControl(page, 'Save and sign in');
 
   await expect(getText(page, 'Daniel')).toBeVisible();
   await expect(getText(firstPage, SIGNED_OUT_NOTICE)).toBeVisible();
@@ -119,11 +126,11 @@ test('signing out the other devices returns them to Welcome', async ({
 }) => {
   const otherPage = await signInOtherPhone(browser, account);
   await signIn(page, account);
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   await tapRow(page, 'Signed-in devices');
 
-  await tap(page, 'Sign out all other devices');
-  await tap(page, 'Sign out');
+  await tapControl(page, 'Sign out all other devices');
+  await tapControl(page, 'Sign out');
 
   await expect(getText(page, 'No other device is signed in.')).toBeVisible();
   await expect(getText(otherPage, SIGNED_OUT_NOTICE)).toBeVisible();

@@ -9,7 +9,7 @@ import {
   openDiary,
   openEntry,
   signIn,
-  tap,
+  tapControl,
 } from './support/actions.js';
 import { API_URL } from './support/environment.js';
 import { createCredentials, expect, test } from './support/fixtures.js';
@@ -20,9 +20,9 @@ const pullEntries = async (account) => (await account.request('GET', '/sync/pull
 
 test('acceptance check 1: a new account starts empty', async ({ page }) => {
   await openApp(page);
-  await tap(page, 'Create my diary');
+  await tapControl(page, 'Create my diary');
   await fillCredentials(page, createCredentials());
-  await tap(page, 'Create account');
+  await tapControl(page, 'Create account');
 
   await expect(getText(page, 'Add the first person you want to track.')).toBeVisible();
 });
@@ -34,11 +34,11 @@ test('acceptance check 2: an entry logged offline gets its chips after reconnect
 }) => {
   await signIn(page, account);
   await context.setOffline(true);
-  await tap(page, 'Add a person');
+  await tapControl(page, 'Add a person');
   await fillField(page, 'Name', 'Daniel');
-  await tap(page, 'Start diary');
+  await tapControl(page, 'Start diary');
   await logMoment(page, ENTRY_TEXT);
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   const card = getControl(page, new RegExp(`^${ENTRY_TEXT}`));
   await expect(card).toContainText('sorting when you’re online');
 
@@ -58,12 +58,12 @@ test('acceptance check 3: a corrected chip survives an edit of the text', async 
   await signIn(page, account);
   await openDiary(page, 'Daniel');
   await openEntry(page, ENTRY_TEXT);
-  await tap(page, 'Said, did or withheld: Did');
-  await tap(page, /^Withheld/);
+  await tapControl(page, 'Said, did or withheld: Did');
+  await tapControl(page, /^Withheld/);
 
-  await tap(page, 'Edit entry');
+  await tapControl(page, 'Edit entry');
   await fillField(page, 'What happened?', 'He said he loved the dinner I cooked');
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
   await expect
     .poll(() => pullEntries(account))
@@ -89,7 +89,7 @@ test('acceptance check 11: search stays within one diary', async ({ page, accoun
   await expect(getText(page, ENTRY_TEXT)).toBeHidden();
 });
 
-test('the app opens into her diary while the API is unreachable', async ({ page, account }) => {
+test('the app opens into the diary while the API is unreachable', async ({ page, account }) => {
   await account.addDiary(coworkerDiary);
   await signIn(page, account);
   await page.route(`${API_URL}/**`, (route) => route.abort());

@@ -1,5 +1,12 @@
 import { tapRow } from './support/account.js';
-import { fillCredentials, fillField, getText, logMoment, openApp, tap } from './support/actions.js';
+import {
+  fillCredentials,
+  fillField,
+  getText,
+  logMoment,
+  openApp,
+  tapControl,
+} from './support/actions.js';
 import { createCredentials, expect, test } from './support/fixtures.js';
 import { askWren } from './support/reflections.js';
 
@@ -26,18 +33,18 @@ const EXPECTED_SUGGESTIONS = {
 test('a new user gets a next step and a reflection at entries 1, 3 and 10', async ({ page }) => {
   test.slow();
   await openApp(page);
-  await tap(page, 'Create my diary');
+  await tapControl(page, 'Create my diary');
   await fillCredentials(page, createCredentials());
-  await tap(page, 'Create account');
-  await tap(page, 'Add a person');
+  await tapControl(page, 'Create account');
+  await tapControl(page, 'Add a person');
   await fillField(page, 'Name', 'Daniel');
-  await tap(page, 'Start diary');
+  await tapControl(page, 'Start diary');
 
   for (const [index, text] of TEXTS.entries()) {
     await logMoment(page, text);
     const expectedSuggestion = EXPECTED_SUGGESTIONS[index + 1];
     if (!expectedSuggestion) {
-      await tap(page, 'Done');
+      await tapControl(page, 'Done');
       continue;
     }
     await expect(getText(page, expectedSuggestion)).toBeVisible();
@@ -45,6 +52,6 @@ test('a new user gets a next step and a reflection at entries 1, 3 and 10', asyn
     const reply = await askWren(page, 'What do you notice about this?');
     expect(reply.citedEntryIds).not.toHaveLength(0);
     expect(reply.text).toMatch(/\?$/);
-    await tap(page, 'Back');
+    await tapControl(page, 'Back');
   }
 });

@@ -1,7 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { partnerDiary } from '../dev/seed/sampleDiaries.mjs';
-import { getControl, getText, logMoment, openDiary, signIn, tap } from './support/actions.js';
+import {
+  getControl,
+  getText,
+  logMoment,
+  openDiary,
+  signIn,
+  tapControl,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const buildWithheldDiary = (dayOffsets) => ({
@@ -24,11 +31,11 @@ test('acceptance check 4: four withheld entries show as 4 times in 60 days', asy
   await account.addDiary(buildWithheldDiary([0, 20, 45, 59, 60]));
   await signIn(page, account);
   await context.setOffline(true);
-  await tap(page, 'Patterns', 'tab');
-  await tap(page, '60 days', 'radio');
+  await tapControl(page, 'Patterns', 'tab');
+  await tapControl(page, '60 days', 'radio');
 
   await expect(getText(page, '4 times in 60 days')).toBeVisible();
-  await tap(page, /^Communication · withheld/);
+  await tapControl(page, /^Communication · withheld/);
   await expect(getControl(page, /^Silence/)).toHaveCount(4);
 });
 
@@ -45,7 +52,7 @@ test('a suggestion counts the new entry once its chips arrive', async ({
 
   await context.setOffline(false);
 
-  await tap(page, /^3rd time in 30 days/);
+  await tapControl(page, /^3rd time in 30 days/);
   await expect(getText(page, /^3 entries · /)).toBeVisible();
 });
 
@@ -57,7 +64,7 @@ for (const colorScheme of ['dark', 'light']) {
       await account.addDiary(partnerDiary);
       await signIn(page, account);
       await openDiary(page, 'Daniel');
-      await tap(page, 'Patterns');
+      await tapControl(page, 'Patterns');
       await expect(getControl(page, /^Communication · withheld/)).toBeVisible();
 
       const { violations } = await new AxeBuilder({ page })

@@ -1,5 +1,12 @@
 import { partnerDiary } from '../dev/seed/sampleDiaries.mjs';
-import { getControl, getText, logMoment, openDiary, signIn, tap } from './support/actions.js';
+import {
+  getControl,
+  getText,
+  logMoment,
+  openDiary,
+  signIn,
+  tapControl,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import {
   askWren,
@@ -64,7 +71,7 @@ test('the suggestion after a save opens the Paywall when no session is left', as
   await openDiary(page, 'Daniel');
   await logMoment(page, 'He cancelled again without texting');
 
-  await tap(page, /^Ask Wren about this/);
+  await tapControl(page, /^Ask Wren about this/);
 
   await expect(getPaywall(page)).toBeVisible();
   await expect(getText(page, /^Saved to/)).toBeHidden();
@@ -94,10 +101,10 @@ test('a deleted reflection is erased on the server and still counts', async ({ p
   await openReflection(page, account, 'Daniel');
   await askWren(page, 'Should I leave?');
 
-  await tap(page, 'More options');
-  await tap(page, 'Delete this reflection');
-  await tap(page, 'Delete');
-  await tap(page, 'Reflect');
+  await tapControl(page, 'More options');
+  await tapControl(page, 'Delete this reflection');
+  await tapControl(page, 'Delete');
+  await tapControl(page, 'Reflect');
 
   await expect(getText(page, /^Sending starts 1 of your 4 free reflections/)).toBeVisible();
   expect((await pullSessions(account)).filter((session) => !session.deleted)).toEqual([]);

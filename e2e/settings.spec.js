@@ -1,7 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
 import { partnerDiary } from '../dev/seed/sampleDiaries.mjs';
-import { fillField, getControl, getText, logMoment, signIn, tap } from './support/actions.js';
+import {
+  fillField,
+  getControl,
+  getText,
+  logMoment,
+  signIn,
+  tapControl,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { choosePin, enterPin, PIN, setVisibility } from './support/lockActions.js';
 
@@ -11,7 +18,7 @@ test.beforeEach(async ({ page, account }) => {
 });
 
 test('a PIN locks the app at start, whatever the server says', async ({ page, account }) => {
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   await choosePin(page);
   await expect.poll(async () => (await account.request('GET', '/account')).appLock).toBe(true);
   await account.request('PATCH', '/account', { appLock: false });
@@ -25,9 +32,9 @@ test('a PIN locks the app at start, whatever the server says', async ({ page, ac
 });
 
 test('leaving the app locks an open sheet and keeps its text', async ({ page }) => {
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   await choosePin(page);
-  await tap(page, 'Log a moment');
+  await tapControl(page, 'Log a moment');
   await fillField(page, 'What happened?', 'Half a thought');
 
   await setVisibility(page, 'hidden');
@@ -39,9 +46,9 @@ test('leaving the app locks an open sheet and keeps its text', async ({ page }) 
 });
 
 test('a hardware keyboard reaches no field behind the lock', async ({ page }) => {
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   await choosePin(page);
-  await tap(page, 'Log a moment');
+  await tapControl(page, 'Log a moment');
   await fillField(page, 'What happened?', 'Half a thought');
   await setVisibility(page, 'hidden');
   await setVisibility(page, 'visible');
@@ -56,13 +63,13 @@ test('a hardware keyboard reaches no field behind the lock', async ({ page }) =>
 });
 
 test('the account password replaces a forgotten PIN', async ({ page, account }) => {
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   await choosePin(page);
   await page.reload();
 
-  await tap(page, 'Forgot your PIN?');
+  await tapControl(page, 'Forgot your PIN?');
   await fillField(page, 'Account password', account.password);
-  await tap(page, 'Unlock');
+  await tapControl(page, 'Unlock');
   await enterPin(page, '730164730164');
 
   await expect(getControl(page, 'Diaries', 'heading')).toBeVisible();
@@ -71,12 +78,12 @@ test('the account password replaces a forgotten PIN', async ({ page, account }) 
 test('an offline export holds synced and unsent entries', async ({ page, context }) => {
   await context.setOffline(true);
   await logMoment(page, 'Written on the “train” 🚆');
-  await tap(page, 'Done');
-  await tap(page, 'Settings', 'tab');
-  await tap(page, /^Export everything/);
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Settings', 'tab');
+  await tapControl(page, /^Export everything/);
 
   const download = page.waitForEvent('download');
-  await tap(page, 'Choose where it goes');
+  await tapControl(page, 'Choose where it goes');
 
   const { entries } = JSON.parse(await readFile(await (await download).path(), 'utf8'));
   const expectedTexts = [

@@ -7,7 +7,7 @@ import {
   openDiary,
   openEntry,
   signIn,
-  tap,
+  tapControl,
 } from './support/actions.js';
 import { test as baseTest, expect } from './support/fixtures.js';
 import { createShare, submitRead, visitPageStates } from './support/shares.js';
@@ -34,8 +34,8 @@ const test = baseTest.extend({
 });
 
 async function openShare(page) {
-  await tap(page, 'Shares', 'tab');
-  await tap(page, /Inner circle · Daniel/);
+  await tapControl(page, 'Shares', 'tab');
+  await tapControl(page, /Inner circle · Daniel/);
 }
 
 test('acceptance check 7: the link shows exactly the three previewed entries', async ({
@@ -51,19 +51,19 @@ test('acceptance check 7: the link shows exactly the three previewed entries', a
   ];
   await signIn(page, account);
   await openDiary(page, 'Daniel');
-  await tap(page, 'Share');
-  await tap(page, /^Inner circle/);
+  await tapControl(page, 'Share');
+  await tapControl(page, /^Inner circle/);
   for (const name of [/cancelled again/, /Brought soup/, /my idea/])
-    await tap(page, name, 'checkbox');
-  await tap(page, 'Next');
-  await tap(page, 'Preview');
+    await tapControl(page, name, 'checkbox');
+  await tapControl(page, 'Next');
+  await tapControl(page, 'Preview');
   await page.getByRole('listitem').getByText('Marcus', { exact: true }).click();
 
   const previewEntries = page.getByRole('listitem');
   await expect(previewEntries).toContainText(expectedTexts);
   await expect(previewEntries).toHaveCount(3);
 
-  await tap(page, 'Create link');
+  await tapControl(page, 'Create link');
   const link = await page.waitForFunction(() => globalThis.lastSharedLink);
   await friendPage.goto(await link.jsonValue());
   await expect(friendPage.locator('.entry .user-text')).toHaveText(expectedTexts);
@@ -87,8 +87,8 @@ test('acceptance check 8: a read arrives live, and opens a seeded reflection', a
   await expect(getControl(page, 'Josie', 'heading')).toBeVisible();
   await expect(getText(page, 'The cute comment was unkind')).toBeVisible();
 
-  await tap(page, 'Reflect on this');
-  await tap(page, 'What did my friends say?');
+  await tapControl(page, 'Reflect on this');
+  await tapControl(page, 'What did my friends say?');
   await expect(getText(page, /Josie.*concerning/)).toBeVisible();
   const { sessions } = await account.request('GET', '/sync/pull?since=0');
   expect(sessions).toMatchObject([{ seededShareId: share.id }]);
@@ -106,8 +106,8 @@ test('acceptance check 9: a revoked link shows the unavailable message', async (
 
   await signIn(page, account);
   await openShare(page);
-  await tap(page, /^Turn off link/);
-  await tap(page, 'Turn off link');
+  await tapControl(page, /^Turn off link/);
+  await tapControl(page, 'Turn off link');
   await expect(getText(page, 'Link turned off')).toBeVisible();
 
   await friendPage.reload();
@@ -124,9 +124,9 @@ test('acceptance check 10: deleting a shared entry warns, and the snapshot stays
   await signIn(page, account);
   await openDiary(page, 'Daniel');
   await openEntry(page, 'Brought soup');
-  await tap(page, 'Delete entry');
+  await tapControl(page, 'Delete entry');
   await expect(getText(page, /This entry is in 1 active share/)).toBeVisible();
-  await tap(page, 'Delete');
+  await tapControl(page, 'Delete');
 
   const countDeletedEntries = async () => {
     const { entries } = await account.request('GET', '/sync/pull?since=0');
@@ -153,7 +153,7 @@ test('markup, right-to-left text, emoji and line breaks show as typed', async ({
   await friendPage.waitForURL(/respond$/);
   await expect(getControl(friendPage, 'What stands out', 'textbox')).toHaveValue(answer);
   await fillField(friendPage, 'Nickname', 'Jo');
-  await tap(friendPage, 'Send my read');
+  await tapControl(friendPage, 'Send my read');
   await friendPage.waitForURL(/thanks$/);
 
   await signIn(page, account);

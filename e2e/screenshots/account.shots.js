@@ -7,7 +7,7 @@ import {
   setStoreBehavior,
   tapRow,
 } from '../support/account.js';
-import { fillField, getText, logMoment, openApp, signIn, tap } from '../support/actions.js';
+import { fillField, getText, logMoment, openApp, signIn, tapControl } from '../support/actions.js';
 import { API_URL } from '../support/environment.js';
 import { test } from '../support/fixtures.js';
 import { spendSessions } from '../support/reflections.js';
@@ -20,19 +20,19 @@ test('the paywall and deletion', async ({ page, context, account }) => {
   await openSetting(page, 'Free plan');
   await saveScreenshot(page, 'paywall-store-unreachable');
   await setStoreBehavior(page, 'cancelled');
-  await tap(page, 'Try again');
+  await tapControl(page, 'Try again');
   await saveScreenshot(page, 'paywall');
-  await tap(page, 'Subscribe');
+  await tapControl(page, 'Subscribe');
   await saveScreenshot(page, 'paywall-cancelled');
   await setStoreBehavior(page, 'failed');
-  await tap(page, 'Subscribe');
+  await tapControl(page, 'Subscribe');
   await saveScreenshot(page, 'paywall-failed');
   await setStoreBehavior(page, undefined);
-  await tap(page, 'Subscribe');
+  await tapControl(page, 'Subscribe');
   await getText(page, 'Tuckleaf Plus is on').waitFor();
   await tapRow(page, 'Tuckleaf Plus');
   await saveScreenshot(page, 'paywall-manage');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await tapRow(page, 'Delete account');
   await saveScreenshot(page, 'account-delete');
   await context.setOffline(true);
@@ -53,31 +53,31 @@ test('recovery, devices and signing out', async ({ page, context, account }) => 
   await requestCode(page, password);
   await fillMailedCode(page, email);
   await saveScreenshot(page, 'account-recovery-code');
-  await tap(page, 'Confirm');
+  await tapControl(page, 'Confirm');
   await getText(page, 'Recovery is on').waitFor();
   await saveScreenshot(page, 'account-recovery-on');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await tapRow(page, 'Signed-in devices');
   await getText(page, deviceName).waitFor();
   await saveScreenshot(page, 'account-devices');
-  await tap(page, 'Change password');
+  await tapControl(page, 'Change password');
   await saveScreenshot(page, 'account-change-password');
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
   await context.setOffline(true);
   await logMoment(page, 'Said he’d call after work. Didn’t.');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await tapRow(page, 'Sign out');
   await saveScreenshot(page, 'account-sign-out-unsent');
 });
 
 test('resetting a password, and the legal pages', async ({ page }) => {
   await openApp(page);
-  await tap(page, /Sign in$/);
+  await tapControl(page, /Sign in$/);
   await fillField(page, 'Email', 'maya@example.com');
-  await tap(page, 'Forgot your password?');
+  await tapControl(page, 'Forgot your password?');
   await saveScreenshot(page, 'account-reset');
-  await tap(page, 'Send me a code');
-  await tap(page, 'Save and sign in');
+  await tapControl(page, 'Send me a code');
+  await tapControl(page, 'Save and sign in');
   await saveScreenshot(page, 'account-reset-invalid');
   for (const name of ['privacy', 'terms']) {
     await page.goto(`${API_URL}/${name}`);
@@ -89,7 +89,7 @@ test('the offer of recovery', async ({ page, account }) => {
   await account.addDiary({ name: 'Daniel', entries: [{ text: 'Forgot to call' }] });
   await page.clock.setSystemTime(addDays(new Date(), 2));
   await signIn(page, account);
-  await tap(page, 'Don’t lock');
+  await tapControl(page, 'Don’t lock');
   await getText(page, 'Set up recovery').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'account-recovery-offer');
 });

@@ -8,7 +8,7 @@ import {
   openDiary,
   openEntry,
   signIn,
-  tap,
+  tapControl,
 } from '../support/actions.js';
 import { API_URL } from '../support/environment.js';
 import { expect, test } from '../support/fixtures.js';
@@ -41,7 +41,7 @@ async function openFirstDiary(page, account) {
 test('an entry edited on two devices', async ({ page, context, account }) => {
   const [entryId] = (await openFirstDiary(page, account)).entryIds;
   await openEntry(page, TEXT);
-  await tap(page, 'Edit entry');
+  await tapControl(page, 'Edit entry');
   await fillField(page, 'What happened?', 'Said he’d call after work. I waited until midnight.');
   await editRemoteRow(account, 'entries', entryId, { text: 'Said he’d call. Didn’t.' });
   await getText(page, /Another device just changed/).waitFor();
@@ -51,7 +51,7 @@ test('an entry edited on two devices', async ({ page, context, account }) => {
   await editRemoteRow(account, 'entries', entryId, {
     text: 'Said he’d call after work. Texted at 1 am.',
   });
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
   await getText(page, 'How it’s sorted').waitFor();
   await page.unrouteAll();
   await context.setOffline(false);
@@ -67,7 +67,7 @@ test('an entry that the server rejects', async ({ page, account }) => {
     return route.fulfill({ json: { rejected }, headers: { 'access-control-allow-origin': '*' } });
   });
   await logMoment(page, 'Left without a word');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await getText(page, /^Only on this phone/).waitFor();
   await saveScreenshot(page, 'diary-rejected');
   await openEntry(page, 'Left without a word');
@@ -91,7 +91,7 @@ test('a diary deleted on another device', async ({ page, context, account }) => 
   const diary = await openFirstDiary(page, account);
   await context.setOffline(true);
   await logMoment(page, 'Left without a word');
-  await tap(page, 'Log another');
+  await tapControl(page, 'Log another');
   await fillField(page, 'What happened?', 'Came back at two');
   await editRemoteRow(account, 'relationships', diary.id, { name: '', deleted: true });
   await context.setOffline(false);
@@ -99,9 +99,9 @@ test('a diary deleted on another device', async ({ page, context, account }) => 
   await saveScreenshot(page, 'quick-log-diary-deleted');
   await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 5 } });
   await saveScreenshot(page, 'diary-missing');
-  await tap(page, 'Go back');
+  await tapControl(page, 'Go back');
   await saveScreenshot(page, 'diaries-orphaned');
-  await tap(page, /needs a new diary/);
+  await tapControl(page, /needs a new diary/);
   await saveScreenshot(page, 'entries-orphaned');
   await openEntry(page, 'Left without a word');
   await saveScreenshot(page, 'entry-orphaned');
@@ -112,9 +112,9 @@ test('a restore in progress', async ({ page, account }) => {
   // Requests for the pages after the first stay unanswered.
   await page.route(/sync\/pull\?since=(?!0$)/, () => {});
   await openApp(page);
-  await tap(page, /Sign in$/);
+  await tapControl(page, /Sign in$/);
   await fillCredentials(page, account);
-  await tap(page, 'Sign in');
+  await tapControl(page, 'Sign in');
   await getText(page, /Bringing your diaries back · [1-9]/).waitFor();
   await saveScreenshot(page, 'diaries-restoring');
 });

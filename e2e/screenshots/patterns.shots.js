@@ -5,7 +5,14 @@ import {
   partnerDiary,
   sampleDiaries,
 } from '../../dev/seed/sampleDiaries.mjs';
-import { getControl, getText, logMoment, openDiary, signIn, tap } from '../support/actions.js';
+import {
+  getControl,
+  getText,
+  logMoment,
+  openDiary,
+  signIn,
+  tapControl,
+} from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { saveScreenshot } from '../support/saveScreenshot.js';
 
@@ -17,11 +24,11 @@ const changeEntries = (diary, fields) => ({
 async function openPatterns(page, account, diaries) {
   for (const diary of diaries) await account.addDiary(diary);
   await signIn(page, account);
-  await tap(page, 'Patterns', 'tab');
+  await tapControl(page, 'Patterns', 'tab');
 }
 
 async function choosePerson(page, name) {
-  await tap(page, /Change diary$/);
+  await tapControl(page, /Change diary$/);
   await page.getByRole('dialog').getByText(name).click();
 }
 
@@ -40,12 +47,12 @@ async function saveSections(page, prefix) {
 test('a three-month diary', async ({ page, account }) => {
   await openPatterns(page, account, sampleDiaries);
   await saveSections(page, 'patterns');
-  await tap(page, /^Communication · withheld/);
+  await tapControl(page, /^Communication · withheld/);
   await saveScreenshot(page, 'patterns-entries');
-  await tap(page, 'Back');
-  await tap(page, 'Show as a list');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Show as a list');
   await saveScreenshot(page, 'patterns-week-list');
-  await tap(page, 'Diaries', 'tab');
+  await tapControl(page, 'Diaries', 'tab');
   await saveScreenshot(page, 'patterns-strips');
 });
 
@@ -61,9 +68,9 @@ test('2,000 entries', async ({ page, account }) => {
     feeling: Math.round(3 + 2 * Math.sin(entry.daysAgo / 9) * Math.abs(Math.cos(entry.daysAgo))),
   }));
   await openPatterns(page, account, [{ ...diary, entries }]);
-  await tap(page, '90 days', 'radio');
+  await tapControl(page, '90 days', 'radio');
   await saveSections(page, 'patterns-2000');
-  await tap(page, /^See all/);
+  await tapControl(page, /^See all/);
   await saveScreenshot(page, 'patterns-2000-all-months');
 });
 
@@ -76,7 +83,7 @@ test('what is missing', async ({ page, context, account }) => {
   ]);
   await context.setOffline(true);
   await logMoment(page, 'Left without a word');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await saveScreenshot(page, 'patterns-no-feelings');
   await choosePerson(page, 'Priya');
   await saveScreenshot(page, 'patterns-too-few');
@@ -97,10 +104,10 @@ test('suggestions', async ({ page, context, account }) => {
   await logMoment(page, 'No reply to my texts for two days again');
   await saveScreenshot(page, 'suggestions-offline');
   await context.setOffline(false);
-  await tap(page, 'Low', 'radio');
+  await tapControl(page, 'Low', 'radio');
   await getText(page, /time in 30 days/).waitFor();
   await saveScreenshot(page, 'suggestions');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await logMoment(page, 'He hit me last night');
   await saveScreenshot(page, 'suggestions-crisis');
 });

@@ -8,7 +8,7 @@ import {
   openDiary,
   openEntry,
   signIn,
-  tap,
+  tapControl,
 } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import {
@@ -26,8 +26,8 @@ async function deleteQuotedEntry(page) {
   await getControl(page, /^Open the entry/)
     .first()
     .click();
-  await tap(page, 'Delete entry');
-  await tap(page, 'Delete');
+  await tapControl(page, 'Delete entry');
+  await tapControl(page, 'Delete');
 }
 
 test('a conversation', async ({ page, account }) => {
@@ -42,20 +42,20 @@ test('a conversation', async ({ page, account }) => {
   await saveScreenshot(page, 'reflection-typing');
   await (await heldRoute).abort();
   await saveScreenshot(page, 'reflection-failed');
-  await tap(page, 'Try again');
+  await tapControl(page, 'Try again');
   await getControl(page, /What else do you notice/).waitFor();
   await saveScreenshot(page, 'reflection-second-reply');
 
-  await tap(page, 'More options');
+  await tapControl(page, 'More options');
   await saveScreenshot(page, 'reflection-menu');
-  await tap(page, 'Past reflections');
+  await tapControl(page, 'Past reflections');
   await saveScreenshot(page, 'reflection-past');
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
   await getControl(page, /^Open the entry/)
     .first()
     .click();
   await saveScreenshot(page, 'reflection-linked');
-  await tap(page, /^Ask Wren about this/);
+  await tapControl(page, /^Ask Wren about this/);
   await saveScreenshot(page, 'reflection-resumed-from-entry');
   await deleteQuotedEntry(page);
   await saveScreenshot(page, 'reflection-deleted-quote');
@@ -72,9 +72,9 @@ test('a crisis message', async ({ page, account, context }) => {
   await page.getByText(/^Sending starts/).waitFor();
   await askWren(page, 'He hit me last night');
   await saveScreenshot(page, 'reflection-support');
-  await tap(page, 'More support');
+  await tapControl(page, 'More support');
   await saveScreenshot(page, 'support');
-  await tap(page, /^Region/);
+  await tapControl(page, /^Region/);
   await saveScreenshot(page, 'support-regions');
 });
 
@@ -85,7 +85,7 @@ test('no sessions left, and no entries', async ({ page, account }) => {
   await signIn(page, account);
   await openDiary(page, 'Alexandra');
   await openEntry(page, 'Cancelled again');
-  await tap(page, /^Ask Wren about this/);
+  await tapControl(page, /^Ask Wren about this/);
   await saveScreenshot(page, 'reflection-paywall');
   await dismissSheet(page);
   await saveScreenshot(page, 'reflection-limit');
@@ -97,7 +97,7 @@ test('a subscriber', async ({ page, account }) => {
   await account.addDiary(partnerDiary);
   await spendSessions(account, 5);
   await openReflection(page, account, 'Daniel');
-  await tap(page, /^Subscribe/);
+  await tapControl(page, /^Subscribe/);
   await getControl(page, 'What do you notice?').waitFor();
   await askWren(page, 'What keeps coming up?');
   await saveScreenshot(page, 'reflection-subscribed');
@@ -110,9 +110,9 @@ test('an ended reflection', async ({ page, account }) => {
   await page.clock.setFixedTime(addDays(new Date(), 2));
   await fillField(page, 'Write to Wren', 'And');
   await saveScreenshot(page, 'reflection-ended');
-  await tap(page, 'Start a new reflection');
+  await tapControl(page, 'Start a new reflection');
   await fillField(page, 'Write to Wren', 'It keeps going round in my head. '.repeat(62));
-  await tap(page, 'Send');
+  await tapControl(page, 'Send');
   await saveScreenshot(page, 'reflection-too-long');
 });
 
@@ -125,10 +125,10 @@ test.describe('in the United Kingdom', () => {
     await openDiary(page, 'Daniel');
     await logMoment(page, 'He hit me when I got home late');
     await saveScreenshot(page, 'support-after-save');
-    await tap(page, 'Done');
+    await tapControl(page, 'Done');
     await openEntry(page, 'He hit me');
     await saveScreenshot(page, 'support-entry-detail');
-    await tap(page, /^Ask Wren about this/);
+    await tapControl(page, /^Ask Wren about this/);
     await saveScreenshot(page, 'reflection-from-entry');
   });
 });

@@ -1,5 +1,5 @@
 import { partnerDiary } from '../../dev/seed/sampleDiaries.mjs';
-import { fillField, getText, signIn, tap } from '../support/actions.js';
+import { fillField, getText, signIn, tapControl } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { enterPin, PIN, setVisibility } from '../support/lockActions.js';
 import { saveScreenshot } from '../support/saveScreenshot.js';
@@ -14,17 +14,17 @@ test.beforeEach(async ({ page, account }) => {
 
 test('settings and its sheets', async ({ page }) => {
   await saveScreenshot(page, 'lock-offer');
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   await saveScreenshot(page, 'settings');
-  await tap(page, /^Appearance/);
+  await tapControl(page, /^Appearance/);
   await saveScreenshot(page, 'settings-appearance');
   await closeSheet(page);
-  await tap(page, /^Export everything/);
+  await tapControl(page, /^Export everything/);
   await saveScreenshot(page, 'settings-export');
   await closeSheet(page);
-  await tap(page, /^Daily reminder/);
+  await tapControl(page, /^Daily reminder/);
   await saveScreenshot(page, 'settings-reminder');
-  await tap(page, 'Turn on reminder');
+  await tapControl(page, 'Turn on reminder');
   await getText(page, /^Tuckleaf \d/).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'settings-end');
   await setVisibility(page, 'hidden');
@@ -32,9 +32,9 @@ test('settings and its sheets', async ({ page }) => {
 });
 
 test('the phone’s own lock', async ({ page }) => {
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   page.once('dialog', (dialog) => dialog.accept());
-  await tap(page, 'App lock', 'switch');
+  await tapControl(page, 'App lock', 'switch');
   await saveScreenshot(page, 'settings-lock-on');
   await page.reload();
   await getText(page, 'Use account password').waitFor();
@@ -42,23 +42,23 @@ test('the phone’s own lock', async ({ page }) => {
 });
 
 test('a separate PIN', async ({ page, context }) => {
-  await tap(page, 'Settings', 'tab');
-  await tap(page, /^Separate PIN/);
+  await tapControl(page, 'Settings', 'tab');
+  await tapControl(page, /^Separate PIN/);
   await enterPin(page, PIN.slice(0, 2));
   await saveScreenshot(page, 'lock-pin-setup');
   await enterPin(page, PIN.slice(2) + PIN);
-  await tap(page, /^Separate PIN/);
+  await tapControl(page, /^Separate PIN/);
   await saveScreenshot(page, 'settings-pin-menu');
-  await tap(page, 'Change PIN');
+  await tapControl(page, 'Change PIN');
   await saveScreenshot(page, 'lock-confirm');
   await page.reload();
   await enterPin(page, '000000');
   await saveScreenshot(page, 'lock-pin-wrong');
   await enterPin(page, '000000'.repeat(4));
   await saveScreenshot(page, 'lock-pin-delay');
-  await tap(page, 'Forgot your PIN?');
+  await tapControl(page, 'Forgot your PIN?');
   await context.setOffline(true);
   await fillField(page, 'Account password', 'a guess');
-  await tap(page, 'Unlock');
+  await tapControl(page, 'Unlock');
   await saveScreenshot(page, 'lock-password-offline');
 });

@@ -6,7 +6,7 @@ import {
   openDiary,
   openEntry,
   signIn,
-  tap,
+  tapControl,
 } from '../support/actions.js';
 import { API_URL } from '../support/environment.js';
 import { test } from '../support/fixtures.js';
@@ -23,33 +23,33 @@ async function addSampleDiary(account) {
 test('the Share Builder', async ({ page, account }) => {
   await addSampleDiary(account);
   await signIn(page, account);
-  await tap(page, 'Shares', 'tab');
+  await tapControl(page, 'Shares', 'tab');
   await saveScreenshot(page, 'shares-empty');
-  await tap(page, 'Choose what to share');
+  await tapControl(page, 'Choose what to share');
   await saveScreenshot(page, 'shares-builder-audience');
-  await tap(page, /^Inner circle/);
+  await tapControl(page, /^Inner circle/);
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
   await saveScreenshot(page, 'shares-builder-entries');
-  await tap(page, 'Next');
+  await tapControl(page, 'Next');
   await fillField(page, 'Your question (optional)', 'Am I being unfair to Daniel about Mina?');
   await saveScreenshot(page, 'shares-builder-details');
 
   await page.route(`${API_URL}/shares/preview`, (route) => route.abort(), { times: 1 });
-  await tap(page, 'Preview');
+  await tapControl(page, 'Preview');
   await page.getByRole('alert').waitFor();
   await saveScreenshot(page, 'shares-preview-error');
-  await tap(page, 'Try again');
+  await tapControl(page, 'Try again');
   await page.getByRole('heading').getByText('Mina', { exact: true }).click();
   await getText(page, '[hidden]').first().waitFor();
   await saveScreenshot(page, 'shares-preview');
-  await tap(page, 'Hidden words (1)');
+  await tapControl(page, 'Hidden words (1)');
   await saveScreenshot(page, 'shares-hidden-words');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
   await page.context().setOffline(true);
   await saveScreenshot(page, 'shares-preview-offline');
   await page.context().setOffline(false);
-  await tap(page, 'Create link');
+  await tapControl(page, 'Create link');
   await getControl(page, 'Send the link again').waitFor();
   await saveScreenshot(page, 'shares-no-responses');
 });
@@ -74,32 +74,32 @@ test('shares and responses', async ({ page, account }) => {
 
   await signIn(page, account);
   await saveScreenshot(page, 'shares-home-unread');
-  await tap(page, 'Shares', 'tab');
+  await tapControl(page, 'Shares', 'tab');
   await saveScreenshot(page, 'shares-list');
-  await tap(page, /Am I reading/);
+  await tapControl(page, /Am I reading/);
   await saveScreenshot(page, 'shares-responses');
-  await tap(page, 'More options');
+  await tapControl(page, 'More options');
   await saveScreenshot(page, 'shares-menu');
-  await tap(page, /^Turn off link/);
+  await tapControl(page, /^Turn off link/);
   await saveScreenshot(page, 'shares-revoke');
-  await tap(page, 'Cancel');
-  await tap(page, 'Back');
-  await tap(page, /Therapist · Daniel/);
-  await tap(page, /^See what you shared/);
+  await tapControl(page, 'Cancel');
+  await tapControl(page, 'Back');
+  await tapControl(page, /Therapist · Daniel/);
+  await tapControl(page, /^See what you shared/);
   await saveScreenshot(page, 'shares-therapist-snapshot');
-  await tap(page, 'Back');
-  await tap(page, 'Back');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Back');
 
-  await tap(page, 'Diaries', 'tab');
+  await tapControl(page, 'Diaries', 'tab');
   await openDiary(page, 'Daniel');
   await fillField(page, 'Search this diary', 'traffic');
   await openEntry(page, 'traffic');
-  await tap(page, 'Delete entry');
+  await tapControl(page, 'Delete entry');
   await saveScreenshot(page, 'shares-delete-entry');
-  await tap(page, 'Cancel');
-  await tap(page, 'Back');
-  await tap(page, /^Edit/);
-  await tap(page, /^Delete diary/);
+  await tapControl(page, 'Cancel');
+  await tapControl(page, 'Back');
+  await tapControl(page, /^Edit/);
+  await tapControl(page, /^Delete diary/);
   await saveScreenshot(page, 'shares-delete-diary');
 });
 

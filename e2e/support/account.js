@@ -1,11 +1,10 @@
 /** Settings, the development server's mail, and the fake store. */
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { expect } from '@playwright/test';
-
-import { fillField, getText, tap } from './actions.js';
+import { fillField, getText, tapControl } from './actions.js';
 import { API_PORT } from './environment.js';
 
 /** Rows and cards include their icon and value in their name, so they are found by their title. */
@@ -16,7 +15,7 @@ export const tapRow = (page, title) =>
     .click();
 
 export async function openSetting(page, title) {
-  await tap(page, 'Settings', 'tab');
+  await tapControl(page, 'Settings', 'tab');
   await tapRow(page, title);
 }
 
@@ -29,7 +28,7 @@ export async function fillMailedCode(page, email) {
 
 export async function requestCode(page, password) {
   await fillField(page, 'Your password', password);
-  await tap(page, 'Send me a code');
+  await tapControl(page, 'Send me a code');
 }
 
 export const setStoreBehavior = (page, behavior) =>

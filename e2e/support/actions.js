@@ -10,7 +10,7 @@ export const getText = (page, text) => page.getByText(text).filter({ visible: tr
 export const getControl = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true });
 
-export const tap = (page, name, role) => getControl(page, name, role).click();
+export const tapControl = (page, name, role) => getControl(page, name, role).click();
 
 export const fillField = (page, name, text) => getControl(page, name, 'textbox').fill(text);
 
@@ -24,22 +24,22 @@ export async function fillCredentials(page, { email, password }) {
 /** Opens the app, signs in and waits for the first sync. */
 export async function signIn(page, account) {
   await openApp(page);
-  await tap(page, /Sign in$/);
+  await tapControl(page, /Sign in$/);
   await fillCredentials(page, account);
-  await tap(page, 'Sign in');
+  await tapControl(page, 'Sign in');
   await expect(getText(page, 'Private · backed up')).toBeVisible();
   await expect(getText(page, /Bringing your diaries back/)).toBeHidden();
 }
 
-export const openDiary = (page, name) => tap(page, new RegExp(`^${name} `));
+export const openDiary = (page, name) => tapControl(page, new RegExp(`^${name} `));
 
 export const openEntry = (page, text) =>
   page.getByRole('button').filter({ hasText: text }).first().click();
 
 /** Saves an entry through Quick Log, and leaves the saved sheet open. */
 export async function logMoment(page, text) {
-  await tap(page, 'Log a moment');
+  await tapControl(page, 'Log a moment');
   await fillField(page, 'What happened?', text);
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
   await expect(page.getByRole('dialog', { name: /^Saved to/ })).toBeVisible();
 }

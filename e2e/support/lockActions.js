@@ -1,16 +1,16 @@
 import { expect } from '@playwright/test';
 
-import { getText, tap } from './actions.js';
+import { getText, tapControl } from './actions.js';
 
 export const PIN = '482915';
 
 export async function enterPin(page, digits) {
-  for (const digit of digits) await tap(page, digit);
+  for (const digit of digits) await tapControl(page, digit);
 }
 
 /** Sets PIN from the Settings tab, with the lock off. */
 export async function choosePin(page) {
-  await tap(page, /^Separate PIN/);
+  await tapControl(page, /^Separate PIN/);
   await enterPin(page, PIN + PIN);
   await expect(getText(page, /^PIN set/)).toBeVisible();
 }

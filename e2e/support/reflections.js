@@ -1,12 +1,12 @@
 /** Conversations with the companion, on the screen and through the API. */
 import { randomUUID } from 'node:crypto';
 
-import { fillField, openDiary, signIn, tap } from './actions.js';
+import { fillField, openDiary, signIn, tapControl } from './actions.js';
 
 export async function openReflection(page, account, name) {
   await signIn(page, account);
   await openDiary(page, name);
-  await tap(page, 'Reflect');
+  await tapControl(page, 'Reflect');
 }
 
 /** Taps the scrim above the sheet. */
@@ -14,7 +14,7 @@ export const dismissSheet = (page) => page.mouse.click(4, 4);
 
 export async function writeToWren(page, text) {
   await fillField(page, 'Write to Wren', text);
-  await tap(page, 'Send');
+  await tapControl(page, 'Send');
 }
 
 /** Sends `text`, and resolves to the server's reply. */

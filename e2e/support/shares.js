@@ -1,7 +1,7 @@
 /** Shares through the real API, and a friend's browser. */
 import { randomUUID } from 'node:crypto';
 
-import { fillField, tap } from './actions.js';
+import { fillField, tapControl } from './actions.js';
 
 /** Shares the `diary` that `account.addDiary` returned. `fields` replace the request's defaults. */
 export async function createShare(account, diary, fields) {
@@ -21,9 +21,9 @@ const fillShare = (share) => Promise.all(Array.from({ length: 12 }, () => postRe
 
 export async function submitRead(page, { nickname = 'Jo', standsOut = '' } = {}) {
   await fillField(page, 'Nickname', nickname);
-  await tap(page, 'Concerning', 'radio');
+  await tapControl(page, 'Concerning', 'radio');
   await fillField(page, 'What stands out', standsOut);
-  await tap(page, 'Send my read');
+  await tapControl(page, 'Send my read');
 }
 
 /** Opens each state of the public pages in `page`, and awaits `onState(name)` in each. */

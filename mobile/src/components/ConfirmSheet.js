@@ -4,7 +4,7 @@ import Sheet from './Sheet';
 import Typography from './Typography';
 
 /**
- * Asks a yes-or-no question, and closes with true when she confirms, unless `onConfirm` handles
+ * Asks a yes-or-no question, and closes with true on confirmation, unless `onConfirm` handles
  * that. Children follow the message.
  */
 export default function ConfirmSheet({

@@ -21,7 +21,7 @@ export function LegendItem({ rating, label, color = 'caption' }) {
   );
 }
 
-/** The key to the strips on the diary cards. A screen reader gets each strip's own label instead. */
+/** The legend of the strips on the diary cards. A screen reader gets each strip's own label instead. */
 export default function DayLegend() {
   return (
     <Row aria-hidden isWrapping gap="md" style={styles.legend}>

@@ -6,7 +6,7 @@ import Screen from './Screen';
 import ScreenBody from './ScreenBody';
 import ScreenHeader from './ScreenHeader';
 
-/** Takes the place of a screen whose record was deleted while it was open. */
+/** Replaces a screen whose record was deleted while it was open. */
 export default function MissingRecordScreen({ title, message }) {
   const navigation = useNavigation();
   return (

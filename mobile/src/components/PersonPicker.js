@@ -1,25 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { useOpenSheet } from '../context/SheetContext';
-import useActiveRelationships from '../hooks/useActiveRelationships';
 import useIsNarrow from '../hooks/useIsNarrow';
 import { strings } from '../i18n';
-import { sizes } from '../theme';
 import Avatar from './Avatar';
-import MenuSheet from './MenuSheet';
+import PersonSheet from './PersonSheet';
 import Pill from './Pill';
-
-/** Lists the diaries that are not archived, and closes with the chosen one's id. */
-export function PersonSheet({ title = strings.common.choosePerson, selectedId, onClose }) {
-  const { relationships } = useActiveRelationships();
-  const options = relationships.map(({ id, name, role }) => ({
-    value: id,
-    title: name,
-    detail: strings.labels.role[role],
-    leading: <Avatar name={name} size={sizes.iconTile} />,
-  }));
-  return <MenuSheet title={title} options={options} selectedValue={selectedId} onClose={onClose} />;
-}
 
 /** Shows the chosen diary's person, and calls `onChange` with the id of another. */
 export default function PersonPicker({ relationship, onChange }) {

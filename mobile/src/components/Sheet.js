@@ -34,16 +34,16 @@ export default function Sheet({ title, subtitle, leading, trailing, footer, onCl
   const { top, bottom } = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
-  const dismiss = () => onClose();
+  const dismissSheet = () => onClose();
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(spacing.sm)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) dismiss();
+      if (translationY > DISMISS_DISTANCE) dismissSheet();
       dragOffset.set(withTiming(0, { duration: motion.durationMs }));
     });
-  useBackButton(dismiss);
+  useBackButton(dismissSheet);
   useAnnouncement(title);
 
   return (
@@ -51,14 +51,14 @@ export default function Sheet({ title, subtitle, leading, trailing, footer, onCl
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={dismiss}
+      onAccessibilityEscape={dismissSheet}
       style={styles.root}
     >
       <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
         <Pressable
           role="button"
           aria-label={strings.common.close}
-          onPress={dismiss}
+          onPress={dismissSheet}
           style={styles.root}
         />
       </Animated.View>

@@ -2,20 +2,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import useAnnouncement from '../hooks/useAnnouncement';
-import { describeError } from '../i18n';
 import { createStyleHook, radii, shadows, spacing } from '../theme';
 import Icon from './Icon';
 import Row from './Row';
 import Typography from './Typography';
-
-/** Shows a brief confirmation. Toasts outlive screens, so `message` holds no name or diary text. */
-export function showToast(message) {
-  Toast.show({ type: 'success', text1: message });
-}
-
-export function showErrorToast(error) {
-  Toast.show({ type: 'error', text1: describeError(error) });
-}
 
 function ToastBody({ type, text1: message, isVisible }) {
   const styles = useStyles();

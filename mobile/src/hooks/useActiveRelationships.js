@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectPreference } from '../store/preferences';
 import { selectRelationships } from '../store/relationships';
 
-/** Returns the diaries that are not archived, and the one among them that she last wrote in. */
+/** Returns the diaries that are not archived, and the one among them last written in. */
 export default function useActiveRelationships() {
   const allRelationships = useSelector(selectRelationships);
   const lastUsedId = useSelector((state) => selectPreference(state, 'lastRelationshipId'));

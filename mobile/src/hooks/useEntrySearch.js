@@ -25,7 +25,7 @@ export default function useEntrySearch(entries) {
     [entries, isActive, appliedQuery, filters],
   );
 
-  const clear = () => {
+  const clearSearch = () => {
     setQuery('');
     setFilters(NO_FILTERS);
   };
@@ -39,6 +39,6 @@ export default function useEntrySearch(entries) {
     filterCount,
     isActive,
     results,
-    clear,
+    clearSearch,
   };
 }

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { showErrorToast, showToast } from '../components/ToastHost';
+import { showErrorToast, showToast } from '../components/toasts';
 
 /**
  * Returns `runAction(thunk, successMessage?)`, for actions that have no form to show an error in.

@@ -1,5 +1,7 @@
+/** Returns "2,000". */
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** Returns "1 entry" or "2,000 entries". */
 export function pluralize(count, singular, plural = `${singular}s`) {
-  const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${digits} ${count === 1 ? singular : plural}`;
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }

@@ -15,7 +15,6 @@ import accountRoutes from './routes/accountRoutes';
 import diaryRoutes from './routes/diaryRoutes';
 import patternRoutes from './routes/patternRoutes';
 import reflectionRoutes from './routes/reflectionRoutes';
-import settingsRoutes from './routes/settingsRoutes';
 import shareRoutes from './routes/shareRoutes';
 import signedOutRoutes from './routes/signedOutRoutes';
 import SheetHost from './SheetHost';
@@ -29,7 +28,6 @@ const signedInRoutes = {
   ...patternRoutes,
   ...reflectionRoutes,
   ...shareRoutes,
-  ...settingsRoutes,
   ...accountRoutes,
 };
 

@@ -19,7 +19,7 @@ const TAB_ICONS = {
   Settings: 'settings',
 };
 
-/** Content fades out behind the bar, so that no sliver of a row shows below it. */
+/** Content fades out behind the bar, so that no partial row shows below it. */
 const FADE_LOCATIONS = [0, 0.6];
 
 /** The tabs, with the Log button raised between their two halves. */

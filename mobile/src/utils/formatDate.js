@@ -1,7 +1,7 @@
 import { format, parseISO } from 'date-fns';
 
 import { strings } from '../i18n';
-import { countDaysBetween, getLocalDate, getToday } from './localDate';
+import { countDaysBetween, formatOccurredAt, getLocalDate, getToday } from './localDate';
 
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
@@ -35,7 +35,7 @@ export function formatRecentDate(localDate, today = getToday()) {
   return nameRecentDay(localDate, today) ?? formatShortDate(localDate, today);
 }
 
-/** "6:40 pm": the time on her clock when it happened, wherever the phone is now. */
+/** "6:40 pm": the local time in `occurredAt`, whatever the current time zone. */
 export function formatTime(occurredAt) {
   const hour = Number(occurredAt.slice(11, 13));
   return `${hour % 12 || 12}:${occurredAt.slice(14, 16)} ${hour < 12 ? 'am' : 'pm'}`;
@@ -44,4 +44,9 @@ export function formatTime(occurredAt) {
 /** "Yesterday, 6:40 pm" */
 export function formatDateAndTime(occurredAt, today = getToday()) {
   return `${formatRecentDate(getLocalDate(occurredAt), today)}, ${formatTime(occurredAt)}`;
+}
+
+/** `formatDateAndTime` of a UTC `timestamp`, in the device's time zone. */
+export function formatTimestamp(timestamp) {
+  return formatDateAndTime(formatOccurredAt(new Date(timestamp)));
 }

@@ -27,7 +27,7 @@ export function createTextSchema(maxLength, requiredMessage) {
   return limitText(requiredMessage ? trimmed.min(1, requiredMessage) : trimmed, maxLength);
 }
 
-/** `occurredAt` is checked where she chooses it; null stands for the moment of saving. */
+/** `occurredAt` is checked in WhenSheet; null stands for the moment of saving. */
 export const entrySchema = z.object({
   text: createTextSchema(MAX_ENTRY_LENGTH, strings.validation.entryRequired),
   feeling: z.number().nullable(),

@@ -12,7 +12,7 @@ function PendingChip() {
   return <Chip icon="time-outline" label={useIsOnline() ? status.sorting : status.offline} />;
 }
 
-/** An entry's labels, or why it has none yet, and anything about it that needs her attention. */
+/** An entry's labels, or why it has none yet, and any sync problem. */
 export default function EntryChips({ entry }) {
   const hasDiary = useSelector((state) =>
     Boolean(selectRelationshipById(state, entry.relationshipId)),

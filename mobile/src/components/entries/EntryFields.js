@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { strings } from '../../i18n';
-import FormField from '../FormField';
+import FormField from '../forms/FormField';
 import FeelingPicker from './FeelingPicker';
 
 /** The `text` and `feeling` fields of an entry form. */

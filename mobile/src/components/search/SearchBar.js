@@ -14,7 +14,8 @@ import FilterSheet from './FilterSheet';
 /** The search field and filters of one diary. `search` comes from useEntrySearch. */
 export default function SearchBar({ search }) {
   const openSheet = useOpenSheet();
-  const { query, setQuery, filters, setFilters, filterCount, isActive, results, clear } = search;
+  const { query, setQuery, filters, setFilters, filterCount, isActive, results, clearSearch } =
+    search;
   const summary = [
     strings.diary.matchCount(results.length),
     ...(filterCount > 0 ? [strings.diary.filterCount(filterCount)] : []),
@@ -50,7 +51,7 @@ export default function SearchBar({ search }) {
           <Typography variant="caption" color="caption" style={styles.summary}>
             {summary}
           </Typography>
-          <Button variant="link" label={strings.diary.clearAll} onPress={clear} />
+          <Button variant="link" label={strings.diary.clearAll} onPress={clearSearch} />
         </Row>
       )}
     </View>

@@ -10,8 +10,8 @@ import {
 import SupportCard from './SupportCard';
 
 /**
- * The support card for entries that only the server recognised, until she dismisses it or leaves
- * the screen. It names no entry, since anyone who holds the phone sees the home screen.
+ * The support card for entries that only the server recognised, until it is dismissed or the
+ * screen blurs. It names no entry, since anyone who holds the phone sees the home screen.
  */
 export default function PendingSupportNotice() {
   const dispatch = useDispatch();

@@ -5,7 +5,7 @@ import { strings } from '../../i18n';
 import { createStyleHook, radii, sizes } from '../../theme';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
-import { showErrorToast } from '../ToastHost';
+import { showErrorToast } from '../toasts';
 import { getContactUrl } from './supportResources';
 
 const ICONS = { call: 'call', text: 'chatbubble', visit: 'globe-outline' };

@@ -9,7 +9,7 @@ const STORAGE_KEY = 'region';
 const listeners = new Set();
 
 /**
- * Returns `{ region, resources, changeRegion }`. Her choice is kept outside the vault, so that it
+ * Returns `{ region, resources, changeRegion }`. The choice is stored outside the vault, so that it
  * also applies signed out. If storage fails, the device's region applies.
  */
 export default function useSupportRegion() {

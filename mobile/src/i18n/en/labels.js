@@ -1,4 +1,4 @@
-/** The words for every enum value that she sees. */
+/** The words for every enum value that users see. */
 export default {
   role: {
     partner: 'Partner',

@@ -11,9 +11,7 @@ export default {
   wrongPin: 'That isn’t the PIN.',
   tryAgainIn: (seconds) =>
     `Too many tries. Try again in ${
-      seconds > 60
-        ? pluralize(Math.ceil(seconds / 60), 'minute', 'minutes')
-        : pluralize(seconds, 'second', 'seconds')
+      seconds > 60 ? pluralize(Math.ceil(seconds / 60), 'minute') : pluralize(seconds, 'second')
     }.`,
   tooManyTries: 'Too many tries. Use your account password.',
   digitCount: (count, length) => `${count} of ${length} digits entered`,

@@ -1,4 +1,4 @@
-import { pluralize } from '../pluralize';
+import { formatCount, pluralize } from '../pluralize';
 import labels from './labels';
 
 const RATING_NAMES = { good: 'Good', mixed: 'Mixed', hard: 'Hard' };
@@ -13,7 +13,7 @@ const joinCounts = (counts, describeCount) =>
     .join(', ');
 
 const describeRatedDays = (count, rating) => pluralize(count, `${rating} day`);
-const describeRatedEntries = (count, rating) => pluralize(count, rating, rating);
+const describeRatedEntries = (count, rating) => `${formatCount(count)} ${rating}`;
 const describeDayCounts = (counts) => joinCounts(counts, describeRatedDays) || 'No feelings added';
 
 export default {
@@ -27,7 +27,7 @@ export default {
   ratingTiles: { good: 'Good days', mixed: 'Mixed days', hard: 'Hard days' },
   ratedDays: describeRatedDays,
   ratedEntries: describeRatedEntries,
-  unratedEntries: (count) => pluralize(count, 'with no feeling', 'with no feeling'),
+  unratedEntries: (count) => `${formatCount(count)} with no feeling`,
   dayCounts: describeDayCounts,
   ratingCounts: (counts) => joinCounts(counts, describeRatedEntries),
   strip: (dayCount, counts) => `Last ${dayCount} days: ${describeDayCounts(counts)}`,

@@ -1,4 +1,4 @@
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../components/toasts';
 import { strings } from '../../i18n';
 import EmailConfirmation from './EmailConfirmation';
 

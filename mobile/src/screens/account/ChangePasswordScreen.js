@@ -1,14 +1,14 @@
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import { showToast } from '../../components/ToastHost';
+import FormCard from '../../components/forms/FormCard';
+import FormScreen from '../../components/forms/FormScreen';
+import PasswordField from '../../components/forms/PasswordField';
+import { showToast } from '../../components/toasts';
+import useAccountForm from '../../hooks/useAccountForm';
 import { strings } from '../../i18n';
 import { changePassword } from '../../store/account';
 import { newPasswordSchema, passwordSchema } from '../../utils/validation';
-import FormCard from '../auth/FormCard';
-import FormScreen from '../auth/FormScreen';
-import PasswordField from '../auth/PasswordField';
-import useAccountForm from '../auth/useAccountForm';
 
 const text = strings.account.password;
 const schema = z.object({ password: passwordSchema, newPassword: newPasswordSchema });

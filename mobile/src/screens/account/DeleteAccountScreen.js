@@ -2,19 +2,19 @@ import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 
 import Button from '../../components/Button';
+import FormCard from '../../components/forms/FormCard';
+import FormScreen from '../../components/forms/FormScreen';
+import PasswordField from '../../components/forms/PasswordField';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
+import useAccountForm from '../../hooks/useAccountForm';
 import useIsOnline from '../../hooks/useIsOnline';
+import useOpenStoreSubscriptions from '../../hooks/useOpenStoreSubscriptions';
 import { strings } from '../../i18n';
 import { deleteAccount } from '../../store/account';
 import { selectIsSubscribed } from '../../store/subscription';
 import { passwordSchema } from '../../utils/validation';
-import FormCard from '../auth/FormCard';
-import FormScreen from '../auth/FormScreen';
-import PasswordField from '../auth/PasswordField';
-import useAccountForm from '../auth/useAccountForm';
-import useOpenStoreSubscriptions from '../subscription/useOpenStoreSubscriptions';
 
 const text = strings.account.deletion;
 const schema = z.object({ password: passwordSchema });

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import ErrorNotice from '../../components/ErrorNotice';
+import FormScreen from '../../components/forms/FormScreen';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
@@ -13,13 +14,9 @@ import useRunAction from '../../hooks/useRunAction';
 import useThunkResult from '../../hooks/useThunkResult';
 import { strings } from '../../i18n';
 import { fetchSignIns, revokeOtherSignIns, revokeSignIn } from '../../store/account';
-import { formatDateAndTime } from '../../utils/formatDate';
-import { formatOccurredAt } from '../../utils/localDate';
-import FormScreen from '../auth/FormScreen';
+import { formatTimestamp } from '../../utils/formatDate';
 
 const text = strings.account.devices;
-
-const formatLocalTime = (utcTime) => formatDateAndTime(formatOccurredAt(new Date(utcTime)));
 
 function DeviceRow({ signIn, onSignOut }) {
   const { id, deviceName, isCurrent, createdAt, lastUsedAt } = signIn;
@@ -29,7 +26,7 @@ function DeviceRow({ signIn, onSignOut }) {
     <ListRow
       icon="phone-portrait-outline"
       title={name}
-      detail={text.activity(formatLocalTime(lastUsedAt), formatLocalTime(createdAt))}
+      detail={text.activity(formatTimestamp(lastUsedAt), formatTimestamp(createdAt))}
       trailing={
         <IconButton
           icon="log-out-outline"

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import CodeActions from '../../components/forms/CodeActions';
+import CodeField, { codeSchema } from '../../components/forms/CodeField';
+import EmailField from '../../components/forms/EmailField';
+import FormCard from '../../components/forms/FormCard';
+import FormScreen from '../../components/forms/FormScreen';
+import PasswordField from '../../components/forms/PasswordField';
 import Notice from '../../components/Notice';
+import useAccountForm from '../../hooks/useAccountForm';
 import { strings } from '../../i18n';
 import { confirmEmail, requestEmailCode } from '../../store/account';
 import { emailSchema, passwordSchema } from '../../utils/validation';
-import CodeActions from '../auth/CodeActions';
-import CodeField, { codeSchema } from '../auth/CodeField';
-import EmailField from '../auth/EmailField';
-import FormCard from '../auth/FormCard';
-import FormScreen from '../auth/FormScreen';
-import PasswordField from '../auth/PasswordField';
-import useAccountForm from '../auth/useAccountForm';
 
 const text = strings.account;
 const requestSchema = z.object({ email: emailSchema, password: passwordSchema });

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
+import OfferCard from '../../components/OfferCard';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
 import { dismissRecoveryOffer, selectIsRecoveryOffered } from '../../store/account';
-import OfferCard from '../settings/OfferCard';
 
 const text = strings.account.recovery.offer;
 
-/** A home-screen card in her first week, until she sets up recovery or dismisses it. */
+/** A home-screen card in the first week, until recovery is set up or the card is dismissed. */
 export default function RecoveryOffer() {
   const dispatch = useDispatch();
   const navigation = useNavigation();

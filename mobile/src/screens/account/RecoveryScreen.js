@@ -2,9 +2,9 @@ import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import FormScreen from '../../components/forms/FormScreen';
 import { strings } from '../../i18n';
 import { selectUser } from '../../store/session';
-import FormScreen from '../auth/FormScreen';
 import EmailConfirmation from './EmailConfirmation';
 
 const text = strings.account.recovery;

@@ -11,7 +11,7 @@ import { selectSyncStatus, syncNow } from '../../store/sync';
 
 const text = strings.account.signOut;
 
-/** Says what signing out would lose, and closes with true when she confirms. */
+/** Says what signing out would lose, and closes with true on confirmation. */
 export default function SignOutSheet({ onClose }) {
   const runAction = useRunAction();
   const { isEmailConfirmed } = useSelector(selectUser);

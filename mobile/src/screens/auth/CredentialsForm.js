@@ -1,12 +1,12 @@
 import BrandMark from '../../components/BrandMark';
+import EmailField from '../../components/forms/EmailField';
+import FormCard from '../../components/forms/FormCard';
+import PasswordField from '../../components/forms/PasswordField';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
-import EmailField from './EmailField';
-import FormCard from './FormCard';
-import PasswordField from './PasswordField';
 
 /** The layout that sign-up and sign-in share. `form` comes from useSubmitForm; children end the card. */
 export default function CredentialsForm({

@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import CodeActions from '../../components/forms/CodeActions';
+import CodeField, { codeSchema } from '../../components/forms/CodeField';
+import EmailField from '../../components/forms/EmailField';
+import FormCard from '../../components/forms/FormCard';
+import FormScreen from '../../components/forms/FormScreen';
+import PasswordField from '../../components/forms/PasswordField';
 import Typography from '../../components/Typography';
+import useAccountForm from '../../hooks/useAccountForm';
 import { strings } from '../../i18n';
 import { requestResetCode, resetPassword } from '../../store/account';
 import { signIn } from '../../store/session';
 import { emailSchema, newPasswordSchema } from '../../utils/validation';
-import CodeActions from './CodeActions';
-import CodeField, { codeSchema } from './CodeField';
-import EmailField from './EmailField';
-import FormCard from './FormCard';
-import FormScreen from './FormScreen';
-import PasswordField from './PasswordField';
-import useAccountForm from './useAccountForm';
 
 const text = strings.account.reset;
 const addressSchema = z.object({ email: emailSchema });

@@ -8,7 +8,7 @@ const CENTERS = [
   { cx: '105%', cy: '40%' },
 ];
 
-/** Two soft lights, in the colours of the primary gradient, behind the Welcome screen. */
+/** Two radial gradients, in the colours of the primary gradient, behind the Welcome screen. */
 export default function WelcomeGlow() {
   const { primaryGradient, glowOpacity } = useAppearance().colors;
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
+import CompanionMark from '../../components/CompanionMark';
 import DayStrip from '../../components/DayStrip';
 import LabelChips from '../../components/entries/LabelChips';
 import Row from '../../components/Row';
@@ -32,7 +32,7 @@ export default function WelcomeHero() {
       {availableHeight >= MIN_HEIGHT_FOR_REFLECTION && (
         <Card variant="accent" style={styles.reflection}>
           <Row gap="md" style={styles.reflectionRow}>
-            <Avatar icon="sparkles" size={32} />
+            <CompanionMark size={32} />
             <Typography style={styles.reflectionText}>{hero.reflection}</Typography>
           </Row>
         </Card>

@@ -6,7 +6,7 @@ import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
 import { resolveConflict } from '../../store/entries';
 
-/** Shows every version of an entry that two devices edited, until she keeps one. */
+/** Shows every version of an entry that two devices edited, until the user keeps one. */
 export default function ConflictChoice({ entry }) {
   const runAction = useRunAction();
   const versions = [...new Set([entry.text, ...entry.conflictTexts])];

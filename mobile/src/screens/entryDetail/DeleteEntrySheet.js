@@ -6,7 +6,7 @@ import { selectActiveShareIdsByEntry } from '../../store/shares';
 import ActiveShareWarning from '../shares/ActiveShareWarning';
 import useShareRevocation from '../shares/useShareRevocation';
 
-/** Closes with true when she confirms the deletion. */
+/** Closes with true when the deletion is confirmed. */
 export default function DeleteEntrySheet({ entryId, onClose }) {
   const shareIds = useSelector(
     (state) => selectActiveShareIdsByEntry(state, entryId),

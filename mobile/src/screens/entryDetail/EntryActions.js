@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import ListRow from '../../components/ListRow';
-import { PersonSheet } from '../../components/PersonPicker';
+import PersonSheet from '../../components/PersonSheet';
 import RowGroup from '../../components/RowGroup';
 import SectionHeading from '../../components/SectionHeading';
 import { useOpenSheet } from '../../context/SheetContext';

@@ -18,7 +18,7 @@ import { createEntry, editEntry, selectEntryById } from '../../store/entries';
 import { formatOccurredAt } from '../../utils/localDate';
 import { entrySchema } from '../../utils/validation';
 
-/** If another device deletes the entry meanwhile, what she typed is saved as a new one. */
+/** If another device deletes the entry meanwhile, the typed text is saved as a new one. */
 export default function EntryEditScreen({ navigation, route }) {
   const { entryId } = route.params;
   const dispatch = useDispatch();

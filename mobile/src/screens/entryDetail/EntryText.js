@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import FeelingFace from '../../components/entries/FeelingFace';
+import FeelingSuggestion from '../../components/entries/FeelingSuggestion';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { isCrisisEntry } from '../../utils/crisis';
-import FeelingSuggestion from '../quickLog/suggestions/FeelingSuggestion';
 
 /** An entry's text and feeling. A missing feeling takes one tap, unless it is a crisis entry. */
 export default function EntryText({ entry }) {

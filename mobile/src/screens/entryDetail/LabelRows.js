@@ -31,7 +31,7 @@ function listLabelOptions(entry, axis) {
   return axis === 'kind' ? [...options, noKind] : options;
 }
 
-/** An entry's three labels, each of which she can correct. */
+/** An entry's three labels, each correctable with a tap. */
 export default function LabelRows({ entry }) {
   const openSheet = useOpenSheet();
   const runAction = useRunAction();

@@ -16,13 +16,13 @@ export default function DeviceCheck({ shouldPrompt, onPassed }) {
   const hasPrompted = useRef(false);
   const [isAvailable, setIsAvailable] = useState(true);
 
-  async function authenticate() {
+  async function authenticateUser() {
     if (await biometrics.authenticate(text.prompt)) onPassed();
     else setIsAvailable(await biometrics.isAvailable());
   }
 
   const promptOnce = useEffectEvent(() => {
-    if (!hasPrompted.current) authenticate();
+    if (!hasPrompted.current) authenticateUser();
     hasPrompted.current = true;
   });
   useEffect(() => {
@@ -30,5 +30,5 @@ export default function DeviceCheck({ shouldPrompt, onPassed }) {
   }, [shouldPrompt, isInForeground]);
 
   if (!isAvailable) return <Notice message={text.noPasscode} />;
-  return <Button icon="finger-print" label={text.unlock} onPress={authenticate} />;
+  return <Button icon="finger-print" label={text.unlock} onPress={authenticateUser} />;
 }

@@ -14,7 +14,7 @@ const KEYBOARD_BLOCKING_PROPS = {
 
 /**
  * Covers `children` with the lock screen, or with the app's icon while the app is not in front.
- * They stay mounted, so she returns to the same screen and the same half-typed text.
+ * They stay mounted, so unlocking restores the same screen and any unsaved text.
  */
 export default function LockGate({ children }) {
   const challenge = useSelector(selectChallenge);

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
+import OfferCard from '../../components/OfferCard';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
@@ -11,7 +12,6 @@ import { selectIsLockEnabled } from '../../store/lock';
 import { selectPreference, setPreference } from '../../store/preferences';
 import { selectRelationships } from '../../store/relationships';
 import { spacing } from '../../theme';
-import OfferCard from '../settings/OfferCard';
 import useEnableLock from './useEnableLock';
 
 const text = strings.lock.offer;
@@ -25,7 +25,7 @@ export const selectIsLockOffered = (state) =>
   !selectIsLockEnabled(state) &&
   selectHasEntry(state);
 
-/** Offers the lock from her first entry until she declines or turns it on, and never again. */
+/** Offers the lock from the first entry until it is declined or enabled, and never again. */
 export default function LockOffer() {
   const dispatch = useDispatch();
   const navigation = useNavigation();

@@ -27,7 +27,7 @@ export default function LockScreen({ challenge }) {
   const hasPin = useSelector(selectHasPin);
   const firstStep = hasPin ? 'pin' : 'device';
   const [step, setStep] = useState(firstStep);
-  const unlock = () => dispatch(passChallenge(id));
+  const unlockApp = () => dispatch(passChallenge(id));
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -51,7 +51,7 @@ export default function LockScreen({ challenge }) {
     device: { label: text.usePassword, onPress: () => setStep('password') },
     pin: { label: text.forgotPin, onPress: () => setStep('password') },
     password: { label: strings.common.back, onPress: () => setStep(firstStep) },
-    newPin: { label: text.keepPin, onPress: unlock },
+    newPin: { label: text.keepPin, onPress: unlockApp },
   }[step];
 
   return (
@@ -65,14 +65,14 @@ export default function LockScreen({ challenge }) {
             </Typography>
           )}
         </View>
-        {step === 'device' && <DeviceCheck shouldPrompt={shouldPrompt} onPassed={unlock} />}
+        {step === 'device' && <DeviceCheck shouldPrompt={shouldPrompt} onPassed={unlockApp} />}
         {step === 'pin' && (
-          <PinCheck title={isCancelable ? text.confirmTitle : text.enterPin} onPassed={unlock} />
+          <PinCheck title={isCancelable ? text.confirmTitle : text.enterPin} onPassed={unlockApp} />
         )}
         {step === 'password' && (
-          <PasswordCheck onPassed={hasPin ? () => setStep('newPin') : unlock} />
+          <PasswordCheck onPassed={hasPin ? () => setStep('newPin') : unlockApp} />
         )}
-        {step === 'newPin' && <NewPinForm title={text.chooseNewPin} onSaved={unlock} />}
+        {step === 'newPin' && <NewPinForm title={text.chooseNewPin} onSaved={unlockApp} />}
         <Row isWrapping gap="lg" style={styles.links}>
           <Button variant="link" {...link} />
           {isCancelable && (

@@ -20,12 +20,13 @@ export default function NewPinForm({ title, onSaved }) {
       else setFirstDigits(digits);
       return;
     }
-    const restart = (message) => {
+    const restartSetup = (message) => {
       setFirstDigits(null);
       setError(message);
     };
-    if (digits !== firstDigits) restart(text.pinMismatch);
-    else await dispatch(setPin(digits)).then(onSaved, (cause) => restart(describeError(cause)));
+    if (digits !== firstDigits) restartSetup(text.pinMismatch);
+    else
+      await dispatch(setPin(digits)).then(onSaved, (cause) => restartSetup(describeError(cause)));
   }
 
   return (

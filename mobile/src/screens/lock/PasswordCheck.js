@@ -4,7 +4,7 @@ import { z } from 'zod';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ErrorNotice from '../../components/ErrorNotice';
-import FormField from '../../components/FormField';
+import FormField from '../../components/forms/FormField';
 import useSubmitForm from '../../hooks/useSubmitForm';
 import { strings } from '../../i18n';
 import { verifyPassword } from '../../store/lock';

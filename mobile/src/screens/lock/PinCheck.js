@@ -42,7 +42,7 @@ export default function PinCheck({ title, onPassed }) {
     setIsChecking(false);
   }
 
-  // A try counts as a failure until it is compared, which must not show as a delay.
+  // An attempt counts as a failure until it is compared, which must not show as a delay.
   const isExhausted = !isChecking && failureCount >= MAX_FAILURE_COUNT;
   const isDelayed = !isChecking && delaySeconds > 0;
   return (

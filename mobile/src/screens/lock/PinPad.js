@@ -17,7 +17,7 @@ const KEY_SHARE_OF_HEIGHT = 0.09;
 
 /**
  * The app's own keypad, so that no third-party keyboard sees the PIN. It awaits `onComplete(digits)`
- * after the last digit, then clears itself. `error` takes the place of `hint`.
+ * after the last digit, then clears itself. `error` replaces `hint`.
  */
 export default function PinPad({ title, hint, error, disabled = false, onComplete }) {
   const styles = useStyles();

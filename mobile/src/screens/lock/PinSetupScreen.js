@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../components/toasts';
 import { strings } from '../../i18n';
 import NewPinForm from './NewPinForm';
 

@@ -7,7 +7,7 @@ import { enableDeviceLock } from '../../store/lock';
 
 /**
  * Returns a function that turns the lock on once the phone's own check has passed, which shows that
- * she can get back in. A phone without a passcode leads to choosing a PIN instead.
+ * the user can unlock it. A phone without a passcode opens PIN setup instead.
  */
 export default function useEnableLock() {
   const navigation = useNavigation();

@@ -4,13 +4,13 @@ import Card from '../../components/Card';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import SectionHeading from '../../components/SectionHeading';
+import SplitBar from '../../components/SplitBar';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { LABELS_BY_AXIS } from '../../utils/labels';
 import CardTitle from './CardTitle';
-import SplitBar from './charts/SplitBar';
 import CountTiles from './CountTiles';
 
 const text = strings.patterns;

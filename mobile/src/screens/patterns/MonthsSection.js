@@ -9,7 +9,7 @@ import RangeRow from './RangeRow';
 
 const PREVIEW_MONTH_COUNT = 4;
 
-/** The latest months of the whole diary, and the way to the rest. */
+/** The latest months of the whole diary, and a link to the rest. */
 export default function MonthsSection({ relationshipId, entries, onOpenEntries }) {
   const navigation = useNavigation();
   const months = listMonthRanges(entries);

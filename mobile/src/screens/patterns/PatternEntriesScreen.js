@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import EntryList from '../../components/entries/EntryList';
+import requireDiary from '../../components/requireDiary';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
@@ -13,12 +14,12 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
 import { countDaysByRating, filterEntries } from '../../store/patterns';
+import { MAX_SHARE_ENTRY_COUNT } from '../../store/shares';
 import { AXES } from '../../utils/labels';
 import { countDaysBetween } from '../../utils/localDate';
 import { formatRange } from './formatRange';
 
 const text = strings.patterns;
-const MAX_SHARED_ENTRY_COUNT = 200;
 
 const isPatternFilter = ({ dimension, kind }) => Boolean(dimension && kind);
 
@@ -32,7 +33,7 @@ function describeFilter(filter, entries) {
 }
 
 /** The entries behind a bar or card, from the `filter` route param. It follows edits to them. */
-export default function PatternEntriesScreen({ relationship, navigation, route }) {
+function PatternEntriesScreen({ relationship, navigation, route }) {
   const { relationshipId, filter } = route.params;
   const diaryEntries = useSelector((state) => selectDiaryEntries(state, relationship.id));
   const entries = useMemo(() => filterEntries(diaryEntries, filter), [diaryEntries, filter]);
@@ -45,11 +46,11 @@ export default function PatternEntriesScreen({ relationship, navigation, route }
     navigation.navigate('Reflection', { relationshipId, entryId: entries[0].id, opener });
   };
   const openShareBuilder = () => {
-    const entryIds = entries.slice(0, MAX_SHARED_ENTRY_COUNT).map(({ id }) => id);
+    const entryIds = entries.slice(0, MAX_SHARE_ENTRY_COUNT).map(({ id }) => id);
     navigation.navigate('ShareBuilder', { relationshipId, entryIds });
   };
   const shareLabel =
-    entries.length > MAX_SHARED_ENTRY_COUNT ? text.shareNewest(MAX_SHARED_ENTRY_COUNT) : text.share;
+    entries.length > MAX_SHARE_ENTRY_COUNT ? text.shareNewest(MAX_SHARE_ENTRY_COUNT) : text.share;
 
   return (
     <Screen>
@@ -86,6 +87,8 @@ export default function PatternEntriesScreen({ relationship, navigation, route }
     </Screen>
   );
 }
+
+export default requireDiary(PatternEntriesScreen);
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },

@@ -9,7 +9,7 @@ import useActiveRelationships from '../../hooks/useActiveRelationships';
 import { strings } from '../../i18n';
 import PatternsBody from './PatternsBody';
 
-/** The Patterns tab. Until she chooses a diary, it shows the one that she last wrote in. */
+/** The Patterns tab. Until a diary is chosen, it shows the one last written in. */
 export default function PatternsScreen({ navigation }) {
   const { relationships, lastUsed } = useActiveRelationships();
   const [chosenId, setChosenId] = useState(null);

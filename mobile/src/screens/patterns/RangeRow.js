@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import SplitBar from '../../components/SplitBar';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { RATINGS } from '../../store/patterns';
 import { spacing } from '../../theme';
-import SplitBar from './charts/SplitBar';
 import { formatRange } from './formatRange';
 
 /** One week or month, from the result of `summarizeRange`. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import Button from '../../components/Button';
-import { PersonSheet } from '../../components/PersonPicker';
+import PersonSheet from '../../components/PersonSheet';
 import { useOpenSheet } from '../../context/SheetContext';
 import useActiveRelationships from '../../hooks/useActiveRelationships';
 import { strings } from '../../i18n';

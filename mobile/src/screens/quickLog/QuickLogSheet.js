@@ -25,14 +25,14 @@ import { QUICK_LOG_DRAFT_KEY as DRAFT_KEY } from './quickLogDraft';
 
 const EMPTY_ENTRY = { text: '', feeling: null, occurredAt: null };
 
-/** Writes one entry and closes with its id. What she has typed survives a dismissal or a restart. */
+/** Writes one entry and closes with its id. The draft survives a dismissal or a restart. */
 export default function QuickLogSheet({ relationshipId: requestedId, onClose }) {
   const dispatch = useDispatch();
   const store = useStore();
   const { haptics } = useServices();
   const { lastUsed } = useActiveRelationships();
   const [draft] = useState(() => selectDraft(store.getState(), DRAFT_KEY));
-  // Only she changes the diary: a sync that deletes or archives it must not redirect the entry.
+  // State, not a selector: a sync that deletes or archives the diary must not redirect the entry.
   const [relationshipId, setRelationshipId] = useState(
     requestedId ?? draft?.relationshipId ?? lastUsed?.id,
   );

@@ -7,7 +7,7 @@ import SavedSheet from './SavedSheet';
 
 /**
  * Returns `openQuickLog(relationshipId?)`, which runs Quick Log and then the saved sheet, again for
- * as long as she chooses "Log another". With no diary to write in, it opens Relationship Edit.
+ * as long as "Log another" is chosen. With no diary to write in, it opens Relationship Edit.
  */
 export default function useOpenQuickLog() {
   const navigation = useNavigation();

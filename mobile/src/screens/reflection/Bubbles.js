@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import CompanionMark from '../../components/CompanionMark';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { createStyleHook, radii, spacing } from '../../theme';
-import CompanionMark from './CompanionMark';
 
 const MARK_SIZE = 28;
 

@@ -9,7 +9,7 @@ import { strings } from '../../i18n';
 import { selectEntryReflections } from '../../store/reflections';
 import ReflectionRow from './ReflectionRow';
 
-/** Entry Detail's way into Wren, and the reflections that quote the entry. */
+/** Entry Detail's link to the companion, and the reflections that quote the entry. */
 export default function EntryReflections({ entry: { id: entryId, relationshipId } }) {
   const navigation = useNavigation();
   const allowanceText = useReflectionAllowanceText(relationshipId);

@@ -11,7 +11,7 @@ import { strings } from '../../i18n';
 import { selectDiaryReflections } from '../../store/reflections';
 import { spacing } from '../../theme';
 
-/** The start of a new reflection: what Wren does, `children`, and openers that send with a tap. */
+/** The start of a new reflection: what the companion does, `children`, and openers that send with a tap. */
 export default function Introduction({ relationship, openers, onSend, children }) {
   const { id: relationshipId, name } = relationship;
   const navigation = useNavigation();

@@ -27,7 +27,12 @@ export default function OutgoingMessage({ sender }) {
               label={strings.reflection.editMessage}
               onPress={sender.editOutgoing}
             />
-            <Pill isSelected icon="refresh" label={strings.common.retry} onPress={sender.retry} />
+            <Pill
+              isSelected
+              icon="refresh"
+              label={strings.common.retry}
+              onPress={sender.retryOutgoing}
+            />
           </Row>
         </>
       )}

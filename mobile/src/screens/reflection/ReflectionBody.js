@@ -38,7 +38,7 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
     relationshipId: relationship.id,
     sessionId: reflection?.id,
     isAtLimit,
-    onDelivered: origin.clear,
+    onDelivered: origin.clearOrigin,
   });
   const turns = reflection?.turns ?? NO_TURNS;
   const lastReply = turns.at(-1)?.reply;
@@ -59,9 +59,9 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
     handleArrival();
   }, []);
 
-  function send(text) {
-    origin.dropOpener();
-    sender.send(text, { entryId: entry?.id, seededShareId });
+  function sendText(text) {
+    origin.clearOpener();
+    sender.sendText(text, { entryId: entry?.id, seededShareId });
   }
 
   const originCard = (
@@ -103,7 +103,7 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
         <Introduction
           relationship={relationship}
           openers={composerText ? [] : (origin.suggestions ?? openers)}
-          onSend={send}
+          onSend={sendText}
         >
           {originCard}
         </Introduction>
@@ -127,10 +127,10 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
               error={sender.inputError}
               isBusy={sender.isSending}
               onChangeText={(text) => {
-                origin.dropOpener();
+                origin.clearOpener();
                 sender.changeText(text);
               }}
-              onSend={send}
+              onSend={sendText}
             />
           </>
         )}

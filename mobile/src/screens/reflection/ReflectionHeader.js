@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import Chip from '../../components/Chip';
+import CompanionMark from '../../components/CompanionMark';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
 import MenuSheet from '../../components/MenuSheet';
@@ -13,7 +14,6 @@ import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
 import { deleteReflection, FREE_SESSION_COUNT } from '../../store/reflections';
 import { createStyleHook, spacing } from '../../theme';
-import CompanionMark from './CompanionMark';
 
 const text = strings.reflection;
 const MENU_OPTIONS = [

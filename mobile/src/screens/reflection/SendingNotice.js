@@ -9,7 +9,7 @@ import { getNextMonthStart } from '../../store/reflections';
 import { formatLongDate } from '../../utils/formatDate';
 import PaywallSheet from '../subscription/PaywallSheet';
 
-/** Says why she cannot send, or that sending spends a free session. */
+/** Says why sending is unavailable, or that sending spends a free session. */
 export default function SendingNotice({ isNewSession }) {
   const text = strings.reflection;
   const openSheet = useOpenSheet();

@@ -49,7 +49,7 @@ function splitQuestion(segments) {
  * `showsDate`, which is false when the sentence before it gives the date.
  */
 export default function layOutReply(segments) {
-  // Sentences about entries that she has all deleted would be left describing nothing.
+  // With every quoted entry deleted, the remaining sentences would describe nothing.
   const quotes = segments.filter(({ type }) => type !== 'text');
   if (quotes.length > 0 && quotes.every(({ type, text }) => type === 'quote' && !text)) {
     return [{ type: 'card', segments: [quotes[0]], showsDate: false }];

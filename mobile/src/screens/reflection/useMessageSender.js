@@ -22,7 +22,7 @@ import PaywallSheet from '../subscription/PaywallSheet';
 const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH, strings.reflection.messageRequired);
 
 /**
- * Sends messages to `sessionId`, or to a new session. No path loses her text: a message that cannot
+ * Sends messages to `sessionId`, or to a new session. No path loses the text: a message that cannot
  * be sent stays in the composer, and one that fails stays as `outgoing` with the same id.
  * `crisisKind` describes the message that has no reply yet.
  */
@@ -42,10 +42,10 @@ export default function useMessageSender({ relationshipId, sessionId, isAtLimit,
     if (isDelivered) dispatch(updateReflectionDraft(relationshipId, { outgoing: null }));
   }, [dispatch, isDelivered, relationshipId]);
 
-  /** Resolves to whether she subscribed. The paywall never covers a support card. */
+  /** Resolves to whether the user subscribed. The paywall never covers a support card. */
   const offerSubscription = async (text) => !detectCrisis(text) && openSheet(PaywallSheet);
 
-  async function deliver(message) {
+  async function deliverMessage(message) {
     setAttempt({ isSending: true });
     try {
       await dispatch(sendMessage({ relationshipId, sessionId, outgoing: message }));
@@ -63,7 +63,7 @@ export default function useMessageSender({ relationshipId, sessionId, isAtLimit,
   }
 
   /** `references` holds the `entryId` and `seededShareId` that the message is about. */
-  async function send(typedText, references) {
+  async function sendText(typedText, references) {
     // Two taps can arrive before a render: the second finds the first one's message in the store.
     if (selectReflectionDraft(store.getState(), relationshipId).outgoing !== draft.outgoing) return;
     const fullText = joinTexts(outgoing?.text, typedText);
@@ -75,7 +75,7 @@ export default function useMessageSender({ relationshipId, sessionId, isAtLimit,
     const newSessionId = outgoing?.newSessionId ?? createUuid();
     const message = { ...references, messageId: createUuid(), newSessionId, text };
     updateDraft({ text: '', outgoing: message });
-    await deliver(message);
+    await deliverMessage(message);
   }
 
   return {
@@ -85,8 +85,8 @@ export default function useMessageSender({ relationshipId, sessionId, isAtLimit,
     error: attempt.error,
     inputError: attempt.inputError,
     crisisKind: attempt.crisisKind ?? (outgoing && detectCrisis(outgoing.text)),
-    send,
-    retry: () => deliver(outgoing),
+    sendText,
+    retryOutgoing: () => deliverMessage(outgoing),
     editOutgoing() {
       dispatch(restoreOutgoing(relationshipId));
       setAttempt({ crisisKind: detectCrisis(outgoing.text) });

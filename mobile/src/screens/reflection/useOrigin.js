@@ -5,8 +5,8 @@ import { strings } from '../../i18n';
 import { selectEntryById } from '../../store/entries';
 
 /**
- * What she came from, out of the route's `params`: an `entry`, a share or an `opener`. The opener
- * lasts until `dropOpener()` and the rest until `clear()`. New params bring a new origin.
+ * The origin in the route's `params`: an `entry`, a share or an `opener`. The opener lasts until
+ * `clearOpener()` and the rest until `clearOrigin()`. New `params` start a new origin.
  */
 export default function useOrigin(params) {
   const [clearedParams, setClearedParams] = useState(null);
@@ -20,7 +20,7 @@ export default function useOrigin(params) {
     seededShareId,
     opener: editedParams === params ? undefined : opener,
     suggestions: seededShareId ? openers.share : entry && openers.entry,
-    dropOpener: () => setEditedParams(params),
-    clear: () => setClearedParams(params),
+    clearOpener: () => setEditedParams(params),
+    clearOrigin: () => setClearedParams(params),
   };
 }

@@ -14,7 +14,7 @@ import useShareRevocation from '../shares/useShareRevocation';
 
 const text = strings.relationships;
 
-/** Closes with true once she has typed the name. The field is in the footer, above the keyboard. */
+/** Closes with true once the name is typed. The field is in the footer, above the keyboard. */
 export default function DeleteDiarySheet({ relationship, onClose }) {
   const entryCount = useSelector((state) => selectDiaryEntries(state, relationship.id).length);
   const shareIds = useSelector(

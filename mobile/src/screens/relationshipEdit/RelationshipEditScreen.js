@@ -6,8 +6,8 @@ import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import ChoicePills from '../../components/ChoicePills';
 import ErrorNotice from '../../components/ErrorNotice';
-import FormField from '../../components/FormField';
-import MissingRecordScreen from '../../components/MissingRecordScreen';
+import FormField from '../../components/forms/FormField';
+import MissingDiaryScreen from '../../components/MissingDiaryScreen';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -44,14 +44,7 @@ export default function RelationshipEditScreen({ navigation, route }) {
   const { field: role } = useController({ control, name: 'role' });
   const name = useWatch({ control, name: 'name' }).trim();
 
-  if (isMissing) {
-    return (
-      <MissingRecordScreen
-        title={strings.diary.missingTitle}
-        message={strings.diary.missingMessage}
-      />
-    );
-  }
+  if (isMissing) return <MissingDiaryScreen />;
 
   const returnHome = () => {
     disableGuard();

@@ -21,7 +21,7 @@ function selectBackupState(state) {
   if (!isOnline) return 'offline';
   if (hasFailed) return 'failed';
   if (unsentCount === 0) return 'backedUp';
-  // No retry sends these: each waits for her to edit, move or delete it.
+  // No retry sends these: each needs an edit, a move or a deletion.
   const isBlocked = (entry) => entry.rejection || isOrphaned(entry, state.vault.relationships);
   return selectUnsentEntries(state).some(isBlocked) ? 'partial' : 'backingUp';
 }

@@ -10,7 +10,7 @@ import { selectOrphanedEntries } from '../../store/entries';
 
 const text = strings.relationships;
 
-/** Unsent entries of a diary that was deleted on another device, for her to move or delete. */
+/** Unsent entries of a diary that was deleted on another device, to be moved or deleted. */
 export default function OrphanedEntriesScreen() {
   const entries = useSelector(selectOrphanedEntries);
   return (

@@ -5,13 +5,13 @@ import ListRow from '../../components/ListRow';
 import MenuSheet from '../../components/MenuSheet';
 import RowGroup from '../../components/RowGroup';
 import SectionHeading from '../../components/SectionHeading';
-import { showErrorToast } from '../../components/ToastHost';
+import { showErrorToast } from '../../components/toasts';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import { strings } from '../../i18n';
 import ExportSheet from './ExportSheet';
-import { selectReminderTime, toDate } from './reminderTime';
 import ReminderSheet from './ReminderSheet';
+import { convertTimeToDate, selectReminderTime } from './reminderTime';
 
 const text = strings.settings;
 
@@ -49,7 +49,7 @@ export default function DiarySection() {
         <ListRow
           icon="notifications"
           title={text.reminder.title}
-          value={reminderTime ? format(toDate(reminderTime), 'h:mm aaa') : text.off}
+          value={reminderTime ? format(convertTimeToDate(reminderTime), 'h:mm aaa') : text.off}
           onPress={() => openSheet(ReminderSheet)}
         />
         <ListRow

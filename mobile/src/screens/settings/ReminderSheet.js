@@ -9,11 +9,16 @@ import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import SectionHeading from '../../components/SectionHeading';
 import Sheet from '../../components/Sheet';
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../components/toasts';
 import { useServices } from '../../context/ServicesContext';
 import { strings } from '../../i18n';
 import { sizes } from '../../theme';
-import { fromDate, selectReminderTime, setReminderTime, toDate } from './reminderTime';
+import {
+  convertDateToTime,
+  convertTimeToDate,
+  selectReminderTime,
+  setReminderTime,
+} from './reminderTime';
 
 const text = strings.settings.reminder;
 const DEFAULT_TIME = { hour: 20, minute: 0 };
@@ -31,7 +36,7 @@ export default function ReminderSheet({ onClose }) {
     onClose();
   }
 
-  async function turnOn() {
+  async function enableReminder() {
     if (await reminders.requestPermission()) saveTime(time);
     else setIsRefused(true);
   }
@@ -51,7 +56,7 @@ export default function ReminderSheet({ onClose }) {
               onAction={openSettings}
             />
           )}
-          <Button label={savedTime ? strings.common.save : text.turnOn} onPress={turnOn} />
+          <Button label={savedTime ? strings.common.save : text.turnOn} onPress={enableReminder} />
           {savedTime && (
             <Button variant="secondary" label={text.turnOff} onPress={() => saveTime(undefined)} />
           )}
@@ -59,7 +64,10 @@ export default function ReminderSheet({ onClose }) {
       }
     >
       <SectionHeading>{text.time}</SectionHeading>
-      <TimeStepper value={toDate(time)} onChange={(date) => setTime(fromDate(date))} />
+      <TimeStepper
+        value={convertTimeToDate(time)}
+        onChange={(date) => setTime(convertDateToTime(date))}
+      />
       <SectionHeading>{text.preview}</SectionHeading>
       <RowGroup>
         <ListRow

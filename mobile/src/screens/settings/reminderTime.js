@@ -8,6 +8,6 @@ export const selectReminderTime = (state) => selectPreference(state, PREFERENCE_
 export const setReminderTime = (value) => setPreference({ key: PREFERENCE_KEY, value });
 
 /** The date is fixed to one on which no time zone changes its offset. */
-export const toDate = ({ hour, minute }) => new Date(2020, 0, 8, hour, minute);
+export const convertTimeToDate = ({ hour, minute }) => new Date(2020, 0, 8, hour, minute);
 
-export const fromDate = (date) => ({ hour: date.getHours(), minute: date.getMinutes() });
+export const convertDateToTime = (date) => ({ hour: date.getHours(), minute: date.getMinutes() });

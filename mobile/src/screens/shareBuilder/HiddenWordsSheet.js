@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
 import Button from '../../components/Button';
-import FormField from '../../components/FormField';
+import FormField from '../../components/forms/FormField';
 import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';

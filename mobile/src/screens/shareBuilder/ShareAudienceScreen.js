@@ -52,7 +52,7 @@ export default function ShareAudienceScreen({ navigation, route }) {
     const isTypeCorrection = startedDiaryId.current === relationshipId;
     startedDiaryId.current = relationshipId;
     dispatch(startShareDraft({ type, relationshipId, entryIds, isTypeCorrection }));
-    // From here on the draft holds the selection, also when she returns to this step.
+    // From here on the draft holds the selection, also after a return to this step.
     navigation.setParams({ entryIds: undefined });
     navigation.navigate('ShareEntries');
   };

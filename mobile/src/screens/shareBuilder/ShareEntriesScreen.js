@@ -10,7 +10,7 @@ import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import NoMatches from '../../components/search/NoMatches';
 import SearchBar from '../../components/search/SearchBar';
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../components/toasts';
 import Typography from '../../components/Typography';
 import useEntrySearch from '../../hooks/useEntrySearch';
 import { strings } from '../../i18n';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
-import { showErrorToast } from '../../components/ToastHost';
+import { showErrorToast } from '../../components/toasts';
 import { useServices } from '../../context/ServicesContext';
 import useRequireUnlock from '../../hooks/useRequireUnlock';
 import { selectChallenge } from '../../store/lock';
@@ -37,7 +37,7 @@ export default function useCreateShare({ onPreviewChanged }) {
     try {
       if (!(await requireUnlock())) return;
       const share = await dispatch(createShare(request));
-      // If she left meanwhile, the share is in her list and no sheet opens over another screen.
+      // If the screen has lost focus, the share is only listed, and no share sheet opens.
       if (navigation.isFocused()) showCreatedShare(share);
     } catch (error) {
       setCreateError(error);

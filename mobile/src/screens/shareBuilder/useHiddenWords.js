@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../components/toasts';
 import { strings } from '../../i18n';
 import { MAX_HIDDEN_WORD_COUNT, selectShareDraft } from '../../store/shares';
 import useShareDraft from './useShareDraft';

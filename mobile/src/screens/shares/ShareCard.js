@@ -13,7 +13,6 @@ import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
 import { selectRelationshipById } from '../../store/relationships';
 import { getShareStatus, selectShareResponses, selectUnreadResponses } from '../../store/shares';
-import { spacing } from '../../theme';
 import { describeLifetime, TYPE_ICONS } from './shareAppearance';
 
 const text = strings.shares;
@@ -33,7 +32,6 @@ function ShareCard({ share }) {
     <Card
       variant={unreadCount > 0 ? 'accent' : 'plain'}
       onPress={() => navigation.navigate('Responses', { shareId: share.id })}
-      style={styles.card}
     >
       <Row gap="md">
         <Avatar name={name} icon={TYPE_ICONS[share.type]} />
@@ -70,6 +68,5 @@ function ShareCard({ share }) {
 export default memo(ShareCard);
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginBottom: spacing.md },
   titles: { flex: 1 },
 });

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
+import SplitBar from '../../components/SplitBar';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { getShareStatus } from '../../store/shares';
 import { spacing } from '../../theme';
-import SplitBar from '../patterns/charts/SplitBar';
 import { READ_COLORS } from './shareAppearance';
 
 const text = strings.shares.responses;
@@ -30,7 +30,7 @@ function describeResponses(share, readCounts) {
   );
 }
 
-/** What she asked, and the spread of the reads. */
+/** The share's question, and the count of each read. */
 export default function ShareSummary({ share, responses }) {
   const readCounts = countReads(responses);
   return (

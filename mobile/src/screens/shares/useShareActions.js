@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import ConfirmSheet from '../../components/ConfirmSheet';
-import { showErrorToast } from '../../components/ToastHost';
+import { showErrorToast } from '../../components/toasts';
 import { useServices } from '../../context/ServicesContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import useRequireUnlock from '../../hooks/useRequireUnlock';

@@ -5,7 +5,7 @@ import { revokeShares } from '../../store/shares';
 
 /**
  * The offer to revoke `shareIds` before a deletion. `confirmDeletion()` calls `onConfirmed` only
- * after the server has revoked them, if she took the offer, and not once the sheet has closed.
+ * after the server has revoked them, if `shouldRevoke` is set, and not once the sheet has closed.
  */
 export default function useShareRevocation(shareIds, onConfirmed) {
   const dispatch = useDispatch();

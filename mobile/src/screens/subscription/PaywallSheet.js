@@ -2,10 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import Button from '../../components/Button';
+import CompanionMark from '../../components/CompanionMark';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../components/toasts';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
 import useIsNarrow from '../../hooks/useIsNarrow';
@@ -15,7 +16,6 @@ import { strings } from '../../i18n';
 import { FREE_SESSION_COUNT, getNextMonthStart } from '../../store/reflections';
 import { sizes } from '../../theme';
 import { formatLongDate } from '../../utils/formatDate';
-import CompanionMark from '../reflection/CompanionMark';
 import PaywallLinks from './PaywallLinks';
 import ProductOffer from './ProductOffer';
 import usePaywall from './usePaywall';
@@ -37,7 +37,7 @@ function describeAllowance(freeSessionsLeft, today) {
 
 function getMainButton(paywall) {
   if (paywall.isBusy) return { label: text.purchasing, isBusy: true };
-  // Once the store has charged her, the button must not start a second purchase.
+  // Once the store has charged the user, the button must not start a second purchase.
   if (paywall.hasPaid) return { label: text.confirmPurchase, onPress: paywall.restore };
   if (paywall.productError) {
     return { label: strings.common.retry, variant: 'secondary', onPress: paywall.reloadProduct };

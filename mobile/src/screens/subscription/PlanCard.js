@@ -7,11 +7,11 @@ import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import { useOpenSheet } from '../../context/SheetContext';
 import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
+import useOpenStoreSubscriptions from '../../hooks/useOpenStoreSubscriptions';
 import { strings } from '../../i18n';
 import { FREE_SESSION_COUNT } from '../../store/reflections';
 import { radii, spacing } from '../../theme';
 import PaywallSheet from './PaywallSheet';
-import useOpenStoreSubscriptions from './useOpenStoreSubscriptions';
 
 const text = strings.subscription;
 
@@ -22,7 +22,7 @@ const MANAGE_PROMPT = {
   cancelLabel: strings.common.done,
 };
 
-/** Her plan. It opens the paywall, or for a subscriber the way to the store. */
+/** The current plan. It opens the paywall, or for a subscriber a link to the store. */
 export default function PlanCard() {
   const openSheet = useOpenSheet();
   const openStoreSubscriptions = useOpenStoreSubscriptions();

@@ -23,7 +23,7 @@ const REGION_OPTIONS = Object.keys(RESOURCES_BY_REGION).map((value) => ({
 
 const toEmergencyContact = (address) => ({ type: 'call', name: text.emergencyServices, address });
 
-/** Every helpline of her region. It needs no account, vault or connection. */
+/** Every helpline of the chosen region. It needs no account, vault or connection. */
 export default function SupportScreen() {
   const openSheet = useOpenSheet();
   const { region, resources, changeRegion } = useSupportRegion();

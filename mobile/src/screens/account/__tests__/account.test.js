@@ -54,7 +54,7 @@ const signInOtherDevice = (_store, { server }) =>
   });
 
 describe('recovery', () => {
-  test('the home screen offers it in her first week, after the offer of the lock', async () => {
+  test('the home screen offers it in the first week, after the offer of the lock', async () => {
     await renderSignedInApp({
       diaries: DIARIES,
       prepare(_store, services) {

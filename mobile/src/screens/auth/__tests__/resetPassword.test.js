@@ -35,7 +35,7 @@ async function submitNewPassword(code) {
   await press('Save and sign in');
 }
 
-test('a mailed code sets a new password and opens her diaries', async () => {
+test('a mailed code sets a new password and opens the diaries', async () => {
   const { account } = await requestResetCode();
 
   await submitNewPassword(account.emailCode.code);

@@ -61,7 +61,7 @@ test('a refused sign-in starts a new diary in one tap', async () => {
   expect(await screen.findByText(EMPTY_STATE)).toBeOnTheScreen();
 });
 
-test('signing in again brings her diaries back', async () => {
+test('signing in again brings the diaries back', async () => {
   renderApp(await createSignedOutServices({ diaries: [{ name: 'Daniel' }] }));
   await press('Sign in');
 

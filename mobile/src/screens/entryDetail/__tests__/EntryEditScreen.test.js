@@ -17,7 +17,7 @@ async function startEditing() {
   return services;
 }
 
-test('text that another device saves meanwhile is shown before she replaces it', async () => {
+test('text that another device saves meanwhile is shown before it is replaced', async () => {
   const services = await startEditing();
 
   await dispatchOnSecondPhone(services, ({ entry }) => editEntry(entry.id, { text: 'Forgot it' }));

@@ -5,7 +5,7 @@ import { press, renderApp, renderSignedInApp } from '../../../../../dev/testing/
 const OFFER_TITLE = 'Keep this to yourself?';
 const WITH_ENTRY = { diaries: [{ name: 'Daniel', entries: [{ text: 'Made tea' }] }] };
 
-test('before her first entry there is no offer and no lock button', async () => {
+test('before the first entry there is no offer and no lock button', async () => {
   await renderSignedInApp({ diaries: [{ name: 'Daniel' }] });
 
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();

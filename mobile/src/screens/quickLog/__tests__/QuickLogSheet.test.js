@@ -38,7 +38,7 @@ test('one tap, the text and one tap save to the last-used diary', async () => {
   expect(await screen.findByText('Saved to Daniel’s diary')).toBeOnTheScreen();
 });
 
-test('she can choose another person', async () => {
+test('another person can be chosen', async () => {
   await openQuickLog();
   await press('Daniel. Change diary');
   await press(/^Mum/);

@@ -50,7 +50,7 @@ test('an entry cannot be saved to a diary that another device deleted', async ()
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
-test('after the deletion, the text is saved to the diary that she chooses', async () => {
+test('after the deletion, the text is saved to the chosen diary', async () => {
   const services = await startEntry([DANIEL, MUM]);
   await dispatchOnSecondPhone(services, deleteDiary);
 

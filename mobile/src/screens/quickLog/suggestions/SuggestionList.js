@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import FeelingSuggestion from '../../../components/entries/FeelingSuggestion';
 import RowGroup from '../../../components/RowGroup';
 import useToday from '../../../hooks/useToday';
 import { selectDiaryEntries } from '../../../store/entries';
 import { selectSharesById } from '../../../store/serverRecords';
 import { listSuggestions } from '../../../store/suggestions';
-import FeelingSuggestion from './FeelingSuggestion';
 import {
   CircleRow,
   PatternsReadyRow,

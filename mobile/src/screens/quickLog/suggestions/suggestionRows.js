@@ -5,20 +5,14 @@ import ListRow from '../../../components/ListRow';
 import useReflectionAllowanceText from '../../../hooks/useReflectionAllowanceText';
 import { strings } from '../../../i18n';
 import { formatShortDate } from '../../../utils/formatDate';
+import formatExcerpt from '../../../utils/formatExcerpt';
 import { getLocalDate } from '../../../utils/localDate';
 
 const text = strings.suggestions;
-const MAX_EXCERPT_LENGTH = 70;
 
 function LinkRow({ routeName, params, ...rowProps }) {
   const navigation = useNavigation();
   return <ListRow {...rowProps} onPress={() => navigation.navigate(routeName, params)} />;
-}
-
-function truncateText(entryText) {
-  const characters = [...entryText.replace(/\s+/g, ' ')];
-  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
 }
 
 export function RecurrenceRow({ suggestion, entry: { relationshipId, dimension, kind } }) {
@@ -43,7 +37,7 @@ export function SimilarRow({ suggestion: { similarEntry } }) {
     <LinkRow
       icon="book"
       title={text.similar}
-      detail={text.similarDetail(date, truncateText(similarEntry.text))}
+      detail={text.similarDetail(date, formatExcerpt(similarEntry.text))}
       routeName="EntryDetail"
       params={{ entryId: similarEntry.id }}
     />

@@ -51,7 +51,7 @@ test('the notice about the responses ends with the first reply', async () => {
   expect(screen.queryByText('Wren will read your friends’ responses too.')).toBeNull();
 });
 
-test('an opener is sent only when she presses Send, and only once', async () => {
+test('an opener is sent only when Send is pressed, and only once', async () => {
   const { server } = await reflectOnPattern();
   expect(listServerRows(server, 'messages')).toEqual([]);
 
@@ -62,7 +62,7 @@ test('an opener is sent only when she presses Send, and only once', async () => 
   expect(screen.queryByDisplayValue(PATTERN_OPENER)).toBeNull();
 });
 
-test('an opener that she clears does not return', async () => {
+test('a cleared opener does not return', async () => {
   await reflectOnPattern();
 
   await typeInto('Write to Wren', '');

@@ -139,7 +139,7 @@ test('a 402 opens the Paywall and keeps the text', async () => {
   expect(await screen.findByText('0 of 5 left')).toBeOnTheScreen();
 });
 
-test('a 402 that arrives after she left opens no Paywall', async () => {
+test('a 402 that arrives after leaving the screen opens no Paywall', async () => {
   const services = await openReflection();
   const { server } = services;
   const { handleRequest } = server;

@@ -48,7 +48,7 @@ test('two different PINs start again', async () => {
   expect(await screen.findByText('Those didn’t match. Start again.')).toBeOnTheScreen();
 });
 
-test('the lock turns off after she unlocks again', async () => {
+test('the lock turns off after a new unlock', async () => {
   const { biometrics } = await openSettings(WITH_LOCK);
 
   await press('App lock', 'switch');
@@ -67,7 +67,7 @@ test('the lock stays on when the check is cancelled', async () => {
   expect(await findLockSwitch(true)).toBeOnTheScreen();
 });
 
-test('an export waits until she unlocks again', async () => {
+test('an export waits for a new unlock', async () => {
   const { biometrics, fileSharing } = await openSettings(WITH_LOCK);
   biometrics.isRecognized = false;
   await press(/^Export everything/);

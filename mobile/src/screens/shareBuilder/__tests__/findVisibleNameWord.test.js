@@ -20,6 +20,6 @@ test.each([
   expect(findVisibleNameWord(buildSnapshot(text), name)).toBe(expectedWord);
 });
 
-test('a name that she chose to show is not reported', () => {
+test('a name included on purpose is not reported', () => {
   expect(findVisibleNameWord(buildSnapshot('mark', { name: 'Mark' }), 'Mark')).toBeUndefined();
 });

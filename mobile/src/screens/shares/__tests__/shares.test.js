@@ -104,7 +104,7 @@ test('a share can be deleted from the menu', async () => {
   expect(await screen.findByText('Nothing is shared')).toBeOnTheScreen();
 });
 
-test('deleting a shared entry leaves the link on unless she turns it off', async () => {
+test('deleting a shared entry leaves the link on unless it is turned off', async () => {
   const { server } = await openEntryDeletion();
   await press('Delete');
 

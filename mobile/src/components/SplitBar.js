@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAppearance } from '../../../context/AppearanceContext';
-import { radii, spacing } from '../../../theme';
+import { useAppearance } from '../context/AppearanceContext';
+import { radii, spacing } from '../theme';
 
 /** A decorative bar divided in proportion to `segments` of `{ color, count }`. */
 export default function SplitBar({ segments }) {

@@ -1,5 +1,5 @@
-import useSubmitForm from '../../hooks/useSubmitForm';
-import { describeError } from '../../i18n';
+import { describeError } from '../i18n';
+import useSubmitForm from './useSubmitForm';
 
 const FIELD_NAMES_BY_CODE = {
   wrong_password: 'password',

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import ErrorNotice from '../../components/ErrorNotice';
 import { spacing } from '../../theme';
+import Button from '../Button';
+import Card from '../Card';
+import ErrorNotice from '../ErrorNotice';
 
 /** The fields of `form`, then its error, its submit button and `footer`. */
 export default function FormCard({ form, submitLabel, submitVariant, disabled, footer, children }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import Button from '../../components/Button';
 import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
+import Button from '../Button';
 
 const text = strings.account.code;
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
+import { useServices } from '../context/ServicesContext';
 
 const SUBSCRIPTIONS_URL = Platform.select({
   ios: 'https://apps.apple.com/account/subscriptions',

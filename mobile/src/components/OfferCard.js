@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
-import IconTile from '../../components/IconTile';
-import Row from '../../components/Row';
-import Typography from '../../components/Typography';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import Card from './Card';
+import IconButton from './IconButton';
+import IconTile from './IconTile';
+import Row from './Row';
+import Typography from './Typography';
 
 /** A dismissible home-screen card that offers a setting. `text` is `{title, message, decline}`. */
 export default function OfferCard({ variant, icon, text, onDecline, children }) {

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import TextField from './TextField';
+import TextField from '../TextField';
 
 /** A TextField bound to the react-hook-form field `name`. */
 export default function FormField({ control, name, ...fieldProps }) {

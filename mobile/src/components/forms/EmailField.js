@@ -1,5 +1,5 @@
-import FormField from '../../components/FormField';
 import { strings } from '../../i18n';
+import FormField from './FormField';
 import getReturnKeyProps from './getReturnKeyProps';
 
 /** The `email` field of `form`. */

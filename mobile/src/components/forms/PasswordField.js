@@ -1,9 +1,9 @@
-import FormField from '../../components/FormField';
 import { strings } from '../../i18n';
+import FormField from './FormField';
 import getReturnKeyProps from './getReturnKeyProps';
 
 /**
- * A password field of `form`. `isNew` marks a password that she is choosing. Autofill is off,
+ * A password field of `form`. `isNew` marks a password being chosen. Autofill is off,
  * because a saved password would open the diary to anyone who knows the phone's passcode.
  */
 export default function PasswordField({ form, name = 'password', label, isNew = false, nextName }) {

@@ -1,7 +1,7 @@
-import Screen from '../../components/Screen';
-import ScreenBody from '../../components/ScreenBody';
-import ScreenHeader from '../../components/ScreenHeader';
-import Typography from '../../components/Typography';
+import Screen from '../Screen';
+import ScreenBody from '../ScreenBody';
+import ScreenHeader from '../ScreenHeader';
+import Typography from '../Typography';
 
 /** The frame of an account screen: a title, one paragraph, and scrolling content. */
 export default function FormScreen({ title, intro, children }) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import FormField from '../../components/FormField';
 import { strings } from '../../i18n';
+import FormField from './FormField';
 import getReturnKeyProps from './getReturnKeyProps';
 
 const text = strings.account.code;

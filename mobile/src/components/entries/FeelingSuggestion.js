@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import FeelingPicker from '../../../components/entries/FeelingPicker';
-import Typography from '../../../components/Typography';
-import useRunAction from '../../../hooks/useRunAction';
-import { strings } from '../../../i18n';
-import { editEntry } from '../../../store/entries';
-import { spacing } from '../../../theme';
+import useRunAction from '../../hooks/useRunAction';
+import { strings } from '../../i18n';
+import { editEntry } from '../../store/entries';
+import { spacing } from '../../theme';
+import Typography from '../Typography';
+import FeelingPicker from './FeelingPicker';
 
 /** Saves a feeling in one tap. It stays afterwards, so that a mistaken tap can be corrected. */
 export default function FeelingSuggestion({ entry }) {

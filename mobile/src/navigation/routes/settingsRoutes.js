@@ -1,3 +1,0 @@
-import PinSetupScreen from '../../screens/lock/PinSetupScreen';
-
-export default { PinSetup: PinSetupScreen };
