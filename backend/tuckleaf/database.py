@@ -1,6 +1,6 @@
 """The connection to PostgreSQL."""
 
-from sqlalchemy import URL, create_engine, make_url
+from sqlalchemy import URL, create_engine, exc, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 from tuckleaf.config import Settings
@@ -8,6 +8,8 @@ from tuckleaf.encryption import keyring
 
 POOL_SIZE = 15
 CONNECT_TIMEOUT_SECONDS = 5
+# PostgreSQL is unreachable, or the pool had no free connection within its timeout.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 SessionFactory = sessionmaker[Session]
 

@@ -2,7 +2,7 @@ import json
 from contextlib import contextmanager
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import exc, text
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
@@ -72,3 +72,16 @@ def test_notice_is_sent_after_the_listen_connection_is_lost(live_server, databas
             )
 
         assert receive_json(websocket) == NOTICE
+
+
+def test_pool_timeout_closes_the_connection_for_a_retry(client, device, monkeypatch):
+    def raise_pool_timeout(*_):
+        raise exc.TimeoutError
+
+    monkeypatch.setattr("tuckleaf.routes.live.authenticate_token", raise_pool_timeout)
+
+    with client.websocket_connect("/live") as websocket:
+        websocket.send_text(device.token)
+        message = websocket.receive()
+
+    assert (message["code"], message["reason"]) == (1013, "database_unavailable")

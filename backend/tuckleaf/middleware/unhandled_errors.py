@@ -6,9 +6,9 @@ the values of a row or a request.
 
 import logging
 
-import sqlalchemy.exc
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from tuckleaf.database import DATABASE_UNAVAILABLE_ERRORS
 from tuckleaf.errors import ApiError, build_error_response
 from tuckleaf.log_privacy import format_exception_without_values
 
@@ -26,7 +26,7 @@ class UnhandledErrorMiddleware:
             if scope["type"] != "http":
                 raise
             logger.error("Request failed: %s", format_exception_without_values(exception))
-            if isinstance(exception, sqlalchemy.exc.OperationalError | sqlalchemy.exc.TimeoutError):
+            if isinstance(exception, DATABASE_UNAVAILABLE_ERRORS):
                 error = ApiError(503, "database_unavailable", "The database is unavailable.")
             else:
                 error = ApiError(500, "internal_error", "The server failed to handle the request.")

@@ -7,8 +7,8 @@ from contextlib import contextmanager, suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from fastapi.websockets import WebSocketState
-from sqlalchemy.exc import OperationalError
 
+from tuckleaf.database import DATABASE_UNAVAILABLE_ERRORS
 from tuckleaf.errors import ApiError
 from tuckleaf.routes.dependencies import AppSettings, Database
 from tuckleaf.services.live import ChangeListener
@@ -64,5 +64,5 @@ async def stream_changes(websocket: WebSocket, database: Database, settings: App
             await websocket.close(status.WS_1008_POLICY_VIOLATION, error.code)
         except TimeoutError:
             await websocket.close(status.WS_1008_POLICY_VIOLATION, "token_timeout")
-        except OperationalError:
+        except DATABASE_UNAVAILABLE_ERRORS:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable")
