@@ -1,4 +1,4 @@
-/** The entry point of `npm run dev`: the real app, with stand-ins for what a laptop lacks. */
+/** The entry point of `npm run dev`: the real app, with stand-ins for unavailable services. */
 import 'react-native-get-random-values';
 
 import App from '@tuckleaf/mobile/App';

@@ -21,15 +21,15 @@ export default async function createCluster() {
   const port = await findFreePort();
   const getUrl = (databaseName) => `postgresql://postgres@127.0.0.1:${port}/${databaseName}`;
   const runClient = (program, programArguments) => runProgram(getPath(program), programArguments);
-  const control = (...controlArguments) =>
+  const runPgCtl = (...controlArguments) =>
     runAsOwner(getPath('pg_ctl'), ['-D', directory, '-l', `${directory}/log`, ...controlArguments]);
-  const start = () => control('start', '-o', `-h 127.0.0.1 -p ${port} -k ${directory}`);
+  const startCluster = () => runPgCtl('start', '-o', `-h 127.0.0.1 -p ${port} -k ${directory}`);
 
   await runAsOwner(getPath('initdb'), [
     ...['-D', directory, '-U', 'postgres', '--auth=trust'],
     ...['--encoding=UTF8', '--locale=C', '--no-sync'],
   ]);
-  await start();
+  await startCluster();
 
   return {
     getUrl,
@@ -46,12 +46,12 @@ export default async function createCluster() {
 
     /** Stops without a checkpoint, so the next start goes through crash recovery. */
     async crashAndRestart() {
-      await control('stop', '-m', 'immediate');
-      await start();
+      await runPgCtl('stop', '-m', 'immediate');
+      await startCluster();
     },
 
     async remove() {
-      await control('stop', '-m', 'immediate');
+      await runPgCtl('stop', '-m', 'immediate');
       await rm(directory, { recursive: true });
     },
   };

@@ -12,7 +12,7 @@ export async function createApiAccount(apiUrl, { email, password }) {
   async function request(method, path, body) {
     const response = await fetch(apiUrl + path, { method, headers, body: JSON.stringify(body) });
     const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+    if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
     return text ? JSON.parse(text) : null;
   }
 

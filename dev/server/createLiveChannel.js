@@ -2,7 +2,7 @@
 
 const CHANGED_NOTICE = JSON.stringify({ type: 'changed' });
 
-const defer = (callback) => Promise.resolve().then(callback);
+const deferCallback = (callback) => Promise.resolve().then(callback);
 
 export default function createLiveChannel(getAccount) {
   const accountsBySocket = new Map();
@@ -12,7 +12,7 @@ export default function createLiveChannel(getAccount) {
   function sendNotice(socket) {
     if (notifiedSockets.has(socket)) return;
     notifiedSockets.add(socket);
-    defer(() => {
+    deferCallback(() => {
       notifiedSockets.delete(socket);
       socket.onmessage?.({ data: CHANGED_NOTICE });
     });
@@ -28,18 +28,18 @@ export default function createLiveChannel(getAccount) {
       },
       close() {
         accountsBySocket.delete(socket);
-        defer(() => socket.onclose?.());
+        deferCallback(() => socket.onclose?.());
       },
     };
-    defer(() => socket.onopen?.());
+    deferCallback(() => socket.onopen?.());
     return socket;
   }
 
-  function notify(account) {
+  function notifyAccount(account) {
     for (const [socket, socketAccount] of accountsBySocket) {
       if (socketAccount === account) sendNotice(socket);
     }
   }
 
-  return { createWebSocket, notify };
+  return { createWebSocket, notifyAccount };
 }

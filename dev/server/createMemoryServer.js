@@ -13,7 +13,7 @@ function matchRoute(route, { method, path }) {
 
 export default function createMemoryServer() {
   const liveChannel = createLiveChannel((token) => database.signInsByToken.get(token)?.account);
-  const database = createDatabase(liveChannel.notify);
+  const database = createDatabase(liveChannel.notifyAccount);
   const faultsByRoute = new Map();
 
   function authenticate(token) {

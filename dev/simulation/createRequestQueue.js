@@ -36,7 +36,7 @@ export default function createRequestQueue(sendRequest) {
     }
   }
 
-  /** Lets the server receive a request that the app has already given up on. */
+  /** Lets the server receive a request that has already failed on the device. */
   async function deliverDelayedRequest() {
     if (delayedRequests.length > 0)
       await Promise.allSettled([sendRequest(delayedRequests.shift())]);

@@ -1,6 +1,6 @@
 /**
- * What the simulated user does on one device. Each action records in `history` what she saved, and
- * what she may have replaced or deleted. An action cut short by a crash may or may not have applied.
+ * What the simulated user does on one device. Each action records in `history` what was saved, and
+ * what may have been replaced or deleted. An action that a crash interrupts may have applied.
  */
 import * as entries from '../../mobile/src/store/entries';
 import * as relationships from '../../mobile/src/store/relationships';

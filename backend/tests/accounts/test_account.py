@@ -53,7 +53,7 @@ def test_update_cannot_set_the_tier(device):
         ("America/Los_Angeles", 4, ("2026-04-01", 5)),
     ],
 )
-def test_month_turns_in_the_users_zone_and_never_back(
+def test_month_start_follows_the_time_zone_and_never_decreases(
     database, device, time_zone, stored_month, expected
 ):
     month_start = date(2026, stored_month, 1)

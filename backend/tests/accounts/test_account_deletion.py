@@ -60,7 +60,7 @@ def test_only_the_deleted_id_is_left_in_any_table(database, create_full_account)
     assert read_primary_keys(database) == keys_before | {("deleted_accounts", device.user_id)}
 
 
-def test_every_device_learns_of_the_deletion(device, second_device):
+def test_every_device_gets_account_deleted(device, second_device):
     delete_account(device)
 
     for phone in (device, second_device):

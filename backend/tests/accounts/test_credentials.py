@@ -1,12 +1,10 @@
 import json
-from datetime import timedelta
 
 import pytest
-import time_machine
 
+from tests.support.clock import advance_clock
 from tests.support.devices import PASSWORD, build_credentials, read_error, sign_up_device
 from tests.support.live_server import run_concurrently
-from tuckleaf.clock import get_current_time
 
 
 def log_in(client, email, password=PASSWORD):
@@ -90,7 +88,7 @@ def test_ten_failed_logins_block_the_email_for_fifteen_minutes(client, device):
 
     assert read_error(response) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 900
-    with time_machine.travel(get_current_time() + timedelta(minutes=15)):
+    with advance_clock(minutes=15):
         assert log_in(client, device.email).status_code == 200
 
 

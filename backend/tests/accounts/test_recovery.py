@@ -1,8 +1,6 @@
-from datetime import timedelta
-
 import pytest
-import time_machine
 
+from tests.support.clock import advance_clock
 from tests.support.devices import build_credentials, read_error, read_json, sign_up_device
 from tests.support.live_server import run_concurrently
 from tests.support.mail import (
@@ -13,7 +11,6 @@ from tests.support.mail import (
     submit_confirmation_code,
 )
 from tests.support.records import dump_database
-from tuckleaf.clock import get_current_time
 from tuckleaf.services.code_mail import CODE_LIFETIME_MINUTES
 from tuckleaf.services.credentials import LOGIN_FAILURES_PER_EMAIL
 from tuckleaf.services.email_codes import MAX_GUESS_COUNT
@@ -79,14 +76,19 @@ def test_address_taken_after_the_code_was_sent_is_refused(client, device, outbox
     assert read_error(response) == (409, "email_taken")
 
 
-def test_reset_sets_the_password_and_signs_every_device_out(client, device, reset_code):
+def test_reset_sets_the_password(client, device, reset_code):
     assert reset_password(client, device.email, reset_code).status_code == 204
 
-    assert read_error(device.get("/account")) == (401, "unauthorized")
     assert device.log_in_again(password=NEW_PASSWORD).get("/account").status_code == 200
 
 
-def test_reset_lifts_the_limit_on_failed_sign_ins(client, device, reset_code):
+def test_reset_signs_every_device_out(client, device, reset_code):
+    reset_password(client, device.email, reset_code)
+
+    assert read_error(device.get("/account")) == (401, "unauthorized")
+
+
+def test_reset_clears_the_failed_sign_in_count(client, device, reset_code):
     for _ in range(LOGIN_FAILURES_PER_EMAIL.max_attempt_count):
         client.post("/auth/login", json={"email": device.email, "password": "forgotten"})
 
@@ -124,7 +126,7 @@ def test_code_works_once_among_concurrent_requests(client, device, reset_code):
 
 
 def test_code_expires(client, device, reset_code):
-    with time_machine.travel(get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)):
+    with advance_clock(minutes=CODE_LIFETIME_MINUTES):
         assert read_error(reset_password(client, device.email, reset_code)) == INVALID_CODE
 
 

@@ -3,15 +3,13 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import delete
 
+from tests.support.devices import PASSWORD, build_credentials
 from tuckleaf.models import User
-
-PASSWORD = "quiet morning tea"
 
 
 @pytest.fixture
 def signup(client):
-    credentials = {"email": f"{uuid4()}@example.com", "password": PASSWORD}
-    return client.post("/auth/signup", json=credentials).json()
+    return client.post("/auth/signup", json=build_credentials()).json()
 
 
 @pytest.fixture
@@ -55,7 +53,7 @@ def test_a_ticket_does_not_restore_a_deleted_account(client, signup):
     assert log_in(client, signup).status_code == 401
 
 
-def test_a_ticket_does_not_revive_a_changed_password(client, signup):
+def test_a_ticket_does_not_restore_a_changed_password(client, signup):
     headers = {"Authorization": f"Bearer {signup['token']}"}
     body = {"password": PASSWORD, "newPassword": "another password"}
     client.post("/account/password", json=body, headers=headers)

@@ -20,7 +20,7 @@ def test_revoking_a_sign_in_ends_its_token(device, second_device):
     assert len(list_sign_ins(device)) == 1
 
 
-def test_revoking_the_others_spares_this_device_and_other_users(
+def test_revoking_the_others_keeps_this_device_and_other_users(
     device, second_device, other_user_device
 ):
     device.delete("/account/sign-ins")

@@ -1,18 +1,12 @@
 from dataclasses import replace
-from datetime import timedelta
 
 import jwt
 import pytest
-import time_machine
 from sqlalchemy import delete, select
 
+from tests.support.clock import advance_clock
 from tests.support.devices import read_error
-from tuckleaf.clock import get_current_time
 from tuckleaf.models import DeletedAccount, SignIn, User
-
-
-def travel_forward(days):
-    return time_machine.travel(get_current_time() + timedelta(days=days))
 
 
 def delete_user(database, device, is_recorded):
@@ -50,16 +44,16 @@ def test_fresh_token_is_not_renewed(device):
 
 
 def test_renewed_token_outlives_the_original(device):
-    with travel_forward(100):
+    with advance_clock(days=100):
         renewed_device = replace(device, token=device.get("/sync/pull").headers["X-Renewed-Token"])
 
-    with travel_forward(200):
+    with advance_clock(days=200):
         assert read_error(device.get("/account")) == (401, "unauthorized")
         assert renewed_device.get("/account").status_code == 200
 
 
 def test_logout_with_a_renewed_token_revokes_the_original(device):
-    with travel_forward(2):
+    with advance_clock(days=2):
         replace(device, token=device.get("/account").headers["X-Renewed-Token"]).post(
             "/auth/logout"
         )
@@ -71,7 +65,7 @@ def test_sign_in_records_the_device_name_and_last_use(database, device):
     named_device = device.log_in_again(deviceName="Pixel 9")
     device.post("/auth/logout")
 
-    with travel_forward(3):
+    with advance_clock(days=3):
         named_device.get("/account")
 
     with database.begin() as session:
@@ -84,7 +78,7 @@ def test_sign_in_records_the_device_name_and_last_use(database, device):
 def test_token_of_a_deleted_account_reports_the_deletion(database, device, token_age_days):
     delete_user(database, device, is_recorded=True)
 
-    with travel_forward(token_age_days):
+    with advance_clock(days=token_age_days):
         assert read_error(device.get("/sync/pull")) == (401, "account_deleted")
 
 

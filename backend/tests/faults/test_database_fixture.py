@@ -46,9 +46,16 @@ def test_stored_token_pulls_every_row_unchanged(restored_device):
         ] == expected_rows
 
 
-def test_stored_password_cursor_and_links_still_work(restored_device):
-    device = restored_device.log_in_again(password=PASSWORD)
-    links = [urlsplit(share["url"]).path for share in EXPECTED["pull"]["shares"]]
+def test_stored_password_signs_in(restored_device):
+    assert restored_device.log_in_again(password=PASSWORD).get("/account").status_code == 200
 
-    assert device.pull(EXPECTED["pull"]["cursor"])["entries"] == []
-    assert ["cancelled again" in device.client.get(link).text for link in links] == [True, True]
+
+def test_stored_cursor_is_current(restored_device):
+    assert restored_device.pull(EXPECTED["pull"]["cursor"])["entries"] == []
+
+
+def test_stored_links_open(restored_device):
+    links = [urlsplit(share["url"]).path for share in EXPECTED["pull"]["shares"]]
+    pages = [restored_device.client.get(link).text for link in links]
+
+    assert ["cancelled again" in page for page in pages] == [True, True]

@@ -38,18 +38,26 @@ def run_command(name, database_url, **overrides):
     return result.stdout
 
 
-def test_reset_epoch_revokes_tokens_and_links_and_restarts_cursors(
-    isolated_database_url, populated_device
-):
+def test_reset_epoch_revokes_tokens(isolated_database_url, populated_device):
+    run_command("reset-epoch", isolated_database_url)
+
+    assert read_error(populated_device.get("/account")) == (401, "unauthorized")
+
+
+def test_reset_epoch_revokes_links(isolated_database_url, populated_device):
+    run_command("reset-epoch", isolated_database_url)
+
+    assert populated_device.log_in_again().pull()["shares"][0]["status"] == "revoked"
+
+
+def test_reset_epoch_restarts_cursors(isolated_database_url, populated_device):
     before = populated_device.pull()
 
     run_command("reset-epoch", isolated_database_url)
 
-    assert read_error(populated_device.get("/account")) == (401, "unauthorized")
     after = populated_device.log_in_again().pull(before["cursor"])
     assert after["epoch"] != before["epoch"]
     assert after["entries"] == before["entries"]
-    assert after["shares"][0]["status"] == "revoked"
 
 
 def test_everything_is_readable_with_only_the_new_key_after_rotation(

@@ -1,21 +1,17 @@
 import re
-from uuid import uuid4
 
 import pytest
 
-from tests.support.devices import read_json
+from tests.support.reflections import get_reply
 from tests.support.shares import list_responses, submit_response
 from tuckleaf.services.reflections import replies
 
 
 def reflect_on_share(device, share):
-    body = {
-        "messageId": str(uuid4()),
-        "relationshipId": share["relationshipId"],
-        "text": "What did my friends say?",
-        "seededShareId": share["id"],
-    }
-    return read_json(device.post(f"/reflections/{uuid4()}/messages", json=body))
+    relationship = {"id": share["relationshipId"]}
+    return get_reply(
+        device, relationship, text="What did my friends say?", seededShareId=share["id"]
+    )
 
 
 def join_segments(reply, segment_type):

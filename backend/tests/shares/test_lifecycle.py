@@ -10,13 +10,17 @@ from tests.support.rows import build_deletion, build_edit
 from tests.support.shares import build_create_request, create_share, submit_response
 from tuckleaf.clock import get_current_time
 from tuckleaf.models import Share
-from tuckleaf.services.shares import expire_shares
+from tuckleaf.services.shares.lifecycle import expire_shares
 
 
-def test_a_share_is_active_for_14_days_behind_a_32_character_token(share):
+def test_a_share_is_active_for_14_days(share):
     lifetime = datetime.fromisoformat(share["expiresAt"]) - get_current_time()
+
     assert share["status"] == "active"
     assert lifetime.total_seconds() == pytest.approx(timedelta(days=14).total_seconds(), abs=600)
+
+
+def test_a_link_has_a_32_character_token(share):
     assert re.fullmatch(r"/s/[A-Za-z0-9]{32}", share["path"])
 
 

@@ -45,12 +45,16 @@ def test_every_page_has_the_privacy_headers(client, share):
         assert {name: page.headers[name] for name in PAGE_HEADERS} == PAGE_HEADERS
 
 
-def test_a_therapist_view_shows_counts_and_takes_no_response(client, device, entry):
+def test_a_therapist_view_shows_counts(client, device, entry):
     share = create_share(device, [entry], type="therapist")
-    page = client.get(share["path"]).text
 
-    assert "Trust · withheld" in page
-    assert "<form" not in page
+    assert "Trust · withheld" in client.get(share["path"]).text
+
+
+def test_a_therapist_view_takes_no_response(client, device, entry):
+    share = create_share(device, [entry], type="therapist")
+
+    assert "<form" not in client.get(share["path"]).text
     assert submit_response(client, share).status_code == 404
     assert list_responses(device, share) == []
 

@@ -65,7 +65,7 @@ def test_a_full_share_refuses_a_response_and_shows_its_text(client, share):
     assert "<form" not in client.get(share["path"]).text
 
 
-def test_deleting_a_response_makes_room_for_another(client, device, share):
+def test_deleting_a_response_frees_capacity_for_another(client, device, share):
     fill_share(client, share)
     device.delete(f"/shares/{share['id']}/responses/{list_responses(device, share)[0]['id']}")
     assert submit_response(client, share).status_code == 303

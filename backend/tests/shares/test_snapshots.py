@@ -76,12 +76,16 @@ def test_pattern_counts_come_from_the_selected_entries_alone(device, relationshi
     ]
 
 
-def test_200_entries_are_listed_oldest_first_and_201_are_refused(device, relationship):
-    entries = push_entries(device, relationship, 201)
-    snapshot = preview_share(device, entries[:200][::-1])["snapshot"]
+def test_200_entries_are_listed_oldest_first(device, relationship):
+    entries = push_entries(device, relationship, 200)
 
-    assert [row["text"] for row in snapshot["entries"]] == [row["text"] for row in entries[:200]]
-    assert request_preview(device, entries).status_code == 422
+    snapshot = preview_share(device, entries[::-1])["snapshot"]
+
+    assert [row["text"] for row in snapshot["entries"]] == [row["text"] for row in entries]
+
+
+def test_201_entries_are_refused(device, relationship):
+    assert request_preview(device, push_entries(device, relationship, 201)).status_code == 422
 
 
 @pytest.mark.parametrize(

@@ -73,9 +73,17 @@ def test_sandbox_transaction_is_accepted_when_enabled(device, root_path, configu
     assert read_json(submit_transaction(device, environment="Sandbox"))["tier"] == "paid"
 
 
-def test_refund_ends_the_tier_and_a_replay_does_not_restore_it(device):
+def submit_refunded_transaction(device):
     submit_transaction(device, signedDate=get_epoch_milliseconds(-2))
-    submit_transaction(device, revocationDate=get_epoch_milliseconds(-1))
+    return submit_transaction(device, revocationDate=get_epoch_milliseconds(-1))
+
+
+def test_refund_ends_the_tier(device):
+    assert read_json(submit_refunded_transaction(device))["tier"] == "free"
+
+
+def test_replayed_receipt_does_not_undo_a_refund(device):
+    submit_refunded_transaction(device)
 
     response = submit_transaction(device, signedDate=get_epoch_milliseconds(-2))
 

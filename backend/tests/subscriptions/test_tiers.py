@@ -1,14 +1,12 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from dev.receipts import FAKE_STORE, FakeReceiptVerifier
+from tests.support.clock import advance_clock
 from tests.support.devices import PASSWORD, read_error, read_json, sign_up_device
 from tests.support.live_server import run_concurrently
 from tests.support.receipts import build_fake_receipt, get_tier, submit_receipt
-from tuckleaf.clock import get_current_time
 
 
 @pytest.fixture(autouse=True)
@@ -22,10 +20,6 @@ def purchase_subscription(device, subscription_id=None, remaining_days=30):
     return receipt
 
 
-def advance_days(day_count):
-    return time_machine.travel(get_current_time() + timedelta(days=day_count))
-
-
 def test_purchase_reaches_the_other_devices(device, second_device):
     purchase_subscription(device)
 
@@ -35,7 +29,7 @@ def test_purchase_reaches_the_other_devices(device, second_device):
 def test_tier_lapses_on_expiry(device):
     purchase_subscription(device)
 
-    with advance_days(31):
+    with advance_clock(days=31):
         assert get_tier(device) == "free"
 
 
@@ -43,7 +37,7 @@ def test_renewed_receipt_extends_the_tier(device):
     subscription_id = uuid4()
     purchase_subscription(device, subscription_id)
 
-    with advance_days(31):
+    with advance_clock(days=31):
         purchase_subscription(device, subscription_id)
 
         assert get_tier(device) == "paid"

@@ -45,7 +45,7 @@ class SignIn(UserOwnedModel):
 
 
 class DeletedAccount(Base):
-    """All that is kept of a deleted user, so that other phones learn to erase their vault."""
+    """The id of a deleted user. Its tokens give `account_deleted`, which erases a vault."""
 
     __tablename__ = "deleted_accounts"
 

@@ -39,7 +39,7 @@ def change_password(
 def delete_account(
     database: SessionFactory, settings: Settings, user_id: UUID, password: str
 ) -> None:
-    """Delete the user, and by cascade every row of hers. Only her id is kept."""
+    """Delete the user, and every row of the account by cascade. Only `user_id` is kept."""
     checked_user = check_password(database, settings, user_id, password)
     with lock_checked_user(database, checked_user) as (session, user):
         for limit in (LOGIN_FAILURES_PER_EMAIL, RESET_CODES_PER_EMAIL, RESET_GUESSES_PER_EMAIL):

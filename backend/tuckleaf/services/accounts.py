@@ -1,12 +1,11 @@
-"""The account as it stands now: the month turns and the tier lapses without a write."""
+"""The current account. The monthly reset and the tier's expiry are computed on read."""
 
 from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 
-from tuckleaf.clock import get_current_time
+from tuckleaf.clock import get_current_time, get_today
 from tuckleaf.models import User
 from tuckleaf.schemas.account import Account, AccountUpdate
 from tuckleaf.services.changes import notify_devices
@@ -14,11 +13,11 @@ from tuckleaf.services.users import lock_user
 
 
 def get_month_start(time_zone: str) -> date:
-    return get_current_time().astimezone(ZoneInfo(time_zone)).date().replace(day=1)
+    return get_today(time_zone).replace(day=1)
 
 
 def build_account(user: User) -> Account:
-    # The month never turns back, so changing the time zone cannot reset the count twice.
+    # `month_start` never decreases, so changing the time zone cannot reset the count twice.
     month_start = max(user.month_start, get_month_start(user.time_zone))
     has_tier_lapsed = user.tier_expires_at and user.tier_expires_at <= get_current_time()
     return Account(

@@ -14,7 +14,7 @@ ROTATION_BATCH_SIZE = 500
 
 
 def reset_epoch(session: Session) -> None:
-    """Make every phone push all its rows, and revoke whatever a restored backup revived."""
+    """Make every phone push all its rows, and revoke the tokens, codes and links of a backup."""
     session.execute(update(SyncEpoch).values(id=uuid4()))
     session.execute(delete(SignIn))
     session.execute(delete(EmailCode))
@@ -30,7 +30,7 @@ def reencrypt_batch(session: Session, table: Table, after_id: UUID | None) -> li
     rows = session.execute(
         select(table.c.id, *columns)
         .where(table.c.id > after_id if after_id else true())
-        .where(or_(*(h != keyring.current_header for h in headers)))
+        .where(or_(*(header != keyring.current_header for header in headers)))
         .order_by(table.c.id)
         .limit(ROTATION_BATCH_SIZE)
         .with_for_update(key_share=True)

@@ -56,7 +56,7 @@ class RateLimit:
             raise ApiError(429, "rate_limited", detail, {"Retry-After": str(retry_seconds)})
 
     def refund_attempt(self, database: SessionFactory, settings: Settings, subject: str) -> None:
-        """Uncount an attempt that succeeded, for a limit on failures."""
+        """Subtract an attempt that succeeded, for a limit on failures."""
         counter = RateLimitCounter
         is_subject = counter.key_hash == self._hash_key(settings, subject)
         with database.begin() as session:

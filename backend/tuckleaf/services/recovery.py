@@ -123,7 +123,7 @@ def send_reset_code(
 def reset_password(
     database: SessionFactory, settings: Settings, request: PasswordReset, client_address: str
 ) -> None:
-    """Set a new password, sign every device out, and lift the limits on wrong passwords."""
+    """Set a new password, sign every device out, and reset the wrong-password counters."""
     RESET_REQUESTS_PER_ADDRESS.record_attempt(database, settings, client_address)
     RESET_GUESSES_PER_EMAIL.record_attempt(database, settings, request.email)
     password_hash = hash_password(request.password)

@@ -93,7 +93,7 @@ def authenticate_token(database: SessionFactory, settings: Settings, token: str)
     """Return the identity behind `token`, with a replacement if it is due, or raise a 401."""
     with database.begin() as session:
         try:
-            # Expiry is checked below, so that an expired token still learns of a deletion.
+            # Expiry is checked below, so that an expired token still gets `account_deleted`.
             claims = jwt.decode(
                 token,
                 load_signing_key(settings),

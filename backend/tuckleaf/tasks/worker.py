@@ -9,7 +9,7 @@ from tuckleaf.config import Settings
 from tuckleaf.database import create_session_factory
 from tuckleaf.services.cleanup import delete_expired_credentials
 from tuckleaf.services.code_mail import CodeMailJob, deliver_code
-from tuckleaf.services.shares import expire_shares
+from tuckleaf.services.shares.lifecycle import expire_shares
 from tuckleaf.services.smtp import SmtpError, send_smtp_mail
 from tuckleaf.tasks.queue import SEND_CODE_TASK, create_celery_app
 

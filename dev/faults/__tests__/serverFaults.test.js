@@ -92,13 +92,13 @@ function readDiaries(state) {
   );
 }
 
-const post = (phone, path, body) =>
+const postRequest = (phone, path, body) =>
   phone.dispatch(async (_dispatch, _getState, extra) => (await extra.api.post(path, body)).data);
 
 async function createShare(phone, relationshipId, entryId) {
   const request = { type: 'circle', relationshipId, entryIds: [entryId] };
-  const { previewDigest } = await post(phone, '/shares/preview', request);
-  return post(phone, '/shares', { ...request, id: createUuid(), previewDigest });
+  const { previewDigest } = await postRequest(phone, '/shares/preview', request);
+  return postRequest(phone, '/shares', { ...request, id: createUuid(), previewDigest });
 }
 
 async function getLinkStatus({ url }) {
@@ -187,7 +187,7 @@ describe('after an older backup is restored', () => {
     const dumpPath = `${dumpDirectory}/tuckleaf.dump`;
     await cluster.runClient('pg_dump', ['-Fc', `--file=${dumpPath}`, environment.DATABASE_URL]);
 
-    await post(phone, `/shares/${revokedShare.id}/revoke`);
+    await postRequest(phone, `/shares/${revokedShare.id}/revoke`);
     shares = [revokedShare, await createShare(phone, keptId, editedId)];
     await phone.dispatch(editEntry(editedId, { text: 'Edited' }));
     await phone.dispatch(editEntry(movedId, { relationshipId: keptId }));

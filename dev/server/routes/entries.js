@@ -5,7 +5,7 @@ const CRISIS_PHRASES = /hit me|afraid for my safety/i;
 
 export const isCrisisText = (text) => CRISIS_PHRASES.test(text);
 
-function classify({ params, account, database, server }) {
+function classifyEntry({ params, account, database, server }) {
   const entry = database.getRow(account, 'entries', params.id);
   if (!entry || entry.deleted) throw new HttpError(404, 'not_found');
   const row = {
@@ -18,4 +18,4 @@ function classify({ params, account, database, server }) {
   return { dimension, lifeArea, kind, runnerUpLabels, isCrisis };
 }
 
-export default [{ method: 'POST', path: '/entries/{id}/classify', handle: classify }];
+export default [{ method: 'POST', path: '/entries/{id}/classify', handle: classifyEntry }];

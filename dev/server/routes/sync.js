@@ -43,7 +43,7 @@ function pushEntry(context, pushed) {
   return null;
 }
 
-function push(context) {
+function pushChanges(context) {
   const { relationships = [], entries = [] } = context.body;
   if (relationships.length + entries.length > MAX_PUSH_ROW_COUNT) {
     throw new HttpError(422, 'invalid_request', 'A push holds at most 500 rows.');
@@ -60,7 +60,7 @@ function push(context) {
 }
 
 /** Unlike the real server, a first pull gives the oldest change first. */
-function pull({ query, account, database, server }) {
+function pullChanges({ query, account, database, server }) {
   const [epoch, sequence] = query.since.split('.');
   const since = epoch === database.epoch ? Number(sequence) : 0;
   const changes = TABLE_NAMES.flatMap((tableName) =>
@@ -82,6 +82,6 @@ function pull({ query, account, database, server }) {
 }
 
 export default [
-  { method: 'POST', path: '/sync/push', handle: push },
-  { method: 'GET', path: '/sync/pull', handle: pull },
+  { method: 'POST', path: '/sync/push', handle: pushChanges },
+  { method: 'GET', path: '/sync/pull', handle: pullChanges },
 ];

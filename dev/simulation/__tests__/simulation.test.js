@@ -5,7 +5,7 @@ import runSimulation from '../runSimulation';
 const RUN_COUNT = 4;
 const SEEDS = Array.from({ length: RUN_COUNT }, (_, index) => index + 1);
 
-function simulate(seed, deviceCount, wrapAdapter = (adapter) => adapter) {
+function simulateDevices(seed, deviceCount, wrapAdapter = (adapter) => adapter) {
   const { server, apiBaseUrl, httpAdapter } = createTestServices();
   server.pullPageSize = 4;
   const connection = { apiBaseUrl, sendRequest: wrapAdapter(httpAdapter), login: TEST_LOGIN };
@@ -14,7 +14,7 @@ function simulate(seed, deviceCount, wrapAdapter = (adapter) => adapter) {
 
 describe.each([2, 3])('%i devices', (deviceCount) => {
   test.each(SEEDS)('agree and lose no saved text with seed %i', async (seed) => {
-    expect((await simulate(seed, deviceCount)).violations).toEqual([]);
+    expect((await simulateDevices(seed, deviceCount)).violations).toEqual([]);
   });
 });
 
@@ -52,7 +52,7 @@ test.each([
 ])('the simulation detects a server that %s', async (_name, wrapAdapter, expectedMessage) => {
   let report = '';
   for (const seed of SEEDS) {
-    report = (await simulate(seed, 2, wrapAdapter)).violations.join();
+    report = (await simulateDevices(seed, 2, wrapAdapter)).violations.join();
     if (report.includes(expectedMessage)) break;
   }
   expect(report).toContain(expectedMessage);

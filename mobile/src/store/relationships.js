@@ -32,7 +32,7 @@ export function selectRelationshipById(state, id) {
   return relationship?.deleted ? undefined : relationship;
 }
 
-/** Entries that were refused because the server lacked their relationship get another try. */
+/** Entries that were refused because the server lacked their relationship are queued again. */
 function requeueEntries(state, relationshipId) {
   return selectUnsentEntries(state)
     .filter((entry) => entry.relationshipId === relationshipId)

@@ -2,12 +2,11 @@
 
 from itertools import starmap
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Date, Text, cast, func, select
 from sqlalchemy.orm import Session
 
-from tuckleaf.clock import get_current_time
+from tuckleaf.clock import get_today
 from tuckleaf.companion import (
     DiaryEntry,
     FriendResponse,
@@ -105,7 +104,7 @@ def load_request(session: Session, user: User, submission: Submission) -> Reflec
         name=diary.name,
         role=diary.role,
         entries=entries,
-        today=get_current_time().astimezone(ZoneInfo(user.time_zone)).date(),
+        today=get_today(user.time_zone),
         message=message.text,
         source_entry_id=str(message.entry_id) if message.entry_id else None,
         turns=load_turns(session, submission),

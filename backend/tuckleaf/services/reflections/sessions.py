@@ -1,4 +1,4 @@
-"""Which messages a session accepts, and what starting one costs."""
+"""Which messages a session accepts, and the monthly limit on new sessions."""
 
 from dataclasses import dataclass
 from datetime import timedelta

@@ -4,12 +4,11 @@ from collections import Counter
 from collections.abc import Sequence
 from datetime import date, timedelta, timezone
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tuckleaf.clock import get_current_time
+from tuckleaf.clock import get_today
 from tuckleaf.companion.pattern_counts import WINDOW_DAYS, count_patterns
 from tuckleaf.companion.types import DiaryEntry
 from tuckleaf.config import Settings
@@ -88,7 +87,7 @@ def build_preview(
         raise ApiError(404, "not_found", "relationshipId: no such relationship.")
     relationship, time_zone = owned_diary
     entries = load_selected_entries(session, user_id, request)
-    today = get_current_time().astimezone(ZoneInfo(time_zone)).date()
+    today = get_today(time_zone)
 
     hidden_name = None if request.include_name else relationship.name
     redactor = Redactor(hidden_name, relationship.role, request.hidden_words)

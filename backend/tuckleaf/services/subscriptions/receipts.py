@@ -28,7 +28,7 @@ class VerifiedPurchase:
 
 class ReceiptVerifier(Protocol):
     def verify(self, receipt: str) -> VerifiedPurchase:
-        """Raise `invalid_receipt` unless the store vouches for `receipt` and it is this app's."""
+        """Raise `invalid_receipt` unless `receipt` is authentic and belongs to this app."""
 
 
 def build_invalid_receipt_error() -> ApiError:

@@ -33,7 +33,9 @@ def match_any(column: QueryableAttribute[UUID], ids: Iterable[UUID]) -> ColumnEl
 
 @cache
 def get_value_columns(model: type[SyncedModel]) -> list[ColumnElement[Any]]:
-    return [c for c in model.__table__.c if c.key not in {"user_id", "change_number"}]
+    return [
+        column for column in model.__table__.c if column.key not in {"user_id", "change_number"}
+    ]
 
 
 def load_rows(

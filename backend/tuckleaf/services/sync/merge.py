@@ -146,7 +146,8 @@ def merge_entry(stored: RowValues | None, pushed: PushedEntry, sign_in_id: UUID)
             # Two texts must not share an `updatedAt`, or the loser's next edit would pass for
             # an edit of the winner.
             merged["updated_at"] += ONE_MILLISECOND
-    merged["conflict_texts"] = [t for t in dict.fromkeys(texts) if t != merged["text"]] or None
+    other_texts = [text for text in dict.fromkeys(texts) if text != merged["text"]]
+    merged["conflict_texts"] = other_texts or None
 
     digests = [*(stored["version_digests"] or ()), compute_version_digest(pushed)]
     merged["version_digests"] = digests[-MAX_VERSION_DIGEST_COUNT:]

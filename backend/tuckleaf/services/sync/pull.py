@@ -42,7 +42,9 @@ class Page:
 
     def __init__(self, session: Session) -> None:
         self.connection = session.connection()
-        self.rows: dict[type[SyncedModel], list[dict[str, Any]]] = {m: [] for m in ALL_MODELS}
+        self.rows: dict[type[SyncedModel], list[dict[str, Any]]] = {
+            model: [] for model in ALL_MODELS
+        }
         self.capacity = PAGE_SIZE
         self.remaining_count = 0
 

@@ -33,12 +33,17 @@ test('an empty filter returns the same array', () => {
 });
 
 test('a search does not depend on the queries before it', () => {
-  const text = (maxLength) => fc.string({ unit: fc.constantFrom('a', 'b', 'É', ' '), maxLength });
-  const property = fc.property(fc.array(text(8)), fc.array(text(4)), (texts, queries) => {
-    const diary = texts.map((entryText) => ({ text: entryText }));
-    for (const query of queries) {
-      expect(searchEntries(diary, { query })).toEqual(searchEntries([...diary], { query }));
-    }
-  });
+  const generateText = (maxLength) =>
+    fc.string({ unit: fc.constantFrom('a', 'b', 'É', ' '), maxLength });
+  const property = fc.property(
+    fc.array(generateText(8)),
+    fc.array(generateText(4)),
+    (texts, queries) => {
+      const diary = texts.map((entryText) => ({ text: entryText }));
+      for (const query of queries) {
+        expect(searchEntries(diary, { query })).toEqual(searchEntries([...diary], { query }));
+      }
+    },
+  );
   fc.assert(property, { seed: 1 });
 });

@@ -79,9 +79,13 @@ test('a pull that returns after signing out stores nothing', async () => {
   expect(listStoredKeys(phone)).toEqual(['hasSignedIn']);
 });
 
-test('a 401 signs out, and the next sign-in sends the unsent entries', async () => {
+test('a 401 signs out', async () => {
   await expireToken();
   expect([phone.getStatus(), phone.select(selectSignOutReason)]).toEqual(['signedOut', 'expired']);
+});
+
+test('the sign-in after a 401 sends the unsent entries', async () => {
+  await expireToken();
   await phone.dispatch(signIn(TEST_LOGIN));
   expect(phone.getTexts(phone.diaryId)).toEqual(['Unsent']);
   expect(phone.getSyncStatus().unsentCount).toBe(0);

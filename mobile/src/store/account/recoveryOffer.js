@@ -6,7 +6,7 @@ import { selectUser } from '../session';
 const DISMISSED_KEY = 'isRecoveryOfferDismissed';
 const OFFER_DAY_COUNT = 7;
 
-/** The day of sign-up is left to her first entry and to the offer of the lock. */
+/** Excludes the day of sign-up, on which the app lock is offered. */
 export function selectIsRecoveryOffered(state, today) {
   const { createdAt, isEmailConfirmed } = selectUser(state);
   if (isEmailConfirmed || selectPreference(state, DISMISSED_KEY)) return false;

@@ -56,7 +56,7 @@ export function resolveConflict(id, text) {
     editEntryRow(entry, {
       text,
       conflictTexts: [],
-      // The server removes only these, so a version that she has not seen yet survives.
+      // The server removes only these, so a version that this phone has not pulled is kept.
       baseConflictTexts: [...(entry.baseConflictTexts ?? []), ...entry.conflictTexts],
     }),
   );

@@ -1,8 +1,8 @@
 import { beginChallenge, selectChallenge, selectIsLockEnabled, selectLockStatus } from './slice';
 
 /**
- * Asks her to unlock again, and resolves to whether she did: to true at once with the lock off, and
- * to false if she cancels or the app locks meanwhile.
+ * Starts a cancelable challenge, and resolves to whether it passed: to true at once with the lock
+ * off, and to false if the user cancels or the app locks meanwhile.
  */
 export default async function requireUnlock(store) {
   const state = store.getState();

@@ -1,7 +1,7 @@
 import { patchAccount, postVerifyPassword } from '../../api/account';
 import { selectUser } from '../session/slice';
 import { readLockRecord, writeLockRecord } from './lockRecord';
-import { addFailure, canTryPin, hashPin, isMatchingPin, NO_FAILURES } from './pin';
+import { addFailure, canAttemptPin, hashPin, isMatchingPin, NO_FAILURES } from './pin';
 import { beginChallenge, selectLockRecord, updateLock } from './slice';
 
 /** Locks unless `isPasswordVerified`. A failed read gives the status 'loadFailed', never no lock. */
@@ -78,14 +78,14 @@ export function setPin(digits) {
 const clearFailures = (dispatch) => dispatch(changeRecord(() => NO_FAILURES)).catch(() => {});
 
 /**
- * Resolves to whether `digits` is the PIN, and to false during a delay. The try is stored as a
- * failure before it is compared, so that ending the process gives no free guess.
+ * Resolves to whether `digits` is the PIN, and to false during a delay. The attempt is stored as
+ * a failure before the comparison, so that ending the process cannot leave it uncounted.
  */
 export function verifyPin(digits) {
   return async (dispatch, getState, { services }) => {
     const { pin } = selectLockRecord(getState());
     const isCounted = await dispatch(
-      changeRecord((record) => (canTryPin(record) ? addFailure(record) : null)),
+      changeRecord((record) => (canAttemptPin(record) ? addFailure(record) : null)),
     );
     if (!isCounted || !(await isMatchingPin(services, pin, digits))) return false;
     await clearFailures(dispatch);

@@ -1,5 +1,5 @@
 /** The counting rules. Every `entries` argument is in the order of `selectDiaryEntries`. */
-export { getWindowRange, listMonthRanges, sliceByRange, WINDOW_DAYS } from './dateRanges';
+export { getWindowRange, listMonthRanges, WINDOW_DAYS } from './dateRanges';
 export { filterEntries } from './filterEntries';
 export {
   countDaysByRating,

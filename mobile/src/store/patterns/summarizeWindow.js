@@ -10,16 +10,9 @@ import { computeTrend } from './trend';
 export const MIN_ENTRY_COUNT = 3;
 export const MIN_PATTERN_COUNT = 3;
 
-const crisisFlagsByEntry = new WeakMap();
-
-/**
- * Phrase matching costs more than all the counting. The server has already run it on the text of a
- * `done` entry, and for any other it runs once per version.
- */
+/** Phrase matching is slower than all the counting, and the server has checked a `done` entry. */
 function getCrisisFlag(entry) {
-  if (entry.classStatus === 'done') return Boolean(entry.isCrisis);
-  if (!crisisFlagsByEntry.has(entry)) crisisFlagsByEntry.set(entry, isCrisisEntry(entry));
-  return crisisFlagsByEntry.get(entry);
+  return entry.classStatus === 'done' ? Boolean(entry.isCrisis) : isCrisisEntry(entry);
 }
 
 const compareByCount = (first, second) => second.entries.length - first.entries.length;

@@ -20,7 +20,7 @@ export function getNextMonthStart(today) {
   return format(addMonths(parseISO(getMonthStart(today)), 1), 'yyyy-MM-dd');
 }
 
-/** `isClosed` records the server's refusal, which outranks the phone's clock. */
+/** `isClosed` records the server's refusal, which overrides the phone's clock. */
 export function isReflectionOpen({ isClosed, startedAt, turns }) {
   const hasExpired = Date.now() >= Date.parse(startedAt) + SESSION_DURATION_MS;
   return !isClosed && !hasExpired && turns.length < MAX_TURN_COUNT;

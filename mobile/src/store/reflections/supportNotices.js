@@ -1,4 +1,6 @@
 /** Crisis entries that only the server recognised, for which the support card is still due. */
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { detectCrisis } from '../../utils/crisis';
 import { selectPreference, setPreference } from '../preferences';
 import createRowIndex from '../tables/createRowIndex';
@@ -13,6 +15,9 @@ const getFlaggedEntries = createRowIndex({
   getSortKey: (entry) => Date.parse(entry.updatedAt),
 });
 
+/** Cached by row, because the selector runs on every action. */
+const isPhraseMatch = weakMapMemoize((entry) => detectCrisis(entry.text) !== null);
+
 const selectShownIds = (state) => selectPreference(state, SHOWN_IDS_KEY) ?? [];
 
 /** An entry is due if it changed since this phone signed in, or happened in the week before. */
@@ -25,16 +30,6 @@ export function selectSupportDueEntryIds(state) {
   return getFlaggedEntries(state.vault.entries, GROUP_KEY)
     .filter((entry) => !shownIds.includes(entry.id) && isRecent(entry) && !isPhraseMatch(entry))
     .map((entry) => entry.id);
-}
-
-const phraseMatchesByEntry = new WeakMap();
-
-/** Cached by row, because the selector runs on every action. */
-function isPhraseMatch(entry) {
-  if (!phraseMatchesByEntry.has(entry)) {
-    phraseMatchesByEntry.set(entry, detectCrisis(entry.text) !== null);
-  }
-  return phraseMatchesByEntry.get(entry);
 }
 
 export function startSupportNotices() {

@@ -20,7 +20,7 @@ function buildMessageBody(state, relationshipId, { messageId, text, entryId, see
 /** Sends `outgoing` (see drafts.js) to `sessionId`, or to a new session, and stores the reply. */
 export function sendMessage({ relationshipId, sessionId, outgoing }) {
   return async (dispatch, getState, { api, account }) => {
-    // The reply must see her latest entries, and must not quote one that she has just deleted.
+    // The server needs the latest entries and deletions before it selects quotes.
     if (selectSyncStatus(getState()).unsentCount > 0) await dispatch(syncNow());
     const body = buildMessageBody(getState(), relationshipId, outgoing);
     try {

@@ -8,7 +8,9 @@ export const READ_RESPONSES_KEY = 'readResponseIds';
 const NO_RESPONSES = [];
 
 const sortNewestFirst = (rowsById) =>
-  Object.values(rowsById).sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  Object.values(rowsById).sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
 
 /** A share's row can still say 'active' after its expiry, until the server marks it. */
 export function getShareStatus({ status, expiresAt }) {

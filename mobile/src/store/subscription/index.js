@@ -1,4 +1,4 @@
-/** Carries store receipts to the server, which alone decides the tier. */
+/** Sends store receipts to the server, which alone decides the tier. */
 import { postReceipt } from '../../api/subscription';
 import { receiveUser, selectUser } from '../session';
 
@@ -27,8 +27,8 @@ export function refreshSubscription() {
 }
 
 /**
- * Resolves to 'subscribed', 'cancelled', 'pending', or 'unconfirmed' when the store has charged her
- * and the server has not set the tier.
+ * Resolves to 'subscribed', 'cancelled', 'pending', or 'unconfirmed' when the store has charged the
+ * user and the server has not set the tier.
  */
 export function purchaseSubscription() {
   return async (dispatch, getState, { services: { billing, systemUi } }) => {

@@ -32,11 +32,11 @@ export default function createClassificationQueue({ api, vault }, engine) {
 
   function scheduleRetry({ id, failureCount }) {
     clearTimeout(retryTimersById.get(id));
-    const retry = () => {
+    const retryEntry = () => {
       retryTimersById.delete(id);
       task.request();
     };
-    retryTimersById.set(id, setTimeout(retry, getRetryDelay(failureCount)));
+    retryTimersById.set(id, setTimeout(retryEntry, getRetryDelay(failureCount)));
   }
 
   async function recordFailure(selectEntries) {

@@ -28,7 +28,7 @@ export default function createLiveConnection({ services, getToken, onOpened, onC
       const wasStable = openedAt !== null && Date.now() - openedAt >= STABLE_CONNECTION_MS;
       failureCount = wasStable ? 1 : failureCount + 1;
       reconnectTimer = setTimeout(connect, getRetryDelay(failureCount));
-      // The server closes the socket of a revoked token, and a pull then meets the 401.
+      // The server closes the socket of a revoked token, and a pull then receives the 401.
       if (openedAt !== null) onChanged();
     };
   }

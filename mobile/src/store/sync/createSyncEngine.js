@@ -76,7 +76,7 @@ export default function createSyncEngine(context) {
     else syncTask.request();
   }
 
-  function resume() {
+  function resumeSync() {
     setStatus({ isOnline: network.isOnline() });
     if (canRun() && appState.getCurrent() !== 'background') liveConnection.connect();
     else liveConnection.disconnect();
@@ -85,14 +85,14 @@ export default function createSyncEngine(context) {
   }
 
   function handleAppStateChange(state) {
-    if (state === 'active') resume();
+    if (state === 'active') resumeSync();
     if (state === 'background') liveConnection.disconnect();
     // The system may end the process at any time from here, and a draft may be unwritten.
     if (state !== 'active') vault.flush().catch(() => {});
   }
 
   function handleNetworkChange(isOnline) {
-    if (isOnline !== store.getState().sync.isOnline) resume();
+    if (isOnline !== store.getState().sync.isOnline) resumeSync();
   }
 
   function start() {
@@ -100,7 +100,7 @@ export default function createSyncEngine(context) {
       network.subscribe(handleNetworkChange),
       appState.subscribe(handleAppStateChange),
     ];
-    resume();
+    resumeSync();
   }
 
   function stop() {

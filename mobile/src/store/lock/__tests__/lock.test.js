@@ -150,7 +150,7 @@ describe('the PIN', () => {
     expect([...phone.services.secureStorage.values.values()].join()).not.toContain(`"${PIN}"`);
   });
 
-  test('the delays grow from the fifth wrong try', async () => {
+  test('the delays grow from the fifth failed attempt', async () => {
     const delaysSeconds = [];
     for (let index = 1; index < MAX_FAILURE_COUNT; index += 1) {
       await enterWrongPins(1);
@@ -171,7 +171,7 @@ describe('the PIN', () => {
     expect(await phone.dispatch(verifyPin(PIN))).toBe(true);
   });
 
-  test('after ten wrong tries only the password helps, however far the clock moves', async () => {
+  test('after ten failed attempts only the password unlocks, however far the clock moves', async () => {
     for (let index = 0; index < MAX_FAILURE_COUNT; index += 1) {
       await enterWrongPins(1);
       jest.setSystemTime(Date.now() + DAY_MS);
@@ -182,7 +182,7 @@ describe('the PIN', () => {
     expect(await phone.dispatch(verifyPin(PIN))).toBe(true);
   });
 
-  test('a try that cannot be counted is not compared', async () => {
+  test('an attempt that cannot be counted is not compared', async () => {
     phone.services.secureStorage.beforeWrite = () => Promise.reject(new Error('Disk full'));
 
     await expect(phone.dispatch(verifyPin(PIN))).rejects.toThrow('Disk full');

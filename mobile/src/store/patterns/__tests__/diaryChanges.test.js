@@ -9,9 +9,9 @@ let phone;
 let entryId;
 
 const formatDaysAgo = (dayCount) => formatOccurredAt(subDays(new Date(), dayCount));
-const summarize = () =>
+const summarizeDiary = () =>
   summarizeWindow(phone.select(selectDiaryEntries, phone.diaryId), getToday(), 30);
-const listCardCounts = () => summarize().patterns.map(({ entries }) => entries.length);
+const listCardCounts = () => summarizeDiary().patterns.map(({ entries }) => entries.length);
 const addEntry = (daysAgo) =>
   phone.addEntry(phone.diaryId, 'He forgot', { occurredAt: formatDaysAgo(daysAgo), feeling: 1 });
 
@@ -32,12 +32,12 @@ test.each([
 
 test('an edited feeling rates its day again', async () => {
   await phone.dispatch(editEntry(entryId, { feeling: 5 }));
-  expect(summarize().dayCounts).toEqual({ good: 1, mixed: 0, hard: 2 });
+  expect(summarizeDiary().dayCounts).toEqual({ good: 1, mixed: 0, hard: 2 });
 });
 
 test('an entry moved before the window leaves it', async () => {
   await phone.dispatch(editEntry(entryId, { occurredAt: formatDaysAgo(45) }));
-  expect(summarize().entryCount).toBe(2);
+  expect(summarizeDiary().entryCount).toBe(2);
 });
 
 test('a corrected label moves the entry out of its card', async () => {
@@ -48,12 +48,12 @@ test('a corrected label moves the entry out of its card', async () => {
 test('edited text is unclassified until its new labels arrive', async () => {
   await phone.setOnline(false);
   await phone.dispatch(editEntry(entryId, { text: 'He remembered' }));
-  expect(summarize()).toMatchObject({ unclassifiedCount: 1, patterns: [] });
+  expect(summarizeDiary()).toMatchObject({ unclassifiedCount: 1, patterns: [] });
 });
 
 test('a deleted entry counts nowhere', async () => {
   await phone.dispatch(deleteEntry(entryId));
-  expect(summarize()).toMatchObject({ entryCount: 2, dayCounts: { hard: 2 }, patterns: [] });
+  expect(summarizeDiary()).toMatchObject({ entryCount: 2, dayCounts: { hard: 2 }, patterns: [] });
 });
 
 test('entries from both sides of the date line group by their own date', async () => {
@@ -72,8 +72,8 @@ test('entries from both sides of the date line group by their own date', async (
 test('a crisis entry counts both before and after its classification', async () => {
   await phone.setOnline(false);
   const crisisId = await phone.addEntry(phone.diaryId, 'He hit me');
-  expect(summarize().hasCrisis).toBe(true);
+  expect(summarizeDiary().hasCrisis).toBe(true);
   await phone.setOnline(true);
   expect(phone.getEntry(crisisId).classStatus).toBe('done');
-  expect(summarize().hasCrisis).toBe(true);
+  expect(summarizeDiary().hasCrisis).toBe(true);
 });

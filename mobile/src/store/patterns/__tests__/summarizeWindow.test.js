@@ -1,7 +1,7 @@
 import { buildDiaryEntries, TODAY } from '../../../../../dev/testing/buildDiaryEntries';
 import { listMonthRanges, listRecentRatings, summarizeWindow } from '..';
 
-const summarize = (entries) => summarizeWindow(buildDiaryEntries(entries), TODAY, 30);
+const summarizeEntries = (entries) => summarizeWindow(buildDiaryEntries(entries), TODAY, 30);
 
 /** One entry a day on each side of the midpoint of a 30-day window. */
 const buildHalves = (earlierFeelings, laterFeelings, dimension = 'respect') => [
@@ -19,17 +19,19 @@ describe('the trend', () => {
     ['insufficient', 'two rated days in the earlier half', [1, 1, null], [5, 5, 5]],
     ['insufficient', 'two rated days in the later half', [1, 1, 1], [5, 5]],
   ])('is %s for %s', (direction, _description, earlierFeelings, laterFeelings) => {
-    expect(summarize(buildHalves(earlierFeelings, laterFeelings)).trend.direction).toBe(direction);
+    expect(summarizeEntries(buildHalves(earlierFeelings, laterFeelings)).trend.direction).toBe(
+      direction,
+    );
   });
 
   test('weighs a day with many entries as one day', () => {
     const repeatedEntries = Array(10).fill({ daysAgo: 14, feeling: 2 });
-    const { trend } = summarize([...buildHalves([3, 3, 3], [2, 3, 4]), ...repeatedEntries]);
+    const { trend } = summarizeEntries([...buildHalves([3, 3, 3], [2, 3, 4]), ...repeatedEntries]);
     expect(trend).toEqual({ direction: 'steady', earlierMean: 3, laterMean: 3 });
   });
 
   test('is computed for each dimension from its own entries', () => {
-    const { trend, dimensionTrends } = summarize([
+    const { trend, dimensionTrends } = summarizeEntries([
       ...buildHalves([5, 5, 5], [1, 1, 1], 'respect'),
       ...buildHalves([1, 1, 1], [5, 5, 5], 'support'),
     ]);
@@ -43,7 +45,7 @@ describe('the trend', () => {
   test.each([{ isCrisis: true }, { text: 'He hit me', classStatus: 'pending' }])(
     'is never an improvement while the window holds %j',
     (crisisFields) => {
-      const summary = summarize([
+      const summary = summarizeEntries([
         ...buildHalves([1, 1, 1], [5, 5, 5]),
         { daysAgo: 29, ...crisisFields },
       ]);
@@ -53,19 +55,19 @@ describe('the trend', () => {
   );
 
   test('still names a decline beside a crisis entry', () => {
-    const { trend } = summarize([...buildHalves([5, 5, 5], [1, 1, 1]), { isCrisis: true }]);
+    const { trend } = summarizeEntries([...buildHalves([5, 5, 5], [1, 1, 1]), { isCrisis: true }]);
     expect(trend.direction).toBe('declining');
   });
 
   test('ignores a crisis entry from before the window', () => {
     const crisisEntry = { daysAgo: 30, isCrisis: true };
-    const { trend } = summarize([...buildHalves([1, 1, 1], [5, 5, 5]), crisisEntry]);
+    const { trend } = summarizeEntries([...buildHalves([1, 1, 1], [5, 5, 5]), crisisEntry]);
     expect(trend.direction).toBe('improving');
   });
 });
 
 test('weeks start on Monday and are clipped to the window', () => {
-  expect(summarize([]).weeks.map(({ range }) => [range.fromDate, range.toDate])).toEqual([
+  expect(summarizeEntries([]).weeks.map(({ range }) => [range.fromDate, range.toDate])).toEqual([
     ['2026-03-17', '2026-03-22'],
     ['2026-03-23', '2026-03-29'],
     ['2026-03-30', '2026-04-05'],
@@ -76,12 +78,16 @@ test('weeks start on Monday and are clipped to the window', () => {
 
 test('a pattern splits its entries by feeling', () => {
   const entries = [5, 4, 1, null].map((feeling) => ({ feeling, dimension: 'trust', kind: 'said' }));
-  expect(summarize(entries).patterns[0].ratingCounts).toEqual({ good: 2, mixed: 0, hard: 1 });
+  expect(summarizeEntries(entries).patterns[0].ratingCounts).toEqual({
+    good: 2,
+    mixed: 0,
+    hard: 1,
+  });
 });
 
 test('pending and failed entries count as unclassified', () => {
   const entries = ['pending', 'failed', 'done', 'userSet'].map((classStatus) => ({ classStatus }));
-  expect(summarize(entries).unclassifiedCount).toBe(2);
+  expect(summarizeEntries(entries).unclassifiedCount).toBe(2);
 });
 
 test('months without entries are left out of the history', () => {

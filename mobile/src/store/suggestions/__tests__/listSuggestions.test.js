@@ -5,7 +5,7 @@ import { listSuggestions } from '..';
 const LABELS = { dimension: 'communication', kind: 'withheld' };
 
 /** The first of `partialEntries` is the one that was just saved. */
-function suggest(partialEntries, overrides) {
+function buildSuggestions(partialEntries, overrides) {
   const diaryEntries = buildDiaryEntries(partialEntries);
   return listSuggestions({
     entry: diaryEntries.find(({ id }) => id === 'entry-0'),
@@ -18,7 +18,7 @@ function suggest(partialEntries, overrides) {
   });
 }
 
-const listTypes = (...parameters) => suggest(...parameters).map(({ type }) => type);
+const listTypes = (...parameters) => buildSuggestions(...parameters).map(({ type }) => type);
 const buildRepeats = (...dayOffsets) => dayOffsets.map((daysAgo) => ({ daysAgo, ...LABELS }));
 
 test('a first entry offers only the reflection', () => {
@@ -37,7 +37,11 @@ test.each([
   expect(listTypes(Array(entryCount).fill({})).includes('patternsReady')).toBe(isExpected);
 });
 
-test('there are never more than three, and the last two stay when labels arrive', () => {
+test('there are never more than three', () => {
+  expect(listTypes(buildRepeats(0, 1, 2), { wasFeelingSkipped: true })).toHaveLength(3);
+});
+
+test('the last two keep their positions when labels arrive', () => {
   const options = { wasFeelingSkipped: true };
   const typesBefore = listTypes([{}, ...buildRepeats(1, 2)], options);
   const typesAfter = listTypes(buildRepeats(0, 1, 2), options);
@@ -52,12 +56,15 @@ test('a crisis entry drops all but the reflection', () => {
 
 describe('a recurrence', () => {
   test('counts the same dimension and kind within 30 days', () => {
-    const [suggestion] = suggest([...buildRepeats(0, 5, 29, 30), { ...LABELS, kind: 'said' }]);
+    const [suggestion] = buildSuggestions([
+      ...buildRepeats(0, 5, 29, 30),
+      { ...LABELS, kind: 'said' },
+    ]);
     expect(suggestion).toMatchObject({ type: 'recurrence', count: 3, isLatest: true });
   });
 
   test('starts at the second time', () => {
-    expect(suggest(buildRepeats(0, 5))[0]).toMatchObject({ type: 'recurrence', count: 2 });
+    expect(buildSuggestions(buildRepeats(0, 5))[0]).toMatchObject({ type: 'recurrence', count: 2 });
   });
 
   test('is listed once', () => {
@@ -65,7 +72,10 @@ describe('a recurrence', () => {
   });
 
   test('marks a backdated entry as not the latest', () => {
-    expect(suggest(buildRepeats(10, 1, 2, 20))[0]).toMatchObject({ count: 4, isLatest: false });
+    expect(buildSuggestions(buildRepeats(10, 1, 2, 20))[0]).toMatchObject({
+      count: 4,
+      isLatest: false,
+    });
   });
 
   test('is absent for an entry backdated to before the window', () => {
@@ -84,9 +94,10 @@ describe('a recurrence', () => {
 
 describe('a similar entry', () => {
   const findSimilarText = (text, ...earlierTexts) =>
-    suggest([{ text }, ...earlierTexts.map((other) => ({ text: other, daysAgo: 40 }))]).find(
-      ({ type }) => type === 'similar',
-    )?.similarEntry.text;
+    buildSuggestions([
+      { text },
+      ...earlierTexts.map((other) => ({ text: other, daysAgo: 40 })),
+    ]).find(({ type }) => type === 'similar')?.similarEntry.text;
 
   test('is the closest in wording, whatever its case, accents and word endings', () => {
     const closestText = 'CANCELLING our café plan';
@@ -109,7 +120,7 @@ describe('a similar entry', () => {
   });
 });
 
-describe('asking her circle', () => {
+describe('the circle suggestion', () => {
   const isOffered = (entryCount, shares = []) =>
     listTypes(Array(entryCount).fill({}), { shares }).includes('circle');
 

@@ -35,7 +35,7 @@ test('entries written offline are kept when sync starts and brings others', asyn
   expect(otherPhone.getTexts(phone.diaryId)).toEqual(['Online', 'Offline']);
 });
 
-test('a stale copy never silently replaces a fuller one', async () => {
+test('a stale copy keeps the newer text as a conflict', async () => {
   const phone = await startSignedUpPhone();
   const id = await phone.addEntry(phone.diaryId, 'He left');
   const stalePhone = await startSecondPhone(phone);

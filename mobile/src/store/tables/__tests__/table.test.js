@@ -26,7 +26,10 @@ test('a table holds the last row put under each id', () => {
 });
 
 test('an index equals a full sort for every version of a table, in any order of access', () => {
-  const getGroup = createRowIndex({ getGroupKey: (row) => row.group, getSortKey: (r) => r.rank });
+  const getGroup = createRowIndex({
+    getGroupKey: (row) => row.group,
+    getSortKey: (row) => row.rank,
+  });
   const property = fc.property(batchesArbitrary, (batches) => {
     const tables = [createTable()];
     for (const batch of batches) tables.push(putRows(tables.at(-1), batch));
