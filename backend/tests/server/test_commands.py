@@ -4,8 +4,10 @@ from dataclasses import replace
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.mail import InProcessMailQueue
 from tests.support.devices import read_error, sign_up_device
 from tests.support.live_server import run_module
+from tests.support.mail import extract_code, request_confirmation_code, submit_confirmation_code
 from tests.support.records import insert_reply, insert_response, insert_share
 from tests.support.rows import build_relationship, push_entries
 from tests.support.settings import ENCRYPTION_KEY, build_environment, build_test_settings
@@ -48,6 +50,19 @@ def test_reset_epoch_revokes_links(isolated_database_url, populated_device):
     run_command("reset-epoch", isolated_database_url)
 
     assert populated_device.log_in_again().pull()["shares"][0]["status"] == "revoked"
+
+
+def test_reset_epoch_revokes_email_codes(isolated_database_url, populated_device):
+    state, mails = populated_device.client.app.state, []
+    state.mail_queue = InProcessMailQueue(state.database, mails.append)
+    request_confirmation_code(populated_device)
+
+    run_command("reset-epoch", isolated_database_url)
+
+    response = submit_confirmation_code(
+        populated_device.log_in_again(), extract_code(mails[0].body)
+    )
+    assert read_error(response) == (403, "invalid_code")
 
 
 def test_reset_epoch_restarts_cursors(isolated_database_url, populated_device):

@@ -35,6 +35,10 @@ def test_database_holds_no_text_name_or_credential(database, device, relationshi
     assert [value for value in private_values if value in dump] == []
 
 
+def test_pulled_diary_text_is_not_cached(device):
+    assert device.get("/sync/pull").headers["Cache-Control"] == "no-store"
+
+
 def test_equal_values_have_different_ciphertexts():
     keyring = build_keyring(b"a" * 32)
 

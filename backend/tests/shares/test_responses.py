@@ -45,6 +45,12 @@ def test_the_cookie_applies_to_one_share(client, device, entry, share):
     assert "<form" in client.get(f"https://testserver{other_share['path']}").text
 
 
+def test_the_cookie_is_secure_and_http_only(client, share):
+    attributes = submit_response(client, share).headers["set-cookie"].split("; ")
+
+    assert {"Secure", "HttpOnly"} <= set(attributes)
+
+
 def test_a_browser_with_the_cookie_is_refused(client, device, share):
     assert submit_response(client, share, has_cookie=True).status_code == 409
     assert list_responses(device, share) == []

@@ -63,6 +63,15 @@ test('an entry that failed in five syncs is classified on request', async () => 
   expect(phone.getEntry(id).classStatus).toBe('done');
 });
 
+test('a failed entry is pushed as pending, so that another phone can classify it', async () => {
+  phone.server.setFault(PUSH, 'unreachable', 5);
+  await phone.addEntry(phone.diaryId, 'He left');
+  await advanceTime(3 * HOUR_MS);
+
+  const { body } = phone.server.exchanges.findLast(({ routeName }) => routeName === PUSH);
+  expect(body.entries).toMatchObject([{ classStatus: 'pending' }]);
+});
+
 test('an entry that is waiting for a retry delays no other', async () => {
   phone.server.setFault(CLASSIFY, 'serverError', 1);
   const waitingId = await phone.addEntry(phone.diaryId, 'First');
