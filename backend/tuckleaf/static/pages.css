@@ -80,8 +80,9 @@ table { width: 100%; border-collapse: collapse; font-size: 0.875rem; font-varian
 th, td { padding: 0.5rem 0 0.5rem 0.5rem; border-top: 1px solid var(--border); text-align: end; }
 th:first-child { padding-inline-start: 0; text-align: start; }
 thead th { min-width: 2rem; border: 0; vertical-align: bottom; color: var(--caption); font-size: 0.75rem; }
-.helplines a { display: flex; flex-direction: column; justify-content: center; min-height: 2.75rem; padding: 0.5rem 0; border-top: 1px solid var(--border); font-weight: 700; text-decoration: none; }
-.helplines span { font-weight: 400; }
+.helplines a { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 0.75rem; min-height: 2.75rem; padding: 0.5rem 0; border-top: 1px solid var(--border); color: var(--text); font-size: 0.9375rem; font-weight: 700; text-decoration: none; }
+.helplines .address { color: var(--accent); white-space: nowrap; }
+.helplines .caption { width: 100%; font-weight: 400; }
 
 /* Form */
 .field { min-width: 0; margin: 1rem 0 0; padding: 0; border: 0; }
@@ -99,6 +100,14 @@ input[aria-invalid], textarea[aria-invalid] { border: 2px solid var(--error); }
 .choices input:checked { border: 5px solid var(--accent); }
 button { width: 100%; min-height: 3.25rem; margin-top: 1.25rem; border: 0; border-radius: 0.875rem; background: #7c3aed var(--gradient); color: #fff; font: inherit; font-weight: 700; cursor: pointer; }
 button:active, .exit-link:active { opacity: 0.8; }
+
+@media screen and (max-width: 22.5rem) {
+  table { font-size: 0.8125rem; }
+  th, td { padding-inline-start: 0.25rem; }
+  thead th { min-width: 0; font-weight: 400; }
+  tbody th { font-weight: 600; }
+  .choices label { gap: 0.375rem; padding: 0 0.5rem; font-size: 0.8125rem; }
+}
 
 @media print {
   @page { margin: 18mm; }

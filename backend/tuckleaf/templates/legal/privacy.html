@@ -18,7 +18,7 @@
 <h2>Who can read it</h2>
 <div class="card">
   <p><strong>Our server.</strong> It labels your entries and writes Wren’s reflections, so it holds the key to your text. This is not end-to-end encryption: the people who run the server could read it, and a court could order them to. Your words are not sent to an outside AI company.</p>
-  <p><strong>Anyone with a link you share.</strong> They see exactly what you previewed, until the link expires or you revoke it. They can copy it or pass the link on.</p>
+  <p><strong>Anyone with a link you share.</strong> They see exactly what you previewed, until the link expires or you turn it off. They can copy it or pass the link on.</p>
   <p><strong>Anyone who has your password, or your unlocked phone.</strong> Settings has an app lock, a separate PIN and a list of signed-in devices. No app can hide from monitoring software on the phone itself.</p>
   <p><strong>Anyone who can open your recovery inbox,</strong> because it can reset your password. Choose one that only you can open. We email you only when a code is asked for, and the email doesn’t say what Tuckleaf is.</p>
 </div>
@@ -32,7 +32,7 @@
 <h2>Taking it with you, and deleting it</h2>
 <div class="card">
   <p><strong>Export:</strong> Settings gives you everything as one file.</p>
-  <p><strong>An entry or a diary:</strong> deleting erases its text from your phones and our server. A link you already shared keeps its copy until you revoke it or it expires.</p>
+  <p><strong>An entry or a diary:</strong> deleting erases its text from your phones and our server. A link you already shared keeps its copy until you turn it off or it expires.</p>
   <p><strong>Your account:</strong> open Settings, choose Delete account and enter your password. Everything is removed from our database at once, and every link stops working. We keep only a random account number, so that your other phones erase their copy when they next connect. Earlier backups of the database hold your data until they are discarded.</p>
   <p>Deleting your account doesn’t cancel a subscription. Cancel it in the App Store or Google Play.</p>
 </div>

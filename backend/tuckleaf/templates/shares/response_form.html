@@ -1,4 +1,4 @@
-{# The fields have no maxlength, because a browser would cut pasted text without a word. #}
+{# The fields have no maxlength, because a browser would cut pasted text silently. #}
 
 {% macro render_field_attributes(name) -%}
 id="{{ name }}" name="{{ name }}" dir="auto" aria-describedby="{{ name }}-note"
@@ -22,7 +22,7 @@ id="{{ name }}" name="{{ name }}" dir="auto" aria-describedby="{{ name }}-note"
 
 <form class="card" method="post" action="{{ form_action }}" autocomplete="off">
   <h2>Your honest read</h2>
-  <p class="caption">Only your friend sees what you write here. Anyone else with this link can’t.</p>
+  <p class="caption">Only your friend sees what you write here, even if others have this link.</p>
   <input type="hidden" name="nonce" value="{{ nonce }}">
   <div class="field">
     <label for="nickname">Nickname</label>

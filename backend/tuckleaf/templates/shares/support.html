@@ -14,10 +14,10 @@
   <p><strong>If anyone is in immediate danger, call your local emergency number.</strong> Otherwise, a helpline is a good place to start.</p>
   <ul class="plain-list helplines">
     {% for region, name, number in helplines %}
-    <li><a href="tel:{{ number | replace(' ', '') }}">{{ region }} · {{ number | replace(' ', '\u00a0') }} <span class="caption">{{ name }}</span></a></li>
+    <li><a href="tel:{{ number | replace(' ', '') }}"><span>{{ region }}</span> <span class="address">{{ number }}</span> <span class="caption">{{ name }}</span></a></li>
     {% endfor %}
-    <li><a href="https://sheltersafe.ca/" rel="noreferrer">Canada · sheltersafe.ca <span class="caption">Local shelters and crisis lines</span></a></li>
-    <li><a href="https://findahelpline.com/" rel="noreferrer">Anywhere · findahelpline.com <span class="caption">Abuse, suicide and self-harm helplines</span></a></li>
+    <li><a href="https://sheltersafe.ca/" rel="noreferrer"><span>Canada</span> <span class="address">sheltersafe.ca</span> <span class="caption">Local shelters and crisis lines</span></a></li>
+    <li><a href="https://findahelpline.com/" rel="noreferrer"><span>Anywhere</span> <span class="address">findahelpline.com</span> <span class="caption">Abuse, suicide and self-harm helplines</span></a></li>
   </ul>
   <p class="hint">Calls and links can show in your phone’s history.</p>
 </section>
