@@ -53,7 +53,10 @@ export const passwordSchema = limitText(
   MAX_PASSWORD_LENGTH,
 );
 
-export const newPasswordSchema = passwordSchema.refine(
+export const newPasswordSchema = limitText(
+  z.string().min(1, strings.validation.newPasswordRequired(MIN_PASSWORD_LENGTH)),
+  MAX_PASSWORD_LENGTH,
+).refine(
   (password) => countCodePoints(password) >= MIN_PASSWORD_LENGTH,
   strings.validation.passwordTooShort(MIN_PASSWORD_LENGTH),
 );

@@ -9,5 +9,6 @@ export default {
   futureTime: 'That time hasn’t happened yet. Choose an earlier one.',
   emailInvalid: 'Enter your email address, like you@example.com.',
   passwordRequired: 'Enter your password.',
+  newPasswordRequired: (minLength) => `Choose a password of at least ${minLength} characters.`,
   passwordTooShort: (minLength) => `Use at least ${minLength} characters.`,
 };

@@ -39,6 +39,15 @@ test('a short password is refused beside its field', async () => {
   expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
 });
 
+test('an empty new password is asked to be chosen, not entered', async () => {
+  renderApp();
+  await press('Create my diary');
+
+  await submitCredentials('Create account', { ...CREDENTIALS, password: '' });
+
+  expect(await screen.findByText('Choose a password of at least 8 characters.')).toBeOnTheScreen();
+});
+
 test('a timed-out sign-up is retried without retyping', async () => {
   const services = createScreenServices();
   services.server.setFault('POST /auth/signup', 'timeout', 1);
