@@ -40,7 +40,7 @@ test('acceptance check 2: an entry logged offline gets its chips after reconnect
   await logMoment(page, ENTRY_TEXT);
   await tapControl(page, 'Done');
   const card = getControl(page, new RegExp(`^${ENTRY_TEXT}`));
-  await expect(card).toContainText('sorting when you’re online');
+  await expect(card).toContainText('sorts when online');
 
   await context.setOffline(false);
 

@@ -53,7 +53,7 @@ test('a suggestion counts the new entry once its chips arrive', async ({
   await context.setOffline(false);
 
   await tapControl(page, /^3rd time in 30 days/);
-  await expect(getText(page, /^3 entries · /)).toBeVisible();
+  await expect(page.getByLabel(/^3 entries · /)).toBeVisible();
 });
 
 for (const colorScheme of ['dark', 'light']) {

@@ -1,5 +1,6 @@
 import { partnerDiary } from '../dev/seed/sampleDiaries.mjs';
 import {
+  dismissSheet,
   getControl,
   getText,
   logMoment,
@@ -8,13 +9,7 @@ import {
   tapControl,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  askWren,
-  dismissSheet,
-  openReflection,
-  spendSessions,
-  writeToWren,
-} from './support/reflections.js';
+import { askWren, openReflection, spendSessions, writeToWren } from './support/reflections.js';
 
 const DIRECTIVE = /you (should|must|need to|have to)|leave him|break up with/i;
 

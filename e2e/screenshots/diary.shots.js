@@ -1,5 +1,6 @@
 import { buildLongDiary, sampleDiaries } from '../../dev/seed/sampleDiaries.mjs';
 import {
+  dismissSheet,
   fillCredentials,
   fillField,
   logMoment,
@@ -102,7 +103,7 @@ test('long names, long text and thousands of entries', async ({ page, account })
   await fillField(page, 'What happened?', 'Too much to say. '.repeat(130));
   await tapControl(page, 'Save');
   await saveScreenshot(page, 'quick-log-too-long');
-  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 5 } });
+  await dismissSheet(page);
   await tapControl(page, 'Edit, archive or delete');
   await saveScreenshot(page, 'diary-edit');
   await tapControl(page, /^Delete diary/);

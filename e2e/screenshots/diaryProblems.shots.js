@@ -1,5 +1,6 @@
 import { buildLongDiary, familyDiary } from '../../dev/seed/sampleDiaries.mjs';
 import {
+  dismissSheet,
   fillCredentials,
   fillField,
   getText,
@@ -97,7 +98,7 @@ test('a diary deleted on another device', async ({ page, context, account }) => 
   await context.setOffline(false);
   await getText(page, /That diary was deleted/).waitFor();
   await saveScreenshot(page, 'quick-log-diary-deleted');
-  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 5 } });
+  await dismissSheet(page);
   await saveScreenshot(page, 'diary-missing');
   await tapControl(page, 'Go back');
   await saveScreenshot(page, 'diaries-orphaned');

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns';
 
 import { partnerDiary } from '../../dev/seed/sampleDiaries.mjs';
 import {
+  dismissSheet,
   fillField,
   getControl,
   logMoment,
@@ -11,13 +12,7 @@ import {
   tapControl,
 } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
-import {
-  askWren,
-  dismissSheet,
-  openReflection,
-  spendSessions,
-  writeToWren,
-} from '../support/reflections.js';
+import { askWren, openReflection, spendSessions, writeToWren } from '../support/reflections.js';
 import { saveScreenshot } from '../support/saveScreenshot.js';
 
 const MESSAGES_URL = '**/reflections/*/messages';

@@ -1,11 +1,8 @@
 import { partnerDiary } from '../../dev/seed/sampleDiaries.mjs';
-import { fillField, getText, signIn, tapControl } from '../support/actions.js';
+import { dismissSheet, fillField, getText, signIn, tapControl } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { enterPin, PIN, setVisibility } from '../support/lockActions.js';
 import { saveScreenshot } from '../support/saveScreenshot.js';
-
-const closeSheet = (page) =>
-  page.getByRole('button', { name: 'Close', exact: true }).click({ position: { x: 8, y: 8 } });
 
 test.beforeEach(async ({ page, account }) => {
   await account.addDiary(partnerDiary);
@@ -18,10 +15,10 @@ test('settings and its sheets', async ({ page }) => {
   await saveScreenshot(page, 'settings');
   await tapControl(page, /^Appearance/);
   await saveScreenshot(page, 'settings-appearance');
-  await closeSheet(page);
+  await dismissSheet(page);
   await tapControl(page, /^Export everything/);
   await saveScreenshot(page, 'settings-export');
-  await closeSheet(page);
+  await dismissSheet(page);
   await tapControl(page, /^Daily reminder/);
   await saveScreenshot(page, 'settings-reminder');
   await tapControl(page, 'Turn on reminder');

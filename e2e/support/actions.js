@@ -14,6 +14,9 @@ export const tapControl = (page, name, role) => getControl(page, name, role).cli
 
 export const fillField = (page, name, text) => getControl(page, name, 'textbox').fill(text);
 
+/** Taps the scrim above the top sheet. */
+export const dismissSheet = (page) => getControl(page, 'Close').click({ position: { x: 4, y: 4 } });
+
 export const openApp = (page) => page.goto(APP_URL);
 
 export async function fillCredentials(page, { email, password }) {

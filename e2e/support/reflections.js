@@ -9,9 +9,6 @@ export async function openReflection(page, account, name) {
   await tapControl(page, 'Reflect');
 }
 
-/** Taps the scrim above the sheet. */
-export const dismissSheet = (page) => page.mouse.click(4, 4);
-
 export async function writeToWren(page, text) {
   await fillField(page, 'Write to Wren', text);
   await tapControl(page, 'Send');

@@ -66,7 +66,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.dangerFill },
   link: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },

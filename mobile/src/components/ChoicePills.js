@@ -3,8 +3,15 @@ import { StyleSheet } from 'react-native';
 import Pill from './Pill';
 import Row from './Row';
 
-/** A radio group of pills over `options` of `{ value, label }`. `isStretched` fills the row. */
-export default function ChoicePills({ label, options, value, onChange, isStretched = false }) {
+/** A radio group of pills over `options` of `{ value, label }`. `isStretched` fills each row. */
+export default function ChoicePills({
+  label,
+  options,
+  value,
+  onChange,
+  isStretched = false,
+  optionStyle,
+}) {
   return (
     <Row collapsable={false} role="radiogroup" aria-label={label} isWrapping>
       {options.map((option) => (
@@ -16,7 +23,7 @@ export default function ChoicePills({ label, options, value, onChange, isStretch
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={isStretched && styles.stretched}
+          style={[isStretched && styles.stretched, optionStyle]}
         />
       ))}
     </Row>

@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { strings } from '../i18n';
+import { spacing } from '../theme';
 import Button from './Button';
 import Sheet from './Sheet';
 import Typography from './Typography';
@@ -34,8 +37,14 @@ export default function ConfirmSheet({
         </>
       }
     >
-      <Typography color="secondary">{message}</Typography>
+      <Typography color="secondary" style={styles.message}>
+        {message}
+      </Typography>
       {children}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.xs },
+});

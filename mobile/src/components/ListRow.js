@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
+import useIsLargeText from '../hooks/useIsLargeText';
 import { sizes, spacing } from '../theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import SeparatedText from './SeparatedText';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
 /**
  * One row of a RowGroup: an icon (or `leading`), a title, and a `value` or `trailing` control.
- * A row with `onPress` and no `trailing` shows a chevron.
+ * A row with `onPress` and no `trailing` shows a chevron. With large text, `value` moves under the
+ * title.
  */
 export default function ListRow({
   icon,
@@ -20,6 +23,7 @@ export default function ListRow({
   isDestructive = false,
   ...pressableProps
 }) {
+  const isValueStacked = useIsLargeText();
   const isTappable = Boolean(pressableProps.onPress);
   const Container = isTappable ? Touchable : View;
   return (
@@ -29,13 +33,10 @@ export default function ListRow({
         <Typography color={isDestructive ? 'error' : 'text'} style={detail && styles.strongTitle}>
           {title}
         </Typography>
-        {detail && (
-          <Typography variant="caption" color="caption">
-            {detail}
-          </Typography>
-        )}
+        {detail && <SeparatedText text={detail} />}
+        {value && isValueStacked && <SeparatedText text={value} />}
       </View>
-      {value && (
+      {value && !isValueStacked && (
         <Typography variant="caption" color="caption" numberOfLines={1} style={styles.value}>
           {value}
         </Typography>

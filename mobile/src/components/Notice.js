@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppearance } from '../context/AppearanceContext';
 import useAnnouncement from '../hooks/useAnnouncement';
@@ -7,6 +7,9 @@ import Button from './Button';
 import Icon from './Icon';
 import Row from './Row';
 import Typography from './Typography';
+
+/** With less room than this beside it, the action wraps below the message. */
+const MIN_MESSAGE_WIDTH = 150;
 
 const VARIANTS = {
   info: { color: 'accent', icon: 'information-circle' },
@@ -17,20 +20,25 @@ const VARIANTS = {
 /** An inline message with an optional action. `variant` is 'info', 'offline' or 'error'. */
 export default function Notice({ variant = 'info', icon, message, actionLabel, onAction }) {
   const { colors } = useAppearance();
+  const { fontScale } = useWindowDimensions();
   const { color, icon: defaultIcon } = VARIANTS[variant];
   useAnnouncement(variant === 'info' ? null : message);
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[`${color}Tint`] }]}>
       <Icon name={icon ?? defaultIcon} color={color} />
-      <Typography
-        role={variant === 'error' ? 'alert' : undefined}
-        variant="caption"
-        color="secondary"
-        style={styles.message}
-      >
-        {message}
-      </Typography>
-      {actionLabel && <Button variant="link" label={actionLabel} onPress={onAction} />}
+      <Row isWrapping style={styles.content}>
+        <Typography
+          role={variant === 'error' ? 'alert' : undefined}
+          variant="caption"
+          color="secondary"
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
+          {message}
+        </Typography>
+        {actionLabel && (
+          <Button variant="link" label={actionLabel} onPress={onAction} style={styles.action} />
+        )}
+      </Row>
     </Row>
   );
 }
@@ -41,5 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  content: { flex: 1, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1 },
+  action: { marginHorizontal: -spacing.sm, marginVertical: -spacing.md },
 });

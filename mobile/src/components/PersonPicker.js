@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useOpenSheet } from '../context/SheetContext';
 import useIsNarrow from '../hooks/useIsNarrow';
 import { strings } from '../i18n';
+import { MAX_HEADER_FONT_SCALE } from '../theme';
 import Avatar from './Avatar';
 import PersonSheet from './PersonSheet';
 import Pill from './Pill';
@@ -18,6 +19,7 @@ export default function PersonPicker({ relationship, onChange }) {
   return (
     <Pill
       hasMenu
+      maxFontScale={MAX_HEADER_FONT_SCALE}
       label={relationship.name}
       aria-label={strings.common.changePerson(relationship.name)}
       leading={!isNarrow && <Avatar name={relationship.name} size={26} />}

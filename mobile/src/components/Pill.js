@@ -10,6 +10,7 @@ export default function Pill({
   leading,
   isSelected = false,
   hasMenu = false,
+  maxFontScale = 2,
   style,
   ...pressableProps
 }) {
@@ -22,7 +23,13 @@ export default function Pill({
       {...pressableProps}
     >
       {icon ? <Icon name={icon} size={16} color={color} /> : leading}
-      <Typography variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Typography
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Typography>
       {hasMenu && <Icon name="chevron-down" size={14} color={color} />}

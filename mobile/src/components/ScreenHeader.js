@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '../i18n';
-import { spacing } from '../theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../theme';
 import IconButton from './IconButton';
 import Row from './Row';
+import SeparatedText from './SeparatedText';
 import Typography from './Typography';
 
 /** The header of a pushed screen. `leading` follows the back button; children sit at the right. */
@@ -22,14 +23,21 @@ export default function ScreenHeader({ title, subtitle, leading, onBack, childre
       {leading}
       <View style={styles.titles}>
         {title && (
-          <Typography role="heading" variant="heading" numberOfLines={1}>
+          <Typography
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Typography>
         )}
         {subtitle && (
-          <Typography variant="caption" color="caption" numberOfLines={2}>
-            {subtitle}
-          </Typography>
+          <SeparatedText
+            text={subtitle}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          />
         )}
       </View>
       {children}

@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,8 +16,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useBackButton from '../hooks/useBackButton';
 import { strings } from '../i18n';
-import { createStyleHook, motion, radii, sizes, spacing } from '../theme';
+import { createStyleHook, MAX_HEADER_FONT_SCALE, motion, radii, sizes, spacing } from '../theme';
 import Row from './Row';
+import SheetBody from './SheetBody';
 import Typography from './Typography';
 
 const DISMISS_DISTANCE = 80;
@@ -82,11 +83,19 @@ export default function Sheet({ title, subtitle, leading, trailing, footer, onCl
                 <Row gap="md" style={styles.titleRow}>
                   {leading}
                   <View style={[styles.titles, !trailing && styles.shrinking]}>
-                    <Typography role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+                    <Typography
+                      role="heading"
+                      variant="heading"
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    >
                       {title}
                     </Typography>
                     {subtitle && (
-                      <Typography variant="caption" color="caption">
+                      <Typography
+                        variant="caption"
+                        color="caption"
+                        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                      >
                         {subtitle}
                       </Typography>
                     )}
@@ -95,10 +104,7 @@ export default function Sheet({ title, subtitle, leading, trailing, footer, onCl
                 </Row>
               </View>
             </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            <SheetBody footer={footer}>{children}</SheetBody>
           </Animated.View>
         </KeyboardAvoidingView>
       </Animated.View>
@@ -127,6 +133,4 @@ const useStyles = createStyleHook((colors) => ({
   },
   titleRow: { minHeight: sizes.touchTarget },
   titles: { flexGrow: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 }));

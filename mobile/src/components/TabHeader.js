@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../theme';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '../theme';
 import Row from './Row';
 import Typography from './Typography';
 
@@ -9,7 +9,7 @@ export default function TabHeader({ title, detail, children }) {
   return (
     <Row style={styles.header}>
       <View style={[styles.titles, detail && styles.shrinking]}>
-        <Typography role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <Typography role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </Typography>
         {detail}

@@ -91,7 +91,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.field,
   },
   focused: { borderColor: colors.accent },

@@ -1,23 +1,35 @@
+import { Easing } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import useAnnouncement from '../hooks/useAnnouncement';
-import { createStyleHook, radii, shadows, spacing } from '../theme';
+import { createStyleHook, motion, radii, shadows, sizes, spacing } from '../theme';
 import Icon from './Icon';
 import Row from './Row';
 import Typography from './Typography';
 
+const VISIBILITY_TIME_MS = 4000;
+const EASED_ANIMATION = {
+  type: 'timing',
+  duration: motion.durationMs,
+  easing: Easing.out(Easing.cubic),
+};
+const NO_ANIMATION = { type: 'timing', duration: 0 };
+const ICONS_BY_TYPE = {
+  success: { name: 'checkmark-circle', color: 'good' },
+  info: { name: 'information-circle', color: 'accent' },
+  error: { name: 'alert-circle', color: 'error' },
+};
+
 function ToastBody({ type, text1: message, isVisible }) {
   const styles = useStyles();
-  const isError = type === 'error';
   useAnnouncement(isVisible && message);
   if (!message) return null;
   return (
-    <Row aria-hidden={!isVisible} style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'error' : 'good'}
-      />
+    <Row aria-hidden={!isVisible} pointerEvents="none" style={styles.toast}>
+      <Icon {...ICONS_BY_TYPE[type]} />
       <Typography variant="captionStrong" style={styles.message}>
         {message}
       </Typography>
@@ -26,11 +38,22 @@ function ToastBody({ type, text1: message, isVisible }) {
 }
 
 const renderToast = (toastProps) => <ToastBody {...toastProps} />;
-const TOAST_CONFIG = { success: renderToast, error: renderToast };
+const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
+/** Draws toasts above the keyboard and the tab bar or main button. Touches pass through them. */
 export default function ToastHost() {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.md} visibilityTime={3000} />;
+  const { bottom } = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works on iOS only.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={Math.max(bottom, keyboardHeight, spacing.lg) + sizes.tabBar + spacing.lg}
+      animationConfig={useReducedMotion() ? NO_ANIMATION : EASED_ANIMATION}
+      visibilityTime={VISIBILITY_TIME_MS}
+    />
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({
@@ -41,7 +64,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.accent,
     backgroundColor: colors.field,
   },
   message: { flexShrink: 1 },

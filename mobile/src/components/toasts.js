@@ -14,3 +14,7 @@ export function showInfoToast(message) {
 export function showErrorToast(error) {
   Toast.show({ type: 'error', text1: describeError(error) });
 }
+
+export function hideToast() {
+  Toast.hide();
+}

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { useServices } from '../context/ServicesContext';
+import useOpenUrl from './useOpenUrl';
 
 const SUBSCRIPTIONS_URL = Platform.select({
   ios: 'https://apps.apple.com/account/subscriptions',
@@ -9,6 +9,6 @@ const SUBSCRIPTIONS_URL = Platform.select({
 
 /** Returns a function that opens the store's page for changing or cancelling a subscription. */
 export default function useOpenStoreSubscriptions() {
-  const { openUrl } = useServices();
+  const openUrl = useOpenUrl();
   return () => openUrl(SUBSCRIPTIONS_URL);
 }

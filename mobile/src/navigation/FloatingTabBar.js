@@ -8,6 +8,7 @@ import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import Typography from '../components/Typography';
 import { useAppearance } from '../context/AppearanceContext';
+import useIsNarrow from '../hooks/useIsNarrow';
 import { strings } from '../i18n';
 import useOpenQuickLog from '../screens/quickLog/useOpenQuickLog';
 import { createStyleHook, radii, shadows, sizes, spacing } from '../theme';
@@ -27,6 +28,7 @@ export default function FloatingTabBar({ state, navigation }) {
   const styles = useStyles();
   const { mode, colors } = useAppearance();
   const { bottom } = useSafeAreaInsets();
+  const paddingHorizontal = useIsNarrow() ? spacing.sm : spacing.lg;
   const openQuickLog = useOpenQuickLog();
 
   const tabs = state.routes.map(({ key, name }, index) => {
@@ -53,7 +55,7 @@ export default function FloatingTabBar({ state, navigation }) {
   return (
     <View
       pointerEvents="box-none"
-      style={[styles.container, { paddingBottom: Math.max(bottom, spacing.lg) }]}
+      style={[styles.container, { paddingBottom: Math.max(bottom, spacing.lg), paddingHorizontal }]}
     >
       <LinearGradient
         pointerEvents="none"
@@ -71,7 +73,7 @@ export default function FloatingTabBar({ state, navigation }) {
         </BlurView>
       </View>
       <Touchable
-        aria-label={strings.common.tabs.log}
+        aria-label={strings.common.logMoment}
         onPress={() => openQuickLog()}
         style={styles.logButton}
       >
@@ -89,7 +91,6 @@ const useStyles = createStyleHook((colors) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },
   shadow: { ...shadows.floating, borderRadius: radii.sheet },

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { hideToast } from '../components/toasts';
 import { SheetContext } from '../context/SheetContext';
 
 /**
@@ -16,6 +17,8 @@ export default function SheetHost({ navigationRef, children }) {
 
   const openSheet = useCallback((Component, props) => {
     Keyboard.dismiss();
+    // An earlier toast would cover the sheet's buttons.
+    hideToast();
     const id = nextSheetId.current++;
     return new Promise((resolve) => {
       const close = (result) => {

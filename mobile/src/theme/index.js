@@ -1,3 +1,11 @@
 export { createStyleHook } from './createStyleHook';
-export { motion, radii, shadows, sizes, spacing, textStyles } from './metrics';
+export {
+  MAX_HEADER_FONT_SCALE,
+  motion,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  textStyles,
+} from './metrics';
 export { palettes } from './palettes';

@@ -21,6 +21,9 @@ export const shadows = {
 
 export const motion = { durationMs: 240 };
 
+/** The text-size limit of headers, which do not scroll and so must leave room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const textStyles = {
   display: { fontSize: 40, lineHeight: 48, fontWeight: '800', letterSpacing: -1 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },

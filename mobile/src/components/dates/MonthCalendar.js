@@ -13,9 +13,10 @@ import {
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
 import { createStyleHook, radii, sizes } from '../../theme';
-import IconButton from '../IconButton';
+import Icon from '../Icon';
 import Row from '../Row';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
@@ -29,21 +30,33 @@ export default function MonthCalendar({ value, minDate, maxDate, onChange }) {
   const styles = useStyles();
   const lastMonth = startOfMonth(parseISO(maxDate));
   const [month, setMonth] = useState(() => startOfMonth(parseISO(value ?? maxDate)));
+  const monthTitle = format(month, 'MMM yyyy');
+  useChangeAnnouncement(monthTitle);
   const days = eachDayOfInterval({
     start: startOfWeek(month, WEEK_OPTIONS),
     end: endOfWeek(endOfMonth(month), WEEK_OPTIONS),
   });
 
-  const renderPager = (icon, label, monthCount) => (
-    <IconButton
-      isPlain
-      icon={icon}
-      label={label}
-      color="accent"
-      disabled={monthCount > 0 && month >= lastMonth}
-      onPress={() => setMonth(min([addMonths(month, monthCount), lastMonth]))}
-    />
-  );
+  const renderPager = (label, monthCount) => {
+    const icon = (
+      <Icon
+        name={monthCount > 0 ? 'chevron-forward' : 'chevron-back'}
+        color="accent"
+        style={styles.chevron}
+      />
+    );
+    return (
+      <Touchable
+        aria-label={label}
+        disabled={monthCount > 0 && month >= lastMonth}
+        onPress={() => setMonth(min([addMonths(month, monthCount), lastMonth]))}
+        style={styles.pager}
+      >
+        {icon}
+        {Math.abs(monthCount) > 1 && icon}
+      </Touchable>
+    );
+  };
 
   const renderDay = (day) => {
     const localDate = format(day, 'yyyy-MM-dd');
@@ -71,13 +84,13 @@ export default function MonthCalendar({ value, minDate, maxDate, onChange }) {
   return (
     <View>
       <Row style={styles.pagerRow}>
-        {renderPager('play-skip-back-outline', when.previousYear, -12)}
-        {renderPager('chevron-back', when.previousMonth, -1)}
+        {renderPager(when.previousYear, -12)}
+        {renderPager(when.previousMonth, -1)}
         <Typography role="heading" variant="cardTitle" isCentered style={styles.monthTitle}>
-          {format(month, 'MMM yyyy')}
+          {monthTitle}
         </Typography>
-        {renderPager('chevron-forward', when.nextMonth, 1)}
-        {renderPager('play-skip-forward-outline', when.nextYear, 12)}
+        {renderPager(when.nextMonth, 1)}
+        {renderPager(when.nextYear, 12)}
       </Row>
       <View style={styles.grid}>
         {days.slice(0, DAYS_PER_WEEK).map((day) => (
@@ -87,6 +100,7 @@ export default function MonthCalendar({ value, minDate, maxDate, onChange }) {
             variant="chip"
             color="caption"
             isCentered
+            maxFontSizeMultiplier={1.4}
             style={styles.weekday}
           >
             {format(day, 'EEEEEE')}
@@ -102,6 +116,14 @@ const COLUMN_WIDTH = '14.28%';
 
 const useStyles = createStyleHook((colors) => ({
   pagerRow: { gap: 0 },
+  pager: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  chevron: { marginHorizontal: -6 },
   monthTitle: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   weekday: { width: COLUMN_WIDTH },

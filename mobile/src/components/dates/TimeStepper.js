@@ -1,35 +1,53 @@
-import { addHours, addMinutes, format } from 'date-fns';
-import { StyleSheet } from 'react-native';
+import { addMinutes, format } from 'date-fns';
 
-import useAnnouncement from '../../hooks/useAnnouncement';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
-import IconButton from '../IconButton';
+import { createStyleHook, radii, sizes } from '../../theme';
 import Row from '../Row';
+import Touchable from '../Touchable';
 import Typography from '../Typography';
 
-const MINUTE_STEP = 5;
-const { when } = strings.entries;
+const { timeSteps } = strings.entries.when;
 
 /** Steps the Date `value` by an hour or by five minutes. */
 export default function TimeStepper({ value, onChange }) {
+  const styles = useStyles();
   const time = format(value, 'h:mm aaa');
-  useAnnouncement(time);
-  const renderStep = (icon, label, nextValue) => (
-    <IconButton icon={icon} label={label} color="accent" onPress={() => onChange(nextValue)} />
+  useChangeAnnouncement(time);
+
+  const renderStep = ({ label, description }, minuteCount) => (
+    <Touchable
+      aria-label={description}
+      onPress={() => onChange(addMinutes(value, minuteCount))}
+      style={styles.step}
+    >
+      <Typography variant="captionStrong" color="accent" allowFontScaling={false}>
+        {label}
+      </Typography>
+    </Touchable>
   );
+
   return (
     <Row gap="xs">
-      {renderStep('play-back-outline', when.earlierHour, addHours(value, -1))}
-      {renderStep('remove', when.earlierMinutes, addMinutes(value, -MINUTE_STEP))}
+      {renderStep(timeSteps.earlierHour, -60)}
+      {renderStep(timeSteps.earlierMinutes, -5)}
       <Typography variant="cardTitle" isCentered style={styles.time}>
         {time}
       </Typography>
-      {renderStep('add', when.laterMinutes, addMinutes(value, MINUTE_STEP))}
-      {renderStep('play-forward-outline', when.laterHour, addHours(value, 1))}
+      {renderStep(timeSteps.laterMinutes, 5)}
+      {renderStep(timeSteps.laterHour, 60)}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
+  step: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentTint,
+  },
   time: { flex: 1 },
-});
+}));

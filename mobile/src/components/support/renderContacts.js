@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
+import useOpenUrl from '../../hooks/useOpenUrl';
 import { strings } from '../../i18n';
 import { createStyleHook, radii, sizes } from '../../theme';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
-import { showErrorToast } from '../toasts';
 import { getContactUrl } from './supportResources';
 
 const ICONS = { call: 'call', text: 'chatbubble', visit: 'globe-outline' };
@@ -21,10 +20,8 @@ function describeContact({ type, name, address, keyword }, isContinuation) {
 /** One way to reach a helpline. A tap opens the dialler, the messages app or the browser. */
 function ContactRow({ contact, isContinuation }) {
   const styles = useStyles();
-  const { openUrl } = useServices();
+  const openUrl = useOpenUrl('contact_unavailable');
   const { type, name, address, keyword } = contact;
-  const openContact = () =>
-    openUrl(getContactUrl(contact)).catch(() => showErrorToast({ code: 'link_unavailable' }));
 
   return (
     <ListRow
@@ -35,7 +32,7 @@ function ContactRow({ contact, isContinuation }) {
           <Icon name={ICONS[type]} color="kind" />
         </View>
       }
-      onPress={openContact}
+      onPress={() => openUrl(getContactUrl(contact))}
     />
   );
 }

@@ -1,5 +1,7 @@
+import { preventWrapping } from '../preventWrapping';
+
 export default {
-  tagline: 'Write down the moment.\nSee the pattern. Decide for yourself.',
+  tagline: `Write down the moment.\nSee the pattern. ${preventWrapping('Decide for yourself.')}`,
   promises: { private: 'Private', oneLine: 'One line', noAdvice: 'No advice' },
   hero: {
     entry: 'Said they’d call after work. Didn’t.',

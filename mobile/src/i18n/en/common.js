@@ -18,6 +18,7 @@ export default {
   choosePerson: 'Which diary?',
   changePerson: (name) => `${name}. Change diary`,
   entryCount: (count) => pluralize(count, 'entry', 'entries'),
+  logMoment: 'Log a moment',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you changed here hasn’t been saved.',
   discard: 'Discard',
@@ -27,6 +28,5 @@ export default {
     Patterns: 'Patterns',
     Shares: 'Shares',
     Settings: 'Settings',
-    log: 'Log a moment',
   },
 };

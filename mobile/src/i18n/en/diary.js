@@ -9,7 +9,6 @@ export default {
   emptyTitle: 'Start with one moment',
   emptyMessage: (name) =>
     `Something ${name} said, did or didn’t do. Good or hard, one line is enough.`,
-  logFirst: 'Log a moment',
   archivedNotice: 'This diary is archived.',
   restore: 'Restore',
   missingTitle: 'This diary is gone',

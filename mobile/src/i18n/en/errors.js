@@ -8,5 +8,6 @@ export default {
   not_found: 'That was deleted, here or on another device.',
   server: 'Something went wrong on our side. Nothing you typed is lost.',
   request: 'That didn’t go through. Check what you entered and try again.',
+  link_unavailable: 'This phone couldn’t open that page.',
   device: 'This phone couldn’t save that. Free up some space, then try again.',
 };

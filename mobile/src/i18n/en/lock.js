@@ -35,9 +35,9 @@ export default {
   offer: {
     title: 'Keep this to yourself?',
     message:
-      'Lock Tuckleaf whenever you leave it. If someone else knows your passcode, or their face or finger opens this phone, choose a separate PIN.',
+      'Lock Tuckleaf whenever you leave it. If anyone else can unlock this phone, choose a separate PIN.',
     warning:
-      'No lock can stop monitoring software. If you think this phone is watched, use one that nobody else has had access to.',
+      'No lock stops monitoring software. If this phone may be watched, use one that only you have handled.',
     decline: 'Don’t lock',
     usePin: 'Choose a separate PIN',
     useDevice: 'Use my phone’s lock',

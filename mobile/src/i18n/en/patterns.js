@@ -2,6 +2,7 @@ import { formatCount, pluralize } from '../pluralize';
 import labels from './labels';
 
 const RATING_NAMES = { good: 'Good', mixed: 'Mixed', hard: 'Hard' };
+const COMPARATIVES = { improving: 'better', declining: 'harder' };
 
 const describeTimes = (count, windowDays) => `${pluralize(count, 'time')} in ${windowDays} days`;
 
@@ -27,7 +28,7 @@ export default {
   ratingTiles: { good: 'Good days', mixed: 'Mixed days', hard: 'Hard days' },
   ratedDays: describeRatedDays,
   ratedEntries: describeRatedEntries,
-  unratedEntries: (count) => `${formatCount(count)} with no feeling`,
+  unratedEntries: (count) => `${formatCount(count)} not rated`,
   dayCounts: describeDayCounts,
   ratingCounts: (counts) => joinCounts(counts, describeRatedEntries),
   strip: (dayCount, counts) => `Last ${dayCount} days: ${describeDayCounts(counts)}`,
@@ -66,14 +67,21 @@ export default {
       `This takes three days with a feeling in the last ${halfDays} days, and three in the ${halfDays} before.`,
     suppressed: () => 'You wrote about safety in this time. Easier days don’t cancel that out.',
   },
-  trendMeans: (halfDays, earlierMean, laterMean) =>
-    `From 1 (hard) to 5 (good), the last ${halfDays} days averaged ${laterMean}. The ${halfDays} before averaged ${earlierMean}.`,
-  directions: {
-    improving: 'Felt better lately',
-    declining: 'Felt harder lately',
-    steady: 'Steady',
+  trendSummaries: {
+    changed: (halfDays, earlier, later) =>
+      `On average, the last ${halfDays} days felt ${later}. The ${halfDays} before felt ${earlier}.`,
+    slight: (halfDays, _earlier, later) =>
+      `It’s a small shift. On average, the last ${halfDays} days still felt ${later}, like the ${halfDays} before.`,
+    steady: (halfDays, _earlier, later) =>
+      `On average, the last ${halfDays} days felt ${later}, much like the ${halfDays} before.`,
   },
-  meanChange: (earlierMean, laterMean) => `${earlierMean} to ${laterMean}`,
+  dimensionSummaries: {
+    changed: (direction, earlier, later) =>
+      `Felt ${COMPARATIVES[direction]} lately · from ${earlier} to ${later}`,
+    slight: (direction, _earlier, later) =>
+      `A little ${COMPARATIVES[direction]} lately · still ${later}`,
+    steady: (_direction, _earlier, later) => `Steady · around ${later}`,
+  },
   insufficientDimensions: (names) => `Too early to tell: ${names.join(', ')}`,
 
   countsHeading: 'What you logged',

@@ -43,15 +43,16 @@ export default {
   deletedResponseInline: '[a deleted response]',
 
   emptyTitle: 'Wren starts from your words',
-  emptyMessage: (name) => `Log one moment about ${name}, and Wren will have something to reflect.`,
+  emptyMessage: (name) =>
+    `Log one moment about ${name}, and Wren will have something to reflect on.`,
   ended: 'This reflection has ended.',
   startNew: 'Start a new reflection',
 
   pastTitle: 'Past reflections',
   pastEmptyTitle: 'No reflections yet',
   pastEmptyMessage: 'Your conversations with Wren are kept here, to read again even offline.',
-  summary: (date, count) => `${date} · ${preventWrapping(pluralize(count, 'reply', 'replies'))}`,
-  stillOpen: 'Open',
+  summary: (date, count) => `${date} · ${pluralize(count, 'reply', 'replies')}`,
+  stillOpen: 'still open',
   delete: 'Delete this reflection',
   deleteTitle: 'Delete this reflection?',
   deleteMessage: 'The conversation is erased from all your devices. Your entries stay.',

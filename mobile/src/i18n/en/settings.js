@@ -24,7 +24,7 @@ export default {
   },
   reminder: {
     title: 'Daily reminder',
-    subtitle: 'Silent, but anyone near your phone could see it.',
+    subtitle: 'Silent, but others could see it.',
     preview: 'It will look like this',
     notification: 'A minute for yourself?',
     time: 'Time',
@@ -39,7 +39,7 @@ export default {
     title: 'Export everything',
     format: 'JSON',
     message:
-      'All your diaries, entries, reflections, shares and responses, in one file. No copy stays in the app.',
+      'All your diaries, entries, reflections, shares and responses, in one file. Your diaries stay as they are.',
     warning:
       'The file isn’t locked: anyone who finds it can read it. Put it somewhere only you can open, not in shared storage or a shared inbox.',
     incomplete:

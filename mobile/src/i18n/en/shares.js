@@ -21,8 +21,7 @@ export default {
   missingMessage: 'It was deleted, here or on another device.',
 
   builder: {
-    step: (number, type) =>
-      [`Step ${number} of 4`, type && preventWrapping(type)].filter(Boolean).join(' · '),
+    step: (number, type) => [`Step ${number} of 4`, type].filter(Boolean).join(' · '),
     audienceHeading: 'Who is it for?',
     audienceDetail: {
       circle: 'Up to 12 friends give an honest read. They don’t need the app.',
@@ -92,17 +91,17 @@ export default {
     defaultHeading: { circle: 'What’s your honest read?', therapist: 'Selected diary entries' },
     about: (name) => `About ${name}`,
     patternsTitle: 'Pattern counts',
-    windowCount: (count, days) => preventWrapping(`${count} in ${days} days`),
+    windowCount: (count, days) => `${count} in ${days} days`,
     totalCount: (count) => preventWrapping(`${count} in all`),
     patternsNote: 'From the selected entries alone.',
   },
 
   responses: {
     title: { circle: 'Responses', therapist: 'Therapist view' },
-    capacity: (count, limit) => preventWrapping(`${count} of ${limit}`),
+    capacity: (count, limit) => `${count} of ${limit}`,
     youAsked: 'You asked',
     youShared: 'You shared',
-    spread: (counts) => `${counts.join(' · ')}. These reads are their own.`,
+    spread: (counts) => `${counts.map(preventWrapping).join(', ')}. These reads are their own.`,
     waiting: 'No reads yet. They’ll appear here as your friends answer.',
     closed: 'This link closed without any reads.',
     readOnly: 'This page is read-only, so there are no responses.',
@@ -137,7 +136,8 @@ export default {
       `This entry is in ${pluralize(count, 'active share')}. People with the link can still read it after you delete it.`,
     diaryWarning: (count) =>
       `This diary is in ${pluralize(count, 'active share')}. People with the link can still read those entries after you delete it.`,
-    revoke: (count) => (count === 1 ? 'Turn off the link too' : `Turn off the ${count} links too`),
+    revoke: (count) =>
+      `Turn off ${{ 1: 'the link', 2: 'both links' }[count] ?? `all ${count} links`} too`,
     revokeFailed:
       'We couldn’t turn the link off, so nothing was deleted. Check your connection and try again.',
   },

@@ -41,6 +41,6 @@ export default {
   },
 
   errors: {
-    link_unavailable: 'This phone couldn’t open that. You can use the details on another one.',
+    contact_unavailable: 'This phone couldn’t open that. You can use the details on another one.',
   },
 };

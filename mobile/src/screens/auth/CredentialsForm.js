@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenHeader from '../../components/ScreenHeader';
 import Typography from '../../components/Typography';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { strings } from '../../i18n';
 
 /** The layout that sign-up and sign-in share. `form` comes from useSubmitForm; children end the card. */
@@ -17,11 +18,12 @@ export default function CredentialsForm({
   isNewPassword,
   children,
 }) {
+  const isNarrow = useIsNarrow();
   return (
     <Screen>
       <ScreenHeader />
       <ScreenBody>
-        <BrandMark />
+        {!isNarrow && <BrandMark />}
         <Typography role="heading" variant="title">
           {title}
         </Typography>

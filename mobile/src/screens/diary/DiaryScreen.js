@@ -29,6 +29,9 @@ function DiaryScreen({ navigation, relationship }) {
   const runAction = useRunAction();
 
   const hasEntries = entries.length > 0;
+  const entryCountText = hasEntries
+    ? strings.common.entryCount(entries.length)
+    : strings.relationships.noEntries;
   const logMoment = () => openQuickLog(relationshipId);
   const restoreDiary = () =>
     runAction(
@@ -38,10 +41,7 @@ function DiaryScreen({ navigation, relationship }) {
 
   return (
     <Screen>
-      <ScreenHeader
-        title={name}
-        subtitle={`${strings.labels.role[role]} · ${strings.common.entryCount(entries.length)}`}
-      >
+      <ScreenHeader title={name} subtitle={`${strings.labels.role[role]} · ${entryCountText}`}>
         <IconButton
           icon="ellipsis-horizontal"
           label={strings.diary.edit}
@@ -66,7 +66,7 @@ function DiaryScreen({ navigation, relationship }) {
             icon="pencil"
             title={strings.diary.emptyTitle}
             message={strings.diary.emptyMessage(name)}
-            actionLabel={strings.diary.logFirst}
+            actionLabel={strings.common.logMoment}
             onAction={logMoment}
           />
         </ScreenBody>

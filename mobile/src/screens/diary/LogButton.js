@@ -13,7 +13,7 @@ export default function LogButton({ onPress }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Touchable
-      aria-label={strings.common.tabs.log}
+      aria-label={strings.common.logMoment}
       onPress={onPress}
       style={[styles.button, { bottom: bottom + spacing.lg }]}
     >

@@ -9,6 +9,7 @@ import RowGroup from '../../components/RowGroup';
 import SectionHeading from '../../components/SectionHeading';
 import Typography from '../../components/Typography';
 import { useOpenSheet } from '../../context/SheetContext';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
 import { correctLabels, retryClassification } from '../../store/entries';
@@ -35,6 +36,7 @@ function listLabelOptions(entry, axis) {
 export default function LabelRows({ entry }) {
   const openSheet = useOpenSheet();
   const runAction = useRunAction();
+  const isLargeText = useIsLargeText();
   const isClassified = entry.classStatus === 'done' || entry.classStatus === 'userSet';
 
   const chooseLabel = async (axis) => {
@@ -55,10 +57,13 @@ export default function LabelRows({ entry }) {
         key={axis}
         title={strings.labels.axis[axis]}
         aria-label={`${strings.labels.axis[axis]}: ${label}`}
+        value={isLargeText ? label : undefined}
         onPress={() => chooseLabel(axis)}
         trailing={
           <Row gap="xs">
-            <Chip label={label} color={entry[axis] ? AXIS_COLORS[axis] : 'caption'} />
+            {!isLargeText && (
+              <Chip label={label} color={entry[axis] ? AXIS_COLORS[axis] : 'caption'} />
+            )}
             <Icon name="chevron-down" size={16} color="caption" />
           </Row>
         }

@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import { LegendItem } from '../../components/DayLegend';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import SeparatedText from '../../components/SeparatedText';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { RATINGS } from '../../store/patterns';
@@ -37,9 +38,7 @@ export default function PatternCard({ pattern, range, windowDays, onOpenEntries 
     >
       <Row>
         <View style={styles.titles}>
-          <Typography variant="captionStrong" color="accent">
-            {name}
-          </Typography>
+          <SeparatedText variant="captionStrong" color="accent" text={name} />
           <Typography variant="heading">{times}</Typography>
         </View>
         <Icon name="chevron-forward" color="accent" />

@@ -6,6 +6,7 @@ import SplitBar from '../../components/SplitBar';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
+import { preventWrapping } from '../../i18n/preventWrapping';
 import { RATINGS } from '../../store/patterns';
 import { spacing } from '../../theme';
 import { formatRange } from './formatRange';
@@ -34,7 +35,7 @@ export default function RangeRow({ summary, onOpenEntries, style }) {
       </Row>
       {segments.some(({ count }) => count > 0) && <SplitBar segments={segments} />}
       <Typography variant="caption" color="caption">
-        {dayText}
+        {dayText.split(', ').map(preventWrapping).join(', ')}
       </Typography>
     </Touchable>
   );

@@ -10,6 +10,7 @@ import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
 import CardTitle from './CardTitle';
+import { describeDimensionTrend, describeOverallTrend } from './describeTrend';
 
 const text = strings.patterns;
 
@@ -21,14 +22,10 @@ const DIRECTION_ICONS = {
 };
 
 const isNamed = ({ direction }) => direction in DIRECTION_ICONS;
-const formatMeans = ({ earlierMean, laterMean }) => [earlierMean.toFixed(1), laterMean.toFixed(1)];
 
 export default function TrendSection({ summary, onOpenEntries }) {
   const { trend, dimensionTrends, range, windowDays } = summary;
-  const halfDays = windowDays / 2;
-  const caption = isNamed(trend)
-    ? text.trendMeans(halfDays, ...formatMeans(trend))
-    : text.trendDetails[trend.direction](halfDays);
+  const caption = describeOverallTrend(trend, windowDays / 2);
   const insufficientNames = dimensionTrends
     .filter(({ direction }) => direction === 'insufficient')
     .map(({ dimension }) => strings.labels.dimension[dimension]);
@@ -41,13 +38,13 @@ export default function TrendSection({ summary, onOpenEntries }) {
           <CardTitle title={text.trendTitles[trend.direction]} caption={caption} />
           <Icon name="chevron-forward" size={18} color="caption" />
         </Touchable>
-        {dimensionTrends.filter(isNamed).map(({ dimension, direction, ...means }) => (
+        {dimensionTrends.filter(isNamed).map((dimensionTrend) => (
           <ListRow
-            key={dimension}
-            leading={<IconTile {...DIRECTION_ICONS[direction]} />}
-            title={strings.labels.dimension[dimension]}
-            detail={`${text.directions[direction]} · ${text.meanChange(...formatMeans(means))}`}
-            onPress={() => onOpenEntries({ ...range, dimension })}
+            key={dimensionTrend.dimension}
+            leading={<IconTile {...DIRECTION_ICONS[dimensionTrend.direction]} />}
+            title={strings.labels.dimension[dimensionTrend.dimension]}
+            detail={describeDimensionTrend(dimensionTrend)}
+            onPress={() => onOpenEntries({ ...range, dimension: dimensionTrend.dimension })}
           />
         ))}
         {trend.direction !== 'insufficient' && insufficientNames.length > 0 && (

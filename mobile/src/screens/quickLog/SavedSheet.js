@@ -12,6 +12,7 @@ import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { selectEntryById } from '../../store/entries';
 import { selectRelationshipById } from '../../store/relationships';
+import { isCrisisEntry } from '../../utils/crisis';
 import SuggestionList from './suggestions/SuggestionList';
 
 /** Confirms a save and offers suggestions. "Log another" closes it with the diary's id. */
@@ -19,6 +20,8 @@ export default function SavedSheet({ entryId, onClose }) {
   const entry = useSelector((state) => selectEntryById(state, entryId));
   const relationship = useSelector((state) => selectRelationshipById(state, entry?.relationshipId));
   const title = relationship ? strings.entries.savedTo(relationship.name) : strings.entries.saved;
+  // A crisis entry's text and chips would push the helplines out of view on a small screen.
+  const isCrisis = Boolean(entry) && isCrisisEntry(entry);
 
   return (
     <Sheet
@@ -26,7 +29,7 @@ export default function SavedSheet({ entryId, onClose }) {
       leading={<Icon name="checkmark-circle" size={28} color="good" />}
       onClose={onClose}
       footer={
-        <Row>
+        <Row isWrapping>
           {relationship && (
             <Button
               variant="secondary"
@@ -46,12 +49,13 @@ export default function SavedSheet({ entryId, onClose }) {
     >
       {entry && (
         <>
-          <Typography color="secondary" numberOfLines={3}>
-            {entry.text}
-          </Typography>
-          {relationship ? (
-            <EntryChips entry={entry} />
-          ) : (
+          {!isCrisis && (
+            <Typography color="secondary" numberOfLines={3}>
+              {entry.text}
+            </Typography>
+          )}
+          {relationship && !isCrisis && <EntryChips entry={entry} />}
+          {!relationship && (
             <Notice variant="offline" icon="file-tray" message={strings.entries.orphanedNotice} />
           )}
           <EntrySupportCard entry={entry} />

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import CompanionMark from '../../components/CompanionMark';
 import Typography from '../../components/Typography';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { strings } from '../../i18n';
 import { createStyleHook, radii, spacing } from '../../theme';
 
@@ -18,11 +19,13 @@ export function UserBubble({ text }) {
   );
 }
 
-export function CompanionBubble({ children, ...viewProps }) {
+/** On a narrow screen the mark is dropped, so that quotes keep a readable line length. */
+export function CompanionBubble({ children }) {
+  const isNarrow = useIsNarrow();
   const styles = useStyles();
   return (
-    <View style={styles.companionRow} {...viewProps}>
-      <CompanionMark size={MARK_SIZE} />
+    <View style={styles.companionRow}>
+      {!isNarrow && <CompanionMark size={MARK_SIZE} />}
       <View style={[styles.bubble, styles.companion]}>{children}</View>
     </View>
   );

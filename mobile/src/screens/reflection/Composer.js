@@ -94,7 +94,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingLeft: spacing.lg,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.field,
   },
   input: {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Icon from '../../components/Icon';
+import SeparatedText from '../../components/SeparatedText';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import useOpenEntry from '../../hooks/useOpenEntry';
@@ -45,11 +46,7 @@ export default function QuoteCard({ entryId, text, caption, showsDate = true, nu
       style={styles.card}
     >
       <View style={styles.words}>
-        {heading !== '' && (
-          <Typography variant="caption" color="caption">
-            {heading}
-          </Typography>
-        )}
+        {heading !== '' && <SeparatedText text={heading} />}
         <Typography numberOfLines={numberOfLines}>{text}</Typography>
       </View>
       <Icon name="chevron-forward" size={16} color="caption" />

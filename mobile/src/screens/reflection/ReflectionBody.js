@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import useAnnouncement from '../../hooks/useAnnouncement';
 import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
 import useIsOnline from '../../hooks/useIsOnline';
 import { strings } from '../../i18n';
-import { spacing } from '../../theme';
+import { createStyleHook, spacing } from '../../theme';
 import { detectCrisis, isCrisisEntry } from '../../utils/crisis';
 import PaywallSheet from '../subscription/PaywallSheet';
 import Composer from './Composer';
@@ -28,6 +28,7 @@ const NO_TURNS = [];
 /** The conversation or its introduction, above the composer. `view` is a useViewedReflection. */
 export default function ReflectionBody({ relationship, params, view, openers }) {
   const { reflection, hasEnded } = view;
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const openSheet = useOpenSheet();
   const isOnline = useIsOnline();
@@ -139,7 +140,13 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   body: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-});
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

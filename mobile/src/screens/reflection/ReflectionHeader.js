@@ -13,7 +13,7 @@ import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
 import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
 import { deleteReflection, FREE_SESSION_COUNT } from '../../store/reflections';
-import { createStyleHook, spacing } from '../../theme';
+import { createStyleHook, MAX_HEADER_FONT_SCALE, spacing } from '../../theme';
 
 const text = strings.reflection;
 const MENU_OPTIONS = [
@@ -65,7 +65,11 @@ export default function ReflectionHeader({ relationship, reflection }) {
             aria-label={text.allowance(freeSessionsLeft, FREE_SESSION_COUNT)}
             style={styles.counter}
           >
-            <Chip color="accent" label={text.counter(freeSessionsLeft, FREE_SESSION_COUNT)} />
+            <Chip
+              color="accent"
+              maxFontScale={MAX_HEADER_FONT_SCALE}
+              label={text.counter(freeSessionsLeft, FREE_SESSION_COUNT)}
+            />
           </View>
         )}
         <IconButton
@@ -77,7 +81,13 @@ export default function ReflectionHeader({ relationship, reflection }) {
         />
       </ScreenHeader>
       <View style={styles.notice}>
-        <Typography variant="chip" color="caption" isCentered style={styles.noticeText}>
+        <Typography
+          variant="chip"
+          color="caption"
+          isCentered
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.noticeText}
+        >
           {text.aiNotice}
         </Typography>
       </View>

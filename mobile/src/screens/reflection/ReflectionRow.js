@@ -10,12 +10,14 @@ import formatExcerpt from '../../utils/formatExcerpt';
 export default function ReflectionRow({ reflection }) {
   const navigation = useNavigation();
   const { id, relationshipId, startedAt, turns } = reflection;
+  const summary = strings.reflection.summary(formatTimestamp(startedAt), turns.length);
   return (
     <ListRow
       icon="chatbubbles"
       title={formatExcerpt(turns[0].message.text)}
-      detail={strings.reflection.summary(formatTimestamp(startedAt), turns.length)}
-      value={isReflectionOpen(reflection) ? strings.reflection.stillOpen : undefined}
+      detail={
+        isReflectionOpen(reflection) ? `${summary} · ${strings.reflection.stillOpen}` : summary
+      }
       onPress={() => navigation.navigate('Reflection', { relationshipId, sessionId: id })}
     />
   );

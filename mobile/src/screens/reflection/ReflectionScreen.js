@@ -38,7 +38,7 @@ function ReflectionScreen({ route: { params }, relationship }) {
             icon="sparkles"
             title={text.emptyTitle}
             message={text.emptyMessage(relationship.name)}
-            actionLabel={strings.common.tabs.log}
+            actionLabel={strings.common.logMoment}
             onAction={() => openQuickLog(relationship.id)}
           />
         </ScreenBody>

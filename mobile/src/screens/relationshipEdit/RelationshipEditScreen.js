@@ -73,6 +73,8 @@ export default function RelationshipEditScreen({ navigation, route }) {
         />
         <SectionHeading>{strings.relationships.role}</SectionHeading>
         <ChoicePills
+          isStretched
+          optionStyle={styles.role}
           label={strings.relationships.role}
           options={ROLE_OPTIONS}
           value={role.value}
@@ -93,5 +95,6 @@ export default function RelationshipEditScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center' },
+  role: { minWidth: '28%' },
   saveButton: { marginVertical: spacing.md },
 });

@@ -10,17 +10,22 @@ import RelationshipCard from './RelationshipCard';
 
 const text = strings.relationships;
 
-export default function ArchivedDiariesScreen() {
+export default function ArchivedDiariesScreen({ navigation }) {
   const relationships = useSelector(selectRelationships).filter(({ archived }) => archived);
   return (
     <Screen>
-      <ScreenHeader title={text.archived} subtitle={text.archivedSubtitle} />
+      <ScreenHeader
+        title={text.archived}
+        subtitle={relationships.length > 0 && text.archivedSubtitle}
+      />
       <ScreenBody>
         {relationships.length === 0 && (
           <EmptyState
             icon="archive"
             title={text.archivedEmptyTitle}
             message={text.archivedEmptyMessage}
+            actionLabel={strings.common.goBack}
+            onAction={navigation.goBack}
           />
         )}
         {relationships.map((relationship) => (

@@ -7,6 +7,7 @@ import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { isOrphaned, selectUnsentEntries } from '../../store/entries/selectors';
 import { selectSyncStatus } from '../../store/sync';
+import { MAX_HEADER_FONT_SCALE } from '../../theme';
 
 const ICONS = {
   offline: 'cloud-offline',
@@ -31,7 +32,12 @@ export default function BackupStatus() {
   return (
     <Row gap="xs">
       <Icon name={ICONS[backupState]} size={13} color="caption" />
-      <Typography variant="caption" color="caption" style={styles.label}>
+      <Typography
+        variant="caption"
+        color="caption"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.label}
+      >
         {strings.relationships.status[backupState]}
       </Typography>
     </Row>

@@ -7,10 +7,10 @@ import Card from '../../components/Card';
 import DayStrip, { STRIP_DAY_COUNT } from '../../components/DayStrip';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import SeparatedText from '../../components/SeparatedText';
 import Typography from '../../components/Typography';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
-import { preventWrapping } from '../../i18n/preventWrapping';
 import { selectDiaryEntries } from '../../store/entries';
 import { countRatings, listRecentRatings } from '../../store/patterns';
 import { formatRecentDate } from '../../utils/formatDate';
@@ -38,9 +38,7 @@ export default function RelationshipCard({ relationship }) {
           <Typography variant="cardTitle" numberOfLines={2}>
             {name}
           </Typography>
-          <Typography variant="caption" color="caption">
-            {[strings.labels.role[role], ...activity].map(preventWrapping).join(' · ')}
-          </Typography>
+          <SeparatedText text={[strings.labels.role[role], ...activity].join(' · ')} />
         </View>
         <Icon name="chevron-forward" color="caption" />
       </Row>

@@ -9,6 +9,7 @@ import ToggleRow from '../../components/ToggleRow';
 import Typography from '../../components/Typography';
 import { useServices } from '../../context/ServicesContext';
 import { useOpenSheet } from '../../context/SheetContext';
+import useOpenUrl from '../../hooks/useOpenUrl';
 import useRequireUnlock from '../../hooks/useRequireUnlock';
 import useRunAction from '../../hooks/useRunAction';
 import { strings } from '../../i18n';
@@ -34,7 +35,8 @@ const PIN_MENU = {
 
 export default function SafetySection() {
   const navigation = useNavigation();
-  const { apiBaseUrl, biometrics, openUrl } = useServices();
+  const { apiBaseUrl, biometrics } = useServices();
+  const openUrl = useOpenUrl();
   const isLockEnabled = useSelector(selectIsLockEnabled);
   const hasPin = useSelector(selectHasPin);
   const enableLock = useEnableLock();

@@ -5,6 +5,7 @@ import ChoicePills from '../../components/ChoicePills';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Typography from '../../components/Typography';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
 import { DEFAULT_EXPIRY_DAYS, MAX_EXPIRY_DAYS, MIN_EXPIRY_DAYS } from '../../store/shares';
 import { spacing } from '../../theme';
@@ -16,6 +17,7 @@ const PRESETS = [MIN_EXPIRY_DAYS, 7, DEFAULT_EXPIRY_DAYS, MAX_EXPIRY_DAYS].map((
 }));
 
 export default function ExpiryPicker({ days, onChange }) {
+  useChangeAnnouncement(text.dayCount(days));
   return (
     <Card style={styles.card}>
       <Row>
@@ -26,7 +28,7 @@ export default function ExpiryPicker({ days, onChange }) {
           disabled={days <= MIN_EXPIRY_DAYS}
           onPress={() => onChange(days - 1)}
         />
-        <Typography aria-live="polite" variant="heading" isCentered style={styles.value}>
+        <Typography variant="heading" isCentered style={styles.value}>
           {text.dayCount(days)}
         </Typography>
         <IconButton

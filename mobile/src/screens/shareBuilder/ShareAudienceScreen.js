@@ -19,6 +19,7 @@ import { selectDiaryEntries } from '../../store/entries';
 import { selectRelationshipById } from '../../store/relationships';
 import { startShareDraft } from '../../store/shares';
 import { spacing } from '../../theme';
+import useOpenQuickLog from '../quickLog/useOpenQuickLog';
 import { TYPE_ICONS } from '../shares/shareAppearance';
 import OfflineNotice from './OfflineNotice';
 
@@ -42,6 +43,7 @@ function AudienceCard({ type, onPress }) {
 /** The builder's first step. Its optional params are `relationshipId` and `entryIds`. */
 export default function ShareAudienceScreen({ navigation, route }) {
   const dispatch = useDispatch();
+  const openQuickLog = useOpenQuickLog();
   const { lastUsed } = useActiveRelationships();
   const { relationshipId = lastUsed?.id, entryIds } = route.params ?? {};
   const relationship = useSelector((state) => selectRelationshipById(state, relationshipId));
@@ -81,8 +83,8 @@ export default function ShareAudienceScreen({ navigation, route }) {
             icon="paper-plane"
             title={text.noEntriesTitle}
             message={text.noEntriesMessage}
-            actionLabel={strings.common.goBack}
-            onAction={navigation.goBack}
+            actionLabel={relationship ? strings.common.logMoment : strings.relationships.add}
+            onAction={() => openQuickLog(relationship?.id)}
           />
         )}
       </ScreenBody>

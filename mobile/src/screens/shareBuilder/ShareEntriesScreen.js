@@ -10,8 +10,9 @@ import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import NoMatches from '../../components/search/NoMatches';
 import SearchBar from '../../components/search/SearchBar';
-import { showToast } from '../../components/toasts';
+import { showInfoToast } from '../../components/toasts';
 import Typography from '../../components/Typography';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import useEntrySearch from '../../hooks/useEntrySearch';
 import { strings } from '../../i18n';
 import { selectDiaryEntries } from '../../store/entries';
@@ -29,11 +30,12 @@ function ShareEntriesScreen({ navigation }) {
   const search = useEntrySearch(entries);
   const selectedIds = useMemo(() => new Set(draft.entryIds), [draft.entryIds]);
   const unselectedResults = search.results.filter(({ id }) => !selectedIds.has(id));
+  useChangeAnnouncement(text.selectedCount(selectedIds.size));
 
   const setSelection = useCallback(
     (entryIds) => {
       if (entryIds.length > MAX_SHARE_ENTRY_COUNT)
-        showToast(text.entryLimit(MAX_SHARE_ENTRY_COUNT));
+        showInfoToast(text.entryLimit(MAX_SHARE_ENTRY_COUNT));
       updateDraft({ entryIds: entryIds.slice(0, MAX_SHARE_ENTRY_COUNT) });
     },
     [updateDraft],
@@ -72,7 +74,7 @@ function ShareEntriesScreen({ navigation }) {
       )}
       <ScreenFooter>
         <Row isWrapping gap="xs">
-          <Typography aria-live="polite" variant="captionStrong" style={styles.count}>
+          <Typography variant="captionStrong" style={styles.count}>
             {text.selectedCount(selectedIds.size)}
           </Typography>
           {selectedIds.size > 0 && (

@@ -15,7 +15,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import useIsOnline from '../../hooks/useIsOnline';
 import { strings } from '../../i18n';
-import { spacing } from '../../theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../../theme';
 import SnapshotList from '../shares/snapshot/SnapshotList';
 import findVisibleNameWord from './findVisibleNameWord';
 import HiddenWordsSheet from './HiddenWordsSheet';
@@ -73,6 +73,7 @@ function SharePreviewScreen() {
       <ScreenHeader title={text.preview} subtitle={text.step(4, strings.shares.type[draft.type])}>
         <Pill
           icon="eye-off"
+          maxFontScale={MAX_HEADER_FONT_SCALE}
           label={text.hiddenWordsShort(hiddenWords.length)}
           aria-label={text.hiddenWords(hiddenWords.length)}
           disabled={isCreating}

@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 
-import { showToast } from '../../components/toasts';
+import { showInfoToast } from '../../components/toasts';
 import { strings } from '../../i18n';
 import { MAX_HIDDEN_WORD_COUNT, selectShareDraft } from '../../store/shares';
 import useShareDraft from './useShareDraft';
@@ -14,7 +14,7 @@ export default function useHiddenWords() {
   const hideWord = (word) => {
     const hiddenWords = [...new Set([...getHiddenWords(), word])];
     if (hiddenWords.length > MAX_HIDDEN_WORD_COUNT) {
-      showToast(strings.shares.builder.hiddenWordLimit(MAX_HIDDEN_WORD_COUNT));
+      showInfoToast(strings.shares.builder.hiddenWordLimit(MAX_HIDDEN_WORD_COUNT));
     } else {
       updateDraft({ hiddenWords });
     }

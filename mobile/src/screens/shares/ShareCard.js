@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import SeparatedText from '../../components/SeparatedText';
 import Typography from '../../components/Typography';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
@@ -36,12 +37,15 @@ function ShareCard({ share }) {
       <Row gap="md">
         <Avatar name={name} icon={TYPE_ICONS[share.type]} />
         <View style={styles.titles}>
-          <Typography variant="cardTitle" numberOfLines={2}>
-            {`${text.type[share.type]} · ${name ?? text.deletedDiary}`}
-          </Typography>
-          <Typography variant="caption" color="caption">
-            {`${strings.common.entryCount(share.entryIds.length)} · ${describeLifetime(share, today)}`}
-          </Typography>
+          <SeparatedText
+            variant="cardTitle"
+            color="text"
+            numberOfLines={2}
+            text={`${text.type[share.type]} · ${name ?? text.deletedDiary}`}
+          />
+          <SeparatedText
+            text={`${strings.common.entryCount(share.entryIds.length)} · ${describeLifetime(share, today)}`}
+          />
         </View>
         <Icon name="chevron-forward" size={18} color="caption" />
       </Row>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import SplitBar from '../../components/SplitBar';
 import Typography from '../../components/Typography';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
 import { getShareStatus } from '../../store/shares';
 import { spacing } from '../../theme';
@@ -33,6 +34,8 @@ function describeResponses(share, readCounts) {
 /** The share's question, and the count of each read. */
 export default function ShareSummary({ share, responses }) {
   const readCounts = countReads(responses);
+  const description = describeResponses(share, readCounts);
+  useChangeAnnouncement(description);
   return (
     <Card style={styles.card}>
       <Typography variant="overline" color="caption">
@@ -42,8 +45,8 @@ export default function ShareSummary({ share, responses }) {
         {share.question ?? strings.common.entryCount(share.entryIds.length)}
       </Typography>
       {readCounts.length > 0 && <SplitBar segments={readCounts} />}
-      <Typography aria-live="polite" variant="caption" color="caption">
-        {describeResponses(share, readCounts)}
+      <Typography variant="caption" color="caption">
+        {description}
       </Typography>
     </Card>
   );

@@ -5,6 +5,7 @@ import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import { useServices } from '../../context/ServicesContext';
+import useOpenUrl from '../../hooks/useOpenUrl';
 import { strings } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 
@@ -25,7 +26,8 @@ function SmallLink({ prefix, label, ...pressableProps }) {
 
 export default function PaywallLinks({ canRestore, isInFooter, onRestore }) {
   const navigation = useNavigation();
-  const { apiBaseUrl, openUrl } = useServices();
+  const { apiBaseUrl } = useServices();
+  const openUrl = useOpenUrl();
   return (
     <View style={isInFooter && styles.footerLinks}>
       <Row isWrapping style={styles.row}>

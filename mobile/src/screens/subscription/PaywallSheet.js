@@ -9,6 +9,7 @@ import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toasts';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useIsNarrow from '../../hooks/useIsNarrow';
 import useIsOnline from '../../hooks/useIsOnline';
 import useToday from '../../hooks/useToday';
@@ -22,8 +23,7 @@ import usePaywall from './usePaywall';
 
 const text = strings.subscription;
 
-/** Past either limit, a fixed footer would leave no room for the price and the terms. */
-const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+/** In a shorter window, or with large text, a fixed footer would hide the price and the terms. */
 const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 640;
 
 function describeAllowance(freeSessionsLeft, today) {
@@ -52,9 +52,9 @@ export default function PaywallSheet({ onClose }) {
   const freeSessionsLeft = useFreeSessionsLeft();
   const paywall = usePaywall();
   const isNarrow = useIsNarrow();
-  const { fontScale, height } = useWindowDimensions();
-  const isFooterFixed =
-    fontScale <= MAX_FIXED_FOOTER_FONT_SCALE && height >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const isFooterFixed = !isLargeText && height >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
   const isSubscribed = freeSessionsLeft === null;
   const outcomeMessage = text.outcomes[paywall.outcome];
   useAnnouncement(outcomeMessage);

@@ -90,7 +90,7 @@ test('offline, the entry is saved as pending', async () => {
 
   await saveText(TEXT);
 
-  expect(await screen.findByText('Saved · sorting when you’re online')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved · sorts when online')).toBeOnTheScreen();
 });
 
 test.each([

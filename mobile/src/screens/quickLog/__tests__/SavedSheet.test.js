@@ -25,9 +25,9 @@ test('the count appears when the chips arrive, and opens its entries', async () 
 
   act(() => services.network.setOnline(true));
 
-  expect(await screen.findByText('Communication · did · 2 hard')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Communication · did · 2 hard')).toBeOnTheScreen();
   await press(/3rd time in 30 days/);
-  expect(await screen.findByText(/^3 entries · /)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^3 entries · /)).toBeOnTheScreen();
 });
 
 test('one tap adds a skipped feeling', async () => {
@@ -54,6 +54,11 @@ test('a similar earlier entry can be opened', async () => {
 test('a crisis entry leaves Wren as the only suggestion', async () => {
   await saveEntry('He hit me', buildEntries(3, 10));
   expect(screen.queryByText(/How did it feel|first patterns/)).toBeNull();
+});
+
+test('a crisis entry is not repeated above the helplines', async () => {
+  await saveEntry('He hit me');
+  expect(screen.queryByText('He hit me')).toBeNull();
 });
 
 test('the next entry can start without answering a suggestion', async () => {

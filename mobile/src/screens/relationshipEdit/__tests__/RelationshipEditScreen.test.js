@@ -16,7 +16,7 @@ test('adding a person opens their diary', async () => {
   await press('Coworker', 'radio');
   await press('Start diary');
 
-  expect(await screen.findByText('Coworker · 0 entries')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Coworker · No entries yet')).toBeOnTheScreen();
 });
 
 test.each([

@@ -133,3 +133,12 @@ test('the privacy page opens at the API’s address', async () => {
 
   expect(openUrl).toHaveBeenCalledWith('https://api.tuckleaf.invalid/privacy');
 });
+
+test('a page that the phone cannot open is reported', async () => {
+  await renderSignedInApp({ openUrl: () => Promise.reject(new Error('No handler for the URL.')) });
+  await press('Settings', 'tab');
+
+  await press('How your data is kept', 'link');
+
+  expect(await screen.findByText('This phone couldn’t open that page.')).toBeOnTheScreen();
+});

@@ -48,7 +48,7 @@ test('a link holds the selected entry without name or date, and opens the share 
   expect(screen.getByText(/Daniel’s name is hidden in 1 place/)).toBeOnTheScreen();
   await pressCreateLink();
 
-  await screen.findByText('Active · expires in 14 days · 0 of 12');
+  await screen.findByLabelText('Active · expires in 14 days · 0 of 12');
   const [{ url, snapshot }] = listServerRows(server, 'shares');
   expect(sharing.shareLink).toHaveBeenCalledWith(url);
   expect(snapshot.entries).toEqual([{ text: '[Partner] lied about Leeds', date: null, ...LABELS }]);
@@ -218,4 +218,17 @@ test('a retry after a lost response creates one link', async () => {
 
   await screen.findByRole('heading', { name: 'Responses' });
   expect(listServerRows(server, 'shares')).toHaveLength(1);
+});
+
+test('an empty diary can get its first entry from the builder', async () => {
+  await renderSignedInApp({ diaries: [{ name: 'Daniel' }] });
+  await press('Shares', 'tab');
+  await press('Choose what to share');
+
+  await press('Log a moment');
+  await typeInto('What happened?', 'Hung up');
+  await press('Save');
+  await press('Done');
+
+  expect(await screen.findByText('Who is it for?')).toBeOnTheScreen();
 });

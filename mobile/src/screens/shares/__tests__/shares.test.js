@@ -36,7 +36,7 @@ test('a response appears while the share is open, with the spread of reads', asy
   await act(async () => addResponse(server, { read: 'concerning', standsOut: 'The soup' }));
 
   expect(await screen.findByText('The soup')).toBeOnTheScreen();
-  expect(screen.getByText('1 mixed · 1 concerning. These reads are their own.')).toBeOnTheScreen();
+  expect(screen.getByText('1 mixed, 1 concerning. These reads are their own.')).toBeOnTheScreen();
 });
 
 test('responses count as new until their share is opened', async () => {
@@ -76,7 +76,7 @@ test('a revoked link cannot be sent again', async () => {
   await press(/^Turn off link/);
   await press('Turn off link');
 
-  await screen.findByText(/^Turned off · shared/);
+  await screen.findByLabelText(/^Turned off · shared/);
   expect(getStatus(server)).toBe('revoked');
   expect(screen.queryByText('Send the link again')).toBeNull();
 });
@@ -88,12 +88,12 @@ test('a failed revocation leaves the share active', async () => {
   await press('Turn off link');
 
   await screen.findByText(/We can’t reach Tuckleaf/);
-  expect(screen.getByText(/^Active · /)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Active · /)).toBeOnTheScreen();
 });
 
 test('a share past its expiry shows as expired before the server marks it', async () => {
   await openShare({ expiresInDays: -1 });
-  expect(await screen.findByText(/^Expired · shared/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Expired · shared/)).toBeOnTheScreen();
 });
 
 test('a share can be deleted from the menu', async () => {

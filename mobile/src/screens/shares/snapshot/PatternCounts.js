@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card';
+import SeparatedText from '../../../components/SeparatedText';
 import Typography from '../../../components/Typography';
 import { strings } from '../../../i18n';
 import { spacing } from '../../../theme';
@@ -18,11 +19,12 @@ export default function PatternCounts({ snapshot: { patterns, windowDays } }) {
           <Typography variant="bodyStrong">
             {`${strings.patterns.patternName(dimension, kind)}: ${text.totalCount(count)}`}
           </Typography>
-          <Typography variant="caption" color="secondary">
-            {windowDays
+          <SeparatedText
+            color="secondary"
+            text={windowDays
               .map((days, index) => text.windowCount(windowCounts[index], days))
               .join(' · ')}
-          </Typography>
+          />
         </View>
       ))}
       <Typography variant="caption" color="caption">
