@@ -3,6 +3,7 @@ import { partnerDiary } from '../dev/seed/sampleDiaries.mjs';
 import { openSetting } from './support/account.js';
 import { getControl, getText, signIn, tapControl } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { askWren, openReflection } from './support/reflections.js';
 import { createShare } from './support/shares.js';
 
 test.use({ viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
@@ -48,4 +49,19 @@ test('the therapist’s table stays inside its card', async ({ page, account }) 
   const tableBox = await page.getByRole('table').boundingBox();
   const headingBox = await getControl(page, 'Pattern counts', 'heading').boundingBox();
   expect(getRight(tableBox)).toBeLessThanOrEqual(getRight(headingBox));
+});
+
+test('a reply taller than the screen is shown from the message that it answers', async ({
+  page,
+  account,
+}) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+
+  await askWren(page, 'Should I leave?');
+
+  await getControl(page, /^Open the entry/)
+    .first()
+    .waitFor();
+  await expect(getText(page, 'Should I leave?')).toBeInViewport({ ratio: 1 });
 });

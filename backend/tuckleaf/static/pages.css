@@ -102,10 +102,11 @@ button { width: 100%; min-height: 3.25rem; margin-top: 1.25rem; border: 0; borde
 button:active, .exit-link:active { opacity: 0.8; }
 
 @media screen and (max-width: 22.5rem) {
-  table { font-size: 0.8125rem; }
-  th, td { padding-inline-start: 0.25rem; }
-  thead th { min-width: 0; font-weight: 400; }
-  tbody th { font-weight: 600; }
+  tr { display: grid; grid-template-columns: repeat(4, 1fr); }
+  th, td { padding-inline-start: 0; text-align: start; }
+  th:first-child { grid-column: 1 / -1; padding-bottom: 0; }
+  thead th:first-child { position: absolute; clip-path: inset(50%); }
+  td { padding-top: 0; border: 0; }
   .choices label { gap: 0.375rem; padding: 0 0.5rem; font-size: 0.8125rem; }
 }
 

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { FixedAppearance } from '../context/AppearanceContext';
 import useAnnouncement from '../hooks/useAnnouncement';
 import { createStyleHook, motion, radii, shadows, sizes, spacing } from '../theme';
 import Icon from './Icon';
@@ -37,7 +38,12 @@ function ToastBody({ type, text1: message, isVisible }) {
   );
 }
 
-const renderToast = (toastProps) => <ToastBody {...toastProps} />;
+/** Toasts are dark in both modes, so that they stand apart from the controls beneath. */
+const renderToast = (toastProps) => (
+  <FixedAppearance mode="dark">
+    <ToastBody {...toastProps} />
+  </FixedAppearance>
+);
 const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
 /** Draws toasts above the keyboard and the tab bar or main button. Touches pass through them. */
@@ -63,9 +69,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.field,
+    backgroundColor: colors.toast,
   },
   message: { flexShrink: 1 },
 }));

@@ -4,6 +4,7 @@ const sharedColors = {
   primary: '#7C3AED',
   primaryGradient: ['#7C3AED', '#2563EB'],
   onPrimary: '#FFFFFF',
+  toast: '#334155',
   dangerFill: '#B91C1C',
   transparent: 'transparent',
   avatarGradients: [

@@ -4,7 +4,6 @@ import Card from '../../components/Card';
 import { LegendItem } from '../../components/DayLegend';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import SeparatedText from '../../components/SeparatedText';
 import Typography from '../../components/Typography';
 import { strings } from '../../i18n';
 import { RATINGS } from '../../store/patterns';
@@ -38,7 +37,9 @@ export default function PatternCard({ pattern, range, windowDays, onOpenEntries 
     >
       <Row>
         <View style={styles.titles}>
-          <SeparatedText variant="captionStrong" color="accent" text={name} />
+          <Typography variant="captionStrong" color="accent">
+            {name}
+          </Typography>
           <Typography variant="heading">{times}</Typography>
         </View>
         <Icon name="chevron-forward" color="accent" />

@@ -50,6 +50,7 @@ export default function Composer({
               key={suggestion}
               isSelected
               label={suggestion}
+              disabled={isBusy}
               onPress={() => onSend(suggestion)}
             />
           ))}

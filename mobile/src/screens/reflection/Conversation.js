@@ -11,6 +11,8 @@ import { detectCrisis } from '../../utils/crisis';
 import { UserBubble } from './Bubbles';
 import ReplyBubble from './ReplyBubble';
 
+const END_PADDING = spacing.sm;
+
 const getTurnKey = (turn) => turn.message.id;
 
 /** Returns the turns newest first, each with the crisis kind that the server or the phone found. */
@@ -56,8 +58,11 @@ export default function Conversation({ turns, hasOwnSupportCard, scrollKey, chil
   function revealTurnStart({ nativeEvent: { layout } }) {
     if (revealedTurnId.current === rows[0].message.id) return;
     revealedTurnId.current = rows[0].message.id;
-    const overflow = layout.height + spacing.md - listHeight.current;
-    if (overflow > 0) listRef.current.scrollToOffset({ offset: overflow });
+    // The suggested replies resize the list in the same layout pass, and that event can come later.
+    requestAnimationFrame(() => {
+      const overflow = layout.height + spacing.md + END_PADDING - listHeight.current;
+      if (overflow > 0) listRef.current?.scrollToOffset({ offset: overflow });
+    });
   }
 
   const renderRow = ({ item: row, index }) => (
@@ -89,6 +94,11 @@ export default function Conversation({ turns, hasOwnSupportCard, scrollKey, chil
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.gutter },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.gutter,
+    paddingTop: END_PADDING,
+  },
   group: { gap: spacing.md, paddingTop: spacing.md },
 });

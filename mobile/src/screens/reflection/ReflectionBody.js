@@ -123,7 +123,7 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
             <SendingNotice isNewSession={!reflection && !sender.isSending} />
             <Composer
               text={composerText}
-              suggestions={(isOnline && !outgoing && !sender.isSending && replySuggestions) || []}
+              suggestions={(isOnline && !outgoing && replySuggestions) || []}
               hasSupportLink={isAboutCrisis || lastReply?.isCrisis}
               error={sender.inputError}
               isBusy={sender.isSending}
