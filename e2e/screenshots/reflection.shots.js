@@ -102,8 +102,10 @@ test('an ended reflection', async ({ page, account }) => {
   await account.addDiary(partnerDiary);
   await openReflection(page, account, 'Daniel');
   await askWren(page, 'What’s been good?');
+  await tapControl(page, 'More options');
+  await tapControl(page, 'Past reflections');
   await page.clock.setFixedTime(addDays(new Date(), 2));
-  await fillField(page, 'Write to Wren', 'And');
+  await tapControl(page, /What’s been good/);
   await saveScreenshot(page, 'reflection-ended');
   await tapControl(page, 'Start a new reflection');
   await fillField(page, 'Write to Wren', 'It keeps going round in my head. '.repeat(62));
