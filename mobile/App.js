@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesContext } from './src/context/ServicesContext';
+import { ToastClearanceProvider } from './src/context/ToastClearanceContext';
 import SessionGate from './src/navigation/SessionGate';
 import ErrorBoundary from './src/screens/startup/ErrorBoundary';
 import useDevicePrivacy from './src/screens/startup/useDevicePrivacy';
@@ -30,7 +31,9 @@ export default function App({ services }) {
             <KeyboardProvider>
               <AppearanceProvider>
                 <ErrorBoundary>
-                  <SessionGate />
+                  <ToastClearanceProvider>
+                    <SessionGate />
+                  </ToastClearanceProvider>
                 </ErrorBoundary>
               </AppearanceProvider>
             </KeyboardProvider>

@@ -1,6 +1,7 @@
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import useFooterClearance from '../hooks/useFooterClearance';
 import { createStyleHook, spacing } from '../theme';
 
 /**
@@ -10,8 +11,10 @@ import { createStyleHook, spacing } from '../theme';
 export default function ScreenFooter({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const measureFooter = useFooterClearance();
   return (
     <KeyboardStickyView
+      onLayout={measureFooter}
       offset={{ opened: bottom }}
       style={[styles.footer, { paddingBottom: bottom + spacing.lg }]}
     >

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { FixedAppearance } from '../context/AppearanceContext';
+import { useToastClearance } from '../context/ToastClearanceContext';
 import useAnnouncement from '../hooks/useAnnouncement';
-import { createStyleHook, motion, radii, shadows, sizes, spacing } from '../theme';
+import { createStyleHook, motion, radii, shadows, spacing } from '../theme';
 import Icon from './Icon';
 import Row from './Row';
 import Typography from './Typography';
@@ -26,10 +27,12 @@ const ICONS_BY_TYPE = {
 
 function ToastBody({ type, text1: message, isVisible }) {
   const styles = useStyles();
+  // The library reads `bottomOffset` once per toast, but the footer can change while it is visible.
+  const marginBottom = useToastClearance();
   useAnnouncement(isVisible && message);
   if (!message) return null;
   return (
-    <Row aria-hidden={!isVisible} pointerEvents="none" style={styles.toast}>
+    <Row aria-hidden={!isVisible} pointerEvents="none" style={[styles.toast, { marginBottom }]}>
       <Icon {...ICONS_BY_TYPE[type]} />
       <Typography variant="captionStrong" style={styles.message}>
         {message}
@@ -46,7 +49,7 @@ const renderToast = (toastProps) => (
 );
 const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
-/** Draws toasts above the keyboard and the tab bar or main button. Touches pass through them. */
+/** Draws toasts above the keyboard and any reserved clearance. Touches pass through them. */
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   // The library's own `avoidKeyboard` works on iOS only.
@@ -55,7 +58,7 @@ export default function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={Math.max(bottom, keyboardHeight, spacing.lg) + sizes.tabBar + spacing.lg}
+      bottomOffset={Math.max(bottom, keyboardHeight) + spacing.sm}
       animationConfig={useReducedMotion() ? NO_ANIMATION : EASED_ANIMATION}
       visibilityTime={VISIBILITY_TIME_MS}
     />

@@ -8,6 +8,7 @@ import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import Typography from '../components/Typography';
 import { useAppearance } from '../context/AppearanceContext';
+import useFooterClearance from '../hooks/useFooterClearance';
 import useIsNarrow from '../hooks/useIsNarrow';
 import { strings } from '../i18n';
 import useOpenQuickLog from '../screens/quickLog/useOpenQuickLog';
@@ -30,6 +31,7 @@ export default function FloatingTabBar({ state, navigation }) {
   const { bottom } = useSafeAreaInsets();
   const paddingHorizontal = useIsNarrow() ? spacing.sm : spacing.lg;
   const openQuickLog = useOpenQuickLog();
+  const measureFooter = useFooterClearance();
 
   const tabs = state.routes.map(({ key, name }, index) => {
     const isFocused = index === state.index;
@@ -55,6 +57,7 @@ export default function FloatingTabBar({ state, navigation }) {
   return (
     <View
       pointerEvents="box-none"
+      onLayout={measureFooter}
       style={[styles.container, { paddingBottom: Math.max(bottom, spacing.lg), paddingHorizontal }]}
     >
       <LinearGradient

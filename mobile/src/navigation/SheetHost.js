@@ -3,6 +3,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { hideToast } from '../components/toasts';
 import { SheetContext } from '../context/SheetContext';
+import { useReserveToastClearance } from '../context/ToastClearanceContext';
+import { sizes, spacing } from '../theme';
+
+/** A sheet's main button and the padding around it. */
+const SHEET_FOOTER_HEIGHT = sizes.control + spacing.xl;
 
 /**
  * Keeps the stack of open sheets. They are ordinary views rather than native modals, so that the
@@ -14,6 +19,7 @@ import { SheetContext } from '../context/SheetContext';
 export default function SheetHost({ navigationRef, children }) {
   const [sheets, setSheets] = useState([]);
   const nextSheetId = useRef(0);
+  useReserveToastClearance(SHEET_FOOTER_HEIGHT, sheets.length > 0);
 
   const openSheet = useCallback((Component, props) => {
     Keyboard.dismiss();

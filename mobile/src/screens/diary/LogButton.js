@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -5,12 +6,14 @@ import Gradient from '../../components/Gradient';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
+import { useReserveToastClearance } from '../../context/ToastClearanceContext';
 import { strings } from '../../i18n';
 import { radii, shadows, sizes, spacing } from '../../theme';
 
 /** The diary's floating button. */
 export default function LogButton({ onPress }) {
   const { bottom } = useSafeAreaInsets();
+  useReserveToastClearance(spacing.lg + sizes.logButton, useIsFocused());
   return (
     <Touchable
       aria-label={strings.common.logMoment}

@@ -29,7 +29,7 @@ export const selectIsLockOffered = (state) =>
 export default function LockOffer() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const enableLock = useEnableLock();
+  const enableLock = useEnableLock(strings.lock.enabledToast);
   const isLockEnabled = useSelector(selectIsLockEnabled);
   const isOffered = useSelector(selectIsLockOffered);
 

@@ -39,6 +39,7 @@ export default function SafetySection() {
   const openUrl = useOpenUrl();
   const isLockEnabled = useSelector(selectIsLockEnabled);
   const hasPin = useSelector(selectHasPin);
+  // No toast: the switch shows the result, and a toast would cover the warning below it.
   const enableLock = useEnableLock();
   const openSheet = useOpenSheet();
   const requireUnlock = useRequireUnlock();
