@@ -3,23 +3,34 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-/** A rounded control for one choice or shortcut. `hasMenu` adds a chevron. */
+/**
+ * A rounded control for one choice or shortcut. `hasMenu` adds a chevron, and `isSupport` applies
+ * the support card's colours.
+ */
 export default function Pill({
   label,
   icon,
   leading,
   isSelected = false,
+  isSupport = false,
   hasMenu = false,
   maxFontScale = 2,
   style,
   ...pressableProps
 }) {
   const styles = useStyles();
-  const color = isSelected ? 'accent' : 'secondary';
+  const selectionColor = isSelected ? 'accent' : 'secondary';
+  const color = isSupport ? 'kind' : selectionColor;
   return (
     <Touchable
       aria-label={label}
-      style={[styles.pill, leading && styles.withLeading, isSelected && styles.selected, style]}
+      style={[
+        styles.pill,
+        leading && styles.withLeading,
+        isSelected && styles.selected,
+        isSupport && styles.support,
+        style,
+      ]}
       {...pressableProps}
     >
       {icon ? <Icon name={icon} size={16} color={color} /> : leading}
@@ -54,5 +65,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   withLeading: { paddingLeft: spacing.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  support: { borderColor: colors.kind, backgroundColor: colors.kindTint },
   label: { flexShrink: 1 },
 }));

@@ -40,6 +40,7 @@ export default function Composer({
         >
           {hasSupportLink && (
             <Pill
+              isSupport
               icon="heart"
               label={strings.support.title}
               onPress={() => navigation.navigate('Support')}

@@ -7,6 +7,7 @@ import Notice from '../../components/Notice';
 import SupportCard from '../../components/support/SupportCard';
 import { useOpenSheet } from '../../context/SheetContext';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import useFooterClearance from '../../hooks/useFooterClearance';
 import useFreeSessionsLeft from '../../hooks/useFreeSessionsLeft';
 import useIsOnline from '../../hooks/useIsOnline';
 import { strings } from '../../i18n';
@@ -30,6 +31,7 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
   const { reflection, hasEnded } = view;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const measureFooter = useFooterClearance();
   const openSheet = useOpenSheet();
   const isOnline = useIsOnline();
   const isAtLimit = useFreeSessionsLeft() === 0 && !view.hasOpenReflection;
@@ -91,14 +93,15 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
       {reflection || outgoing || isSupportDue ? (
         <Conversation
           turns={turns}
-          hasOwnSupportCard={isSupportDue}
+          trailingSupportCard={
+            isSupportDue && (
+              <SupportCard crisisKind={sender.crisisKind ?? detectCrisis(entry.text)} />
+            )
+          }
           scrollKey={outgoing?.messageId ?? sender.crisisKind}
         >
           {originCard}
           {outgoing && <OutgoingMessage sender={sender} />}
-          {isSupportDue && (
-            <SupportCard crisisKind={sender.crisisKind ?? detectCrisis(entry.text)} />
-          )}
         </Conversation>
       ) : (
         <Introduction
@@ -109,7 +112,10 @@ export default function ReflectionBody({ relationship, params, view, openers }) 
           {originCard}
         </Introduction>
       )}
-      <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+      <View
+        onLayout={measureFooter}
+        style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+      >
         {hasEnded ? (
           <EndedFooter
             hasOpenReflection={view.hasOpenReflection}
