@@ -12,10 +12,16 @@ const LABEL_COLORS = {
   secondary: 'text',
   danger: 'onPrimary',
   link: 'accent',
+  quietLink: 'caption',
   dangerLink: 'error',
 };
+const LINK_TEXT_VARIANTS = {
+  link: 'bodyStrong',
+  quietLink: 'captionStrong',
+  dangerLink: 'bodyStrong',
+};
 
-/** `variant` is 'primary', 'secondary', 'danger', 'link' or 'dangerLink'. */
+/** `variant` is 'primary', 'secondary', 'danger', 'link', 'quietLink' or 'dangerLink'. */
 export default function Button({
   label,
   icon,
@@ -28,7 +34,7 @@ export default function Button({
   const styles = useStyles();
   const { colors } = useAppearance();
   const color = LABEL_COLORS[variant];
-  const isLink = variant === 'link' || variant === 'dangerLink';
+  const isLink = variant in LINK_TEXT_VARIANTS;
   const Surface = variant === 'primary' ? Gradient : View;
   return (
     <Touchable
@@ -42,7 +48,7 @@ export default function Button({
         {isBusy && <ActivityIndicator color={colors[color]} />}
         {icon && !isBusy && <Icon name={icon} size={18} color={color} />}
         <Typography
-          variant={isLink ? 'bodyStrong' : 'cardTitle'}
+          variant={LINK_TEXT_VARIANTS[variant] ?? 'cardTitle'}
           color={color}
           isCentered
           style={styles.label}

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
@@ -27,14 +28,16 @@ export default function SignInScreen({ navigation, route }) {
 
   return (
     <CredentialsForm form={form} title={strings.auth.signInTitle} submitLabel={strings.auth.signIn}>
-      {form.submitError?.code === 'invalid_credentials' && (
-        <Button variant="secondary" label={strings.auth.startNewDiary} onPress={startNewDiary} />
-      )}
-      <Button
-        variant="link"
-        label={strings.auth.forgotPassword}
-        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
-      />
+      <View>
+        <Button
+          variant="link"
+          label={strings.auth.forgotPassword}
+          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+        />
+        {form.submitError?.code === 'invalid_credentials' && (
+          <Button variant="quietLink" label={strings.auth.startNewDiary} onPress={startNewDiary} />
+        )}
+      </View>
     </CredentialsForm>
   );
 }

@@ -60,6 +60,18 @@ test('a timed-out sign-up is retried without retyping', async () => {
   expect(await screen.findByText(EMPTY_STATE)).toBeOnTheScreen();
 });
 
+test('a refused sign-in offers a password reset before a new diary', async () => {
+  renderApp();
+  await press('Already have one? Sign in');
+
+  await submitCredentials('Sign in');
+
+  await screen.findByText('Start a new diary with this email');
+  expect(screen.getAllByRole('button', { name: /^(Forgot|Start a new)/ })[0]).toHaveTextContent(
+    'Forgot your password?',
+  );
+});
+
 test('a refused sign-in starts a new diary in one tap', async () => {
   renderApp();
   await press('Already have one? Sign in');
