@@ -18,6 +18,7 @@ export default {
     `${price} a ${period} until you cancel in the store, at least 24 hours before it renews.`,
   receiptNote: 'Anyone who shares your store account or card may see the charge.',
   subscribe: 'Subscribe',
+  decline: 'Not now',
   purchasing: 'Waiting for the store',
   restore: 'Restore purchase',
   terms: 'Terms',

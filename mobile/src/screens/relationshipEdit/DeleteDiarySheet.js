@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import Button from '../../components/Button';
+import ActionRow from '../../components/ActionRow';
 import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import Typography from '../../components/Typography';
@@ -39,12 +39,15 @@ export default function DeleteDiarySheet({ relationship, onClose }) {
             autoCorrect={false}
             autoComplete="off"
           />
-          <Button
-            variant="danger"
-            label={text.deleteForever}
-            disabled={!isNameMatched}
-            isBusy={revocation.isRevoking}
-            onPress={revocation.confirmDeletion}
+          <ActionRow
+            action={{
+              variant: 'danger',
+              label: text.deleteForever,
+              disabled: !isNameMatched,
+              isBusy: revocation.isRevoking,
+              onPress: revocation.confirmDeletion,
+            }}
+            onCancel={onClose}
           />
         </>
       }

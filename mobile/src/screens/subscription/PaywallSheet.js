@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import Button from '../../components/Button';
+import ActionRow from '../../components/ActionRow';
 import CompanionMark from '../../components/CompanionMark';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
@@ -71,8 +71,12 @@ export default function PaywallSheet({ onClose }) {
     <>
       {outcomeMessage && <Notice message={outcomeMessage} />}
       {isOnline && <ErrorNotice error={paywall.error ?? paywall.productError} />}
-      {isOnline && <Button {...getMainButton(paywall)} />}
       {!isOnline && <Notice variant="offline" message={text.offline} />}
+      <ActionRow
+        action={isOnline && getMainButton(paywall)}
+        cancelLabel={text.decline}
+        onCancel={onClose}
+      />
       <PaywallLinks
         canRestore={isOnline && !paywall.isBusy}
         isInFooter={isFooterFixed}

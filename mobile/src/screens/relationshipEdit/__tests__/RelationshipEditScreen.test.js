@@ -52,6 +52,17 @@ test('deleting is disabled until the name is typed', async () => {
   expect(screen.getByRole('button', { name: 'Delete forever' })).toBeDisabled();
 });
 
+test('Cancel keeps the diary, even with its name typed', async () => {
+  await openEditScreen();
+  await press(/^Delete diary/);
+  await typeInto('Their name', 'Zoë');
+
+  await press('Cancel');
+
+  expect(screen.queryByText('Delete this diary?')).toBeNull();
+  expect(screen.getByRole('button', { name: /^Delete diary/ })).toBeOnTheScreen();
+});
+
 test('the name in any case, without its accent, deletes the diary', async () => {
   await openEditScreen();
   await press(/^Delete diary/);

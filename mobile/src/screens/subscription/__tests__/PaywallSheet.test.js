@@ -45,6 +45,14 @@ test('it shows the renewal terms and when free reflections return', async () => 
   expect(screen.getByText(/\$4.99 a month until you cancel/)).toBeOnTheScreen();
 });
 
+test('Not now closes it', async () => {
+  await openPaywall();
+
+  await press('Not now');
+
+  expect(screen.queryByText('Keep reflecting with Wren')).toBeNull();
+});
+
 test('a purchase closes it and shows the paid plan', async () => {
   await openPaywall();
 
