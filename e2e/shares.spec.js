@@ -176,3 +176,30 @@ for (const colorScheme of ['light', 'dark']) {
     });
   });
 }
+
+test('the app shows a therapist share with the table and notes of its page', async ({
+  page,
+  account,
+  diary,
+  friendPage,
+}) => {
+  const share = await createShare(account, diary, { type: 'therapist' });
+  const readTexts = async (source) => {
+    const parts = source
+      .getByRole('columnheader')
+      .or(source.getByRole('rowheader'))
+      .or(source.getByRole('cell'))
+      .or(source.getByText(/^(From the selected|Shared with you)/));
+    return (await parts.allTextContents()).map((text) => text.replace(/\s/g, ' '));
+  };
+  await friendPage.goto(share.url);
+  const expectedTexts = await readTexts(friendPage);
+  await signIn(page, account);
+  await tapControl(page, 'Shares', 'tab');
+  await tapControl(page, /Therapist · Daniel/);
+
+  await tapControl(page, /^See what you shared/);
+
+  await page.getByRole('table').waitFor();
+  expect(await readTexts(page)).toEqual(expectedTexts);
+});

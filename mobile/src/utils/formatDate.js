@@ -20,6 +20,11 @@ export function formatLongDate(localDate, today = getToday()) {
   return formatWithYear(localDate, 'd MMMM', today);
 }
 
+/** "8 January 2027" */
+export function formatFullDate(localDate) {
+  return format(parseISO(localDate), 'd MMMM yyyy');
+}
+
 /** "8 Jan" */
 export function formatShortDate(localDate, today = getToday()) {
   return formatWithYear(localDate, 'd MMM', today);

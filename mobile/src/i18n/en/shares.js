@@ -90,10 +90,16 @@ export default {
     overline: { circle: 'A friend asks', therapist: 'Shared by a client' },
     defaultHeading: { circle: 'What’s your honest read?', therapist: 'Selected diary entries' },
     about: (name) => `About ${name}`,
+    confidenceNote: (date) =>
+      `Shared with you in confidence. This link expires on ${preventWrapping(date)}.`,
     patternsTitle: 'Pattern counts',
+    patternColumn: 'Pattern',
+    windowColumn: (days) => `${days}\ndays`,
+    totalColumn: 'All',
     windowCount: (count, days) => `${count} in ${days} days`,
-    totalCount: (count) => preventWrapping(`${count} in all`),
-    patternsNote: 'From the selected entries alone.',
+    totalCount: (count) => `${count} in all`,
+    patternsNote: (date) =>
+      `From the selected entries alone, counted back from ${date}. Labels are automatic unless the writer changed them.`,
   },
 
   responses: {

@@ -14,8 +14,10 @@ import Typography from '../../components/Typography';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import useIsOnline from '../../hooks/useIsOnline';
+import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
 import { MAX_HEADER_FONT_SCALE, spacing } from '../../theme';
+import { shiftDate } from '../../utils/localDate';
 import SnapshotList from '../shares/snapshot/SnapshotList';
 import findVisibleNameWord from './findVisibleNameWord';
 import HiddenWordsSheet from './HiddenWordsSheet';
@@ -58,6 +60,7 @@ function PreviewPlaceholder({ isLoading }) {
 function SharePreviewScreen() {
   const openSheet = useOpenSheet();
   const isOnline = useIsOnline();
+  const today = useToday();
   const { draft, relationship } = useShareDraft();
   const { hiddenWords, hideWord } = useHiddenWords();
   const { preview, error, isLoading, createRequest, reloadPreview } = useSharePreview(draft);
@@ -83,6 +86,8 @@ function SharePreviewScreen() {
       {preview ? (
         <SnapshotList
           snapshot={preview.snapshot}
+          creationDate={today}
+          expiryDate={shiftDate(today, draft.expiresInDays)}
           header={<PreviewNotice preview={preview} name={relationship.name} />}
           onPressWord={isCreating ? undefined : hideWord}
         />

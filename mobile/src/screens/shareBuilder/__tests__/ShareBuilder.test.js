@@ -185,7 +185,9 @@ test('no link can be created while the preview lacks a hidden word', async () =>
 
 test('a therapist preview shows the pattern counts', async () => {
   await openPreview(/^Therapist/);
-  expect(screen.getByText('Trust · said: 1 in all')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('row', { name: 'Trust · said: 1 in 90 days, 1 in all' }),
+  ).toBeOnTheScreen();
 });
 
 test('offline, the selection is kept and previewed on reconnection', async () => {

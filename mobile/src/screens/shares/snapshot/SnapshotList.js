@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { format, parseISO } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card';
@@ -9,6 +8,7 @@ import { FixedAppearance } from '../../../context/AppearanceContext';
 import useBottomClearance from '../../../hooks/useBottomClearance';
 import { strings } from '../../../i18n';
 import { createStyleHook, palettes, radii, spacing } from '../../../theme';
+import { formatFullDate } from '../../../utils/formatDate';
 import PatternCounts from './PatternCounts';
 import SnapshotText from './SnapshotText';
 
@@ -24,8 +24,8 @@ function PageSection({ style, children }) {
   );
 }
 
-function Introduction({ snapshot, onPressWord }) {
-  const { type, question, name, patterns } = snapshot;
+function Introduction({ snapshot, creationDate, expiryDate, onPressWord }) {
+  const { type, question, name, patterns, entries } = snapshot;
   return (
     <PageSection style={styles.pageTop}>
       <View style={styles.titles}>
@@ -39,8 +39,16 @@ function Introduction({ snapshot, onPressWord }) {
           onPressWord={question ? onPressWord : undefined}
         />
         {name && <Typography color="secondary">{text.about(name)}</Typography>}
+        <Typography variant="caption" color="caption">
+          {text.confidenceNote(formatFullDate(expiryDate))}
+        </Typography>
       </View>
-      {patterns.length > 0 && <PatternCounts snapshot={snapshot} />}
+      {patterns.length > 0 && <PatternCounts snapshot={snapshot} creationDate={creationDate} />}
+      {type === 'therapist' && (
+        <Typography role="heading" variant="cardTitle" style={styles.entryCount}>
+          {strings.common.entryCount(entries.length)}
+        </Typography>
+      )}
     </PageSection>
   );
 }
@@ -51,7 +59,7 @@ function SnapshotEntry({ entry, onPressWord }) {
       <Card role="listitem" style={styles.entry}>
         {entry.date && (
           <Typography variant="caption" color="caption">
-            {format(parseISO(entry.date), 'd MMMM yyyy')}
+            {formatFullDate(entry.date)}
           </Typography>
         )}
         <SnapshotText variant="entry" text={entry.text} onPressWord={onPressWord} />
@@ -61,8 +69,8 @@ function SnapshotEntry({ entry, onPressWord }) {
   );
 }
 
-/** Draws a server `snapshot` as its recipient sees it, below `header`. */
-export default function SnapshotList({ snapshot, header, onPressWord }) {
+/** Draws a server `snapshot` as its recipient sees it, below `header`. Dates are 'YYYY-MM-DD'. */
+export default function SnapshotList({ snapshot, creationDate, expiryDate, header, onPressWord }) {
   const paddingBottom = useBottomClearance();
   return (
     <FlashList
@@ -71,7 +79,12 @@ export default function SnapshotList({ snapshot, header, onPressWord }) {
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <Introduction snapshot={snapshot} onPressWord={onPressWord} />
+          <Introduction
+            snapshot={snapshot}
+            creationDate={creationDate}
+            expiryDate={expiryDate}
+            onPressWord={onPressWord}
+          />
         </View>
       }
       ListFooterComponent={<PageSection style={styles.pageBottom} />}
@@ -94,6 +107,7 @@ const usePageStyles = createStyleHook((colors) => ({
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
   titles: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.xs },
+  entryCount: { paddingHorizontal: spacing.sm, paddingTop: spacing.lg },
   entry: { gap: spacing.sm },
   pageTop: {
     borderTopWidth: 1,
