@@ -4,18 +4,17 @@ import labels from './labels';
 const RATING_NAMES = { good: 'Good', mixed: 'Mixed', hard: 'Hard' };
 const COMPARATIVES = { improving: 'better', declining: 'harder' };
 
+const joinNames = (names) => names.join(', ').replace(/, (?=[^,]*$)/, ' and ');
 const describeTimes = (count, windowDays) => `${pluralize(count, 'time')} in ${windowDays} days`;
 
+const describeRatedDays = (count, rating) => pluralize(count, `${rating} day`);
+
 /** Joins the ratings whose count is not 0. */
-const joinCounts = (counts, describeCount) =>
+const describeDayCounts = (counts) =>
   Object.keys(RATING_NAMES)
     .filter((rating) => counts[rating] > 0)
-    .map((rating) => describeCount(counts[rating], rating))
-    .join(', ');
-
-const describeRatedDays = (count, rating) => pluralize(count, `${rating} day`);
-const describeRatedEntries = (count, rating) => `${formatCount(count)} ${rating}`;
-const describeDayCounts = (counts) => joinCounts(counts, describeRatedDays) || 'No feelings added';
+    .map((rating) => describeRatedDays(counts[rating], rating))
+    .join(', ') || 'No feelings added';
 
 export default {
   title: 'Patterns',
@@ -27,10 +26,9 @@ export default {
   ratings: RATING_NAMES,
   ratingTiles: { good: 'Good days', mixed: 'Mixed days', hard: 'Hard days' },
   ratedDays: describeRatedDays,
-  ratedEntries: describeRatedEntries,
+  ratedEntries: (count, rating) => `${formatCount(count)} ${rating}`,
   unratedEntries: (count) => `${formatCount(count)} not rated`,
   dayCounts: describeDayCounts,
-  ratingCounts: (counts) => joinCounts(counts, describeRatedEntries),
   strip: (dayCount, counts) => `Last ${dayCount} days: ${describeDayCounts(counts)}`,
 
   balance: {
@@ -64,28 +62,28 @@ export default {
   },
   trendDetails: {
     insufficient: (halfDays) =>
-      `This takes three days with a feeling in the last ${halfDays} days, and three in the ${halfDays} before.`,
+      `This compares the last ${halfDays} days with the ${halfDays} days before. Each needs at least three days where you added a feeling.`,
     suppressed: () => 'You wrote about safety in this time. Easier days don’t cancel that out.',
   },
   trendSummaries: {
     changed: (halfDays, earlier, later) =>
-      `On average, the last ${halfDays} days felt ${later}. The ${halfDays} before felt ${earlier}.`,
+      `Your average feeling was “${later}” in the last ${halfDays} days, and “${earlier}” in the ${halfDays} days before.`,
     slight: (halfDays, _earlier, later) =>
-      `It’s a small shift. On average, the last ${halfDays} days still felt ${later}, like the ${halfDays} before.`,
+      `It’s a small shift. Your average feeling was still “${later}” in the last ${halfDays} days, as in the ${halfDays} days before.`,
     steady: (halfDays, _earlier, later) =>
-      `On average, the last ${halfDays} days felt ${later}, much like the ${halfDays} before.`,
+      `Your average feeling was “${later}” in the last ${halfDays} days, much as in the ${halfDays} days before.`,
   },
   dimensionSummaries: {
     changed: (direction, earlier, later) =>
-      `Felt ${COMPARATIVES[direction]} lately · from ${earlier} to ${later}`,
+      `Felt ${COMPARATIVES[direction]} lately · from “${earlier}” to “${later}”`,
     slight: (direction, _earlier, later) =>
-      `A little ${COMPARATIVES[direction]} lately · still ${later}`,
-    steady: (_direction, _earlier, later) => `Steady · around ${later}`,
+      `A little ${COMPARATIVES[direction]} lately · still “${later}”`,
+    steady: (_direction, _earlier, later) => `About the same lately · “${later}” on average`,
   },
-  insufficientDimensions: (names) => `Too early to tell: ${names.join(', ')}`,
+  insufficientDimensions: (names) => `Too early to tell for ${joinNames(names).toLowerCase()}.`,
 
   countsHeading: 'What you logged',
-  mostFrequent: (names) => `${names.join(', ').replace(/, (?=[^,]*$)/, ' and ')} came up most`,
+  mostFrequent: (names) => `${joinNames(names)} came up most`,
   equallyFrequent: 'These came up equally often',
   leaderTitles: {
     dimension: { other: 'Most often, a feeling or a note' },

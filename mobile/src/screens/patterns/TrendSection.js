@@ -27,7 +27,7 @@ export default function TrendSection({ summary, onOpenEntries }) {
   const { trend, dimensionTrends, range, windowDays } = summary;
   const caption = describeOverallTrend(trend, windowDays / 2);
   const insufficientNames = dimensionTrends
-    .filter(({ direction }) => direction === 'insufficient')
+    .filter(({ dimension, direction }) => direction === 'insufficient' && dimension !== 'other')
     .map(({ dimension }) => strings.labels.dimension[dimension]);
 
   return (

@@ -3,7 +3,6 @@ export { getWindowRange, listMonthRanges, WINDOW_DAYS } from './dateRanges';
 export { filterEntries } from './filterEntries';
 export {
   countDaysByRating,
-  countEntriesByRating,
   countRatings,
   listRecentRatings,
   rateFeeling,

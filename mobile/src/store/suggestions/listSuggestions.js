@@ -1,13 +1,7 @@
 /** Chooses what to offer after a save. Each finder returns a `{ type, ... }` suggestion or null. */
 import { isCrisisEntry } from '../../utils/crisis';
 import { getLocalDate } from '../../utils/localDate';
-import {
-  countEntriesByRating,
-  filterEntries,
-  getWindowRange,
-  MIN_ENTRY_COUNT,
-  MIN_PATTERN_COUNT,
-} from '../patterns';
+import { filterEntries, getWindowRange, MIN_ENTRY_COUNT, MIN_PATTERN_COUNT } from '../patterns';
 import findSimilarEntry from './findSimilarEntry';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -28,7 +22,6 @@ function findRecurrence({ entry, diaryEntries, today }, minCount) {
     filter,
     windowDays: RECURRENCE_WINDOW_DAYS,
     count: matches.length,
-    ratingCounts: countEntriesByRating(matches),
     // A backdated entry is one of `count`, but not the last of them.
     isLatest: matches[0] === entry,
   };

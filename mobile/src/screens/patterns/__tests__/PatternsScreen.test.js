@@ -120,7 +120,15 @@ test('the weeks can be read as a list', async () => {
 test('an improvement is named with both feelings', async () => {
   await openPatterns(buildDiary(...IMPROVING_ROWS));
   await expectText('Your days have felt better lately');
-  expect(screen.getByLabelText('Felt better lately · from low to good')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Felt better lately · from “low” to “good”')).toBeOnTheScreen();
+});
+
+test('the dimensions without a trend are listed without Other', async () => {
+  const diary = buildDiary(...IMPROVING_ROWS);
+  for (const dimension of ['trust', 'other'])
+    diary.entries.push({ ...WITHHELD, text: 'Moment', dimension });
+  await openPatterns(diary);
+  await expectText('Too early to tell for trust.');
 });
 
 test('nothing is called better beside a crisis entry', async () => {

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import { press, renderSignedInApp } from '../../../../../dev/testing/renderApp';
 import { palettes } from '../../../theme';
+import { formatShortDate } from '../../../utils/formatDate';
 import MeasuredSvg from '../charts/MeasuredSvg';
 import Timeline from '../charts/Timeline';
 import WeekChart from '../charts/WeekChart';
@@ -31,10 +32,25 @@ test('the week chart draws one bar for each week and rating that has days', asyn
   expect(paths.map(({ fill }) => fill)).toEqual([good, hard, hard]);
 });
 
-test('the timeline draws a dot for each entry, in the colour of its feeling', async () => {
+test('the timeline draws a mark for each entry, in the colour of its feeling', async () => {
   const paths = await renderPaths(Timeline);
   expect(paths.map(({ fill, d }) => [fill, d.match(/M/g).length])).toEqual([
     [good, 1],
     [hard, 2],
   ]);
+});
+
+test('the timeline draws good days round and hard days square, as its legend does', async () => {
+  const paths = await renderPaths(Timeline);
+  const topSideLengths = paths.map(({ d }) => Number(d.match(/h([\d.]+)/)[1]));
+  expect(topSideLengths).toEqual([0, 4]);
+});
+
+test('the timeline labels its start and end', async () => {
+  await renderPaths(Timeline);
+  const timeline = screen.UNSAFE_getByType(Timeline);
+  expect(
+    within(timeline).getByText(formatShortDate(timeline.props.range.fromDate)),
+  ).toBeOnTheScreen();
+  expect(within(timeline).getByText('Today')).toBeOnTheScreen();
 });

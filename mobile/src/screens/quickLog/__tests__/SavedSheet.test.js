@@ -25,7 +25,7 @@ test('the count appears when the chips arrive, and opens its entries', async () 
 
   act(() => services.network.setOnline(true));
 
-  expect(await screen.findByLabelText('Communication · did · 2 hard')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Communication · did')).toBeOnTheScreen();
   await press(/3rd time in 30 days/);
   expect(await screen.findByLabelText(/^3 entries · /)).toBeOnTheScreen();
 });

@@ -16,15 +16,13 @@ function LinkRow({ routeName, params, ...rowProps }) {
 }
 
 export function RecurrenceRow({ suggestion, entry: { relationshipId, dimension, kind } }) {
-  const { count, windowDays, isLatest, ratingCounts, filter } = suggestion;
-  const { patternName, times, ratingCounts: describeSplit } = strings.patterns;
+  const { count, windowDays, isLatest, filter } = suggestion;
+  const { patternName, times } = strings.patterns;
   return (
     <LinkRow
       icon="repeat"
       title={isLatest ? text.nthTime(count, windowDays) : times(count, windowDays)}
-      detail={[patternName(dimension, kind), describeSplit(ratingCounts)]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={patternName(dimension, kind)}
       routeName="PatternEntries"
       params={{ relationshipId, filter }}
     />
