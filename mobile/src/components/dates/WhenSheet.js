@@ -1,10 +1,11 @@
 import { format, parseISO, set, subDays, subHours } from 'date-fns';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import useIsNarrow from '../../hooks/useIsNarrow';
 import useToday from '../../hooks/useToday';
 import { strings } from '../../i18n';
+import { spacing } from '../../theme';
 import { formatOccurredAt } from '../../utils/localDate';
 import { occurredAtSchema } from '../../utils/validation';
 import Button from '../Button';
@@ -27,12 +28,24 @@ function listPastPresets(now) {
   ].filter(({ date }) => date < now);
 }
 
-/** On a narrow phone the presets scroll sideways, which leaves the calendar its height. */
-function PresetRow({ children }) {
-  if (!useIsNarrow()) return <Row isWrapping>{children}</Row>;
+/**
+ * On a narrow phone the presets scroll sideways, which leaves the calendar its height. They are
+ * compact there and reach the screen's edge, so that a partly visible pill signals the overflow.
+ */
+function PresetRow({ presets, onSelect }) {
+  const isNarrow = useIsNarrow();
+  const pills = presets.map(({ label, date }) => (
+    <Pill
+      key={label}
+      label={label}
+      onPress={() => onSelect(date && formatOccurredAt(date))}
+      style={isNarrow && styles.compactPill}
+    />
+  ));
+  if (!isNarrow) return <Row isWrapping>{pills}</Row>;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <Row>{children}</Row>
+    <ScrollView horizontal style={styles.presetScroller} contentContainerStyle={styles.presets}>
+      {pills}
     </ScrollView>
   );
 }
@@ -56,7 +69,9 @@ export default function WhenSheet({ occurredAt, onClose }) {
       footer={
         <>
           {error && <Notice variant="error" message={error.issues[0].message} />}
-          <TimeStepper value={date} onChange={setDate} />
+          <View style={styles.stepper}>
+            <TimeStepper value={date} onChange={setDate} />
+          </View>
           <Button
             label={when.use}
             disabled={Boolean(error)}
@@ -65,17 +80,15 @@ export default function WhenSheet({ occurredAt, onClose }) {
         </>
       }
     >
-      <PresetRow>
-        <Pill label={when.now} onPress={() => onClose(null)} />
-        {presets.map((preset) => (
-          <Pill
-            key={preset.label}
-            label={preset.label}
-            onPress={() => onClose(formatOccurredAt(preset.date))}
-          />
-        ))}
-      </PresetRow>
+      <PresetRow presets={[{ label: when.now, date: null }, ...presets]} onSelect={onClose} />
       <MonthCalendar value={format(date, 'yyyy-MM-dd')} maxDate={today} onChange={changeDay} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  presetScroller: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
+  presets: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  compactPill: { paddingHorizontal: spacing.md - 2 },
+  stepper: { marginBottom: spacing.sm },
+});
