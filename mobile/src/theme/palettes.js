@@ -80,7 +80,8 @@ export const palettes = {
     kindTint: 'rgba(8, 145, 178, 0.11)',
     kindBorder: 'rgba(21, 94, 117, 0.35)',
     good: '#047857',
-    goodTint: 'rgba(4, 120, 87, 0.07)',
+    // Opaque, because a translucent tint over `accentTint` leaves `good` text below 4.5:1.
+    goodTint: '#EDF6F3',
     mixed: '#94A3B8',
     hard: '#C2410C',
     hardTint: 'rgba(194, 65, 12, 0.05)',

@@ -18,8 +18,11 @@ const TEXT_CASES = [
     [role, [`${role}Tint`]],
     [role, ['card', `${role}Tint`]],
   ]),
-  // Chips on a selected entry.
-  ...['caption', 'accent', 'lifeArea', 'kind'].map((role) => [role, ['accentTint', `${role}Tint`]]),
+  // Chips on a selected entry or an unread share.
+  ...['caption', 'accent', 'lifeArea', 'kind', 'good'].map((role) => [
+    role,
+    ['accentTint', `${role}Tint`],
+  ]),
   // Notices, and accent and support cards.
   ...NEUTRAL_TEXT_ROLES.flatMap((role) =>
     ['accentTint', 'kindTint', 'captionTint', 'errorTint'].map((tint) => [role, [tint]]),
