@@ -4,7 +4,7 @@ export default {
   tagline: `Write down the moment.\nSee the pattern. ${preventWrapping('Decide for yourself.')}`,
   promises: { private: 'Private', oneLine: 'One line', noAdvice: 'No advice' },
   hero: {
-    entry: 'Said they’d call after work. Didn’t.',
+    entry: 'Didn’t talk to me at the party.',
     reflection: 'You’ve written “it’s fine” four times this month. What comes just before it?',
     strip: 'Your last two weeks',
   },

@@ -10,6 +10,7 @@ import { strings } from '../../i18n';
 import { spacing } from '../../theme';
 
 const { hero } = strings.auth;
+/** The labels that the server's classifier gives `hero.entry`. */
 const SAMPLE_LABELS = { dimension: 'communication', lifeArea: 'social', kind: 'withheld' };
 // prettier-ignore
 const SAMPLE_DAYS = [
