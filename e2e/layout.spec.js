@@ -1,9 +1,9 @@
 /** Layout on the smallest supported screen. */
 import { partnerDiary } from '../dev/seed/sampleDiaries.mjs';
 import { openSetting } from './support/account.js';
-import { getControl, getText, signIn, tapControl } from './support/actions.js';
+import { fillField, getControl, getText, signIn, tapControl } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { askWren, openReflection } from './support/reflections.js';
+import { askWren, openReflection, writeToWren } from './support/reflections.js';
 import { createShare } from './support/shares.js';
 
 test.use({ viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
@@ -64,4 +64,58 @@ test('a reply taller than the screen is shown from the message that it answers',
     .first()
     .waitFor();
   await expect(getText(page, 'Should I leave?')).toBeInViewport({ ratio: 1 });
+});
+
+async function expectSupportCardInViewport(page) {
+  await expect(getText(page, 'You don’t have to hold this alone')).toBeInViewport({ ratio: 1 });
+  await expect(getText(page, '1-800-799-7233')).toBeInViewport({ ratio: 1 });
+}
+
+test('a reply to a crisis message leaves the support card in view', async ({ page, account }) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+
+  await askWren(page, 'He hit me last night');
+
+  await getControl(page, 'Get support').waitFor();
+  await expectSupportCardInViewport(page);
+});
+
+test('offline, the support card is shown from its heading', async ({ page, account, context }) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+  await context.setOffline(true);
+  await getText(page, /^Reflection needs a connection/).waitFor();
+
+  await writeToWren(page, 'He hit me last night');
+
+  await expectSupportCardInViewport(page);
+});
+
+test('a toast stays above the suggested replies', async ({ page, account }) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+  await askWren(page, 'Should I leave?');
+  await getControl(page, /^Open the entry/)
+    .first()
+    .click();
+  await tapControl(page, 'Delete entry');
+
+  await tapControl(page, 'Delete');
+
+  const suggestionBox = await getControl(page, /What else do you notice/).boundingBox();
+  await expect(async () => {
+    const toastBox = await getText(page, 'Entry deleted').boundingBox();
+    expect(getBottom(toastBox)).toBeLessThan(suggestionBox.y);
+  }).toPass({ timeout: 3000 });
+});
+
+test('the message field grows with its text', async ({ page, account }) => {
+  await account.addDiary(partnerDiary);
+  await openReflection(page, account, 'Daniel');
+
+  await fillField(page, 'Write to Wren', 'One\nTwo\nThree\nFour');
+
+  const field = getControl(page, 'Write to Wren', 'textbox');
+  expect(await field.evaluate((element) => element.scrollHeight - element.clientHeight)).toBe(0);
 });
