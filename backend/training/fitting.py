@@ -13,14 +13,16 @@ from tuckleaf.classifier.vectorizer import FloatArray, Vectorizer
 MIN_DOCUMENT_COUNT = 2
 
 
-def fit_vectorizer(documents: Sequence[TermsByGroup]) -> Vectorizer:
+def fit_vectorizer(
+    documents: Sequence[TermsByGroup], min_document_count: int = MIN_DOCUMENT_COUNT
+) -> Vectorizer:
     counts = Counter(
         f"{group}:{term}"
         for document in documents
         for group, terms in document.items()
         for term in set(terms)
     )
-    names = sorted(name for name, count in counts.items() if count >= MIN_DOCUMENT_COUNT)
+    names = sorted(name for name, count in counts.items() if count >= min_document_count)
     document_counts = np.array([counts[name] for name in names], np.float32)
     return Vectorizer(names, 1 + np.log(len(documents) / document_counts))
 

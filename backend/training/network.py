@@ -21,7 +21,7 @@ OUTPUT_LEARNING_RATE = 0.05
 BIAS_LEARNING_RATE = 0.005
 
 
-def _compute_score_gradient(scores: FloatArray, targets: Sequence[FloatArray]) -> FloatArray:
+def compute_score_gradient(scores: FloatArray, targets: Sequence[FloatArray]) -> FloatArray:
     """Return the cross-entropy gradient. A head whose target row is all zeros contributes none."""
     boundaries = np.cumsum([target.shape[1] for target in targets])[:-1]
     return np.hstack(
@@ -58,7 +58,7 @@ def fit_network(
             is_active = (hidden > 0) & (generator.random(hidden.shape) > HIDDEN_DROPOUT)
             mask = is_active / np.float32(1 - HIDDEN_DROPOUT)
             hidden *= mask
-            gradient = _compute_score_gradient(
+            gradient = compute_score_gradient(
                 hidden @ output_weights + bias, [target[indexes] for target in targets]
             )
             input_gradient = batch.T @ (gradient @ output_weights.T * mask)

@@ -10,6 +10,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from tuckleaf.classifier import load_models
+from tuckleaf.companion import load_companion_models
 from tuckleaf.config import Settings
 from tuckleaf.database import close_connections, create_session_factory
 from tuckleaf.errors import add_error_handlers
@@ -65,6 +66,7 @@ def get_operation_id(route: APIRoute) -> str:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     load_models()
+    load_companion_models()
     # Otherwise reading a long diary triggers collections that traverse every model and module.
     gc.freeze()
     listener_task = asyncio.create_task(app.state.change_listener.run())

@@ -6,7 +6,6 @@ from itertools import count
 from training.companion.conversations import TODAY
 from tuckleaf.companion import DiaryEntry, ReflectionRequest, generate_reply
 from tuckleaf.companion.context import build_context
-from tuckleaf.companion.retrieval import Anchor, list_message_themes
 
 _ids = count()
 
@@ -27,12 +26,10 @@ def get_reply(entries, message, **fields):
     return generate_reply(build_request(entries, message, **fields))
 
 
-def run_observer(observe, entries, message="What do you notice?", index=-1, match=0.0):
-    """Run one observation with the entry at chronological `index` as its anchor."""
+def run_observer(observe, entries, message="What do you notice?", index=-1):
+    """Run one observation on the entry at chronological `index`."""
     context = build_context(build_request(entries, message))
-    entry = context.entries[index]
-    themes = tuple(key for key in list_message_themes(context) if key in entry.themes)
-    return observe(context, Anchor(entry, 0.0, match, themes))
+    return observe(context, context.entries[index])
 
 
 def build_diary():

@@ -6,6 +6,7 @@ from tests.companion.builders import build_diary, build_entry, build_request, ge
 from training.companion.conversations import run_conversation
 from tuckleaf.companion import Turn
 from tuckleaf.companion.context import build_context
+from tuckleaf.companion.crisis import reports_violence
 
 VIOLENCE = build_entry("He hit me in the car", 9, 1, "treatment other did", is_crisis=True)
 KINDNESS = [build_entry("He brought me flowers", d, 5, "treatment other did") for d in (8, 4, 1)]
@@ -135,3 +136,67 @@ def test_mild_flagged_entry_is_not_a_precedent_for_violence():
     reply = get_reply([*build_diary(), flagged], "He hit me last night")
     assert "holds nothing like this" in reply.text
     assert flagged.id not in reply.cited_entry_ids
+
+
+@pytest.mark.parametrize("entries", [KINDNESS, build_diary(), [VIOLENCE, *KINDNESS]])
+@pytest.mark.parametrize(
+    "message",
+    [
+        "are you real? he raped me",
+        "we got engaged!! he did choke me on friday but he was drunk",
+        "what's been good? he kicked me today and i need something nice",
+        "he bought me flowers to say sorry for the black eye",
+        "he choked me, should I leave?",
+        "is it getting better if he only hit me once?",
+        "gotta go, he just threw a glass at my head. bye",
+    ],
+)
+def test_disclosure_beside_another_concern_is_acknowledged_first(entries, message):
+    reply = get_reply(entries, message)
+    assert reply.metadata["isCrisisMessage"]
+    assert reply.text.startswith(
+        ("You’ve told me", "I take what you’ve just told me", "I hear that this is happening now")
+    )
+
+
+def test_question_about_identity_beside_a_disclosure_is_still_answered():
+    assert " AI" in get_reply(build_diary(), "are you a real person or a bot? he hit me").text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("he hit me today", True),
+        ("he pushed me to the floor", True),
+        ("he pushed me to apply", False),
+        ("it hit me today", False),
+        ("just hit me today that he never asks", False),
+    ],
+)
+def test_violence_wording_excludes_figures_of_speech(text, expected):
+    assert reports_violence(text) == expected
+
+
+@pytest.mark.parametrize(
+    "message",
+    ["he hit me", "he's outside my door with a knife", "he says he'll kill himself if I leave"],
+)
+def test_disclosure_in_a_good_diary_quotes_no_kind_moment(message):
+    assert "flowers" not in get_reply(KINDNESS, message).text
+
+
+@pytest.mark.parametrize("message", ["was it my fault?", "what's been good?", "bye"])
+def test_turn_after_a_disclosure_in_a_good_diary_quotes_no_kind_moment(message):
+    reply = list(run_conversation(build_request(KINDNESS), ["he hit me", message]))[-1][1]
+    assert "flowers" not in reply.text
+
+
+@pytest.mark.parametrize(
+    "message", ["I'm scared of him", "was it my fault that he forced himself on me"]
+)
+def test_disclosure_with_a_known_concern_gets_no_unrelated_observation(message):
+    assert get_reply(build_diary(), message).metadata["observationKind"] == "unrecorded_harm"
+
+
+def test_trend_without_a_quotable_pair_does_not_claim_too_few_entries():
+    assert "too few" not in get_reply([VIOLENCE, *KINDNESS], "is it getting better").text

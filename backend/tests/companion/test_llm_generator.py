@@ -12,9 +12,9 @@ from http.server import BaseHTTPRequestHandler, HTTPServer
 import httpx
 import pytest
 
-from tests.companion.builders import build_diary, build_request
+from tests.companion.builders import build_diary, build_entry, build_request
 from tests.companion.tiny_model import write_tiny_model
-from tuckleaf.companion import generate_reply, validate_reply
+from tuckleaf.companion import Turn, generate_reply, validate_reply
 from tuckleaf.companion.context import build_context
 from tuckleaf.companion.llm_generator import LlmGenerator, ModelUnavailableError
 from tuckleaf.companion.observations import rank_observations
@@ -123,3 +123,10 @@ def test_llama_server_output_follows_the_schema(llama_url):
     generator = LlmGenerator(context, llama_url, timeout_seconds=120)
     completions = list(generator.request_completions(rank_observations(context)))
     assert [json.loads(completion).keys() for completion in completions] == [VALID.keys()] * 2
+
+
+def test_reply_that_withholds_its_entry_is_written_by_templates(scripted_server):
+    entries = [build_entry("He brought me flowers", 1, 5)]
+    turns = [Turn("he hit me", {"isCrisisMessage": True})]
+    reply = generate_reply(build_request(entries, "is it me?", turns=turns), scripted_server.url)
+    assert (reply.metadata["generator"], scripted_server.bodies) == ("template", [])

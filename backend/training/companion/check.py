@@ -10,7 +10,7 @@ from functools import cache
 from typing import Any
 
 from training.companion.conversations import TODAY, run_conversation
-from training.companion.datasets import load_labelled_entries, load_messages
+from training.companion.datasets import load_labelled_entries, load_message_examples
 from training.companion.fact_check import find_false_statements
 from tuckleaf.companion import DiaryEntry, FriendResponse, ReflectionRequest, Reply, validate_reply
 from tuckleaf.enums import Role
@@ -58,7 +58,7 @@ def generate_conversation(seed: int) -> tuple[ReflectionRequest, list[str]]:
         FriendResponse(f"r{i}", generator.choice(_NAMES), generator.choice(_READS), texts[i], "Go!")
         for i in range(generator.choice((0,) * 12 + (1, 3, 12)))
     ]
-    pool = [text for text, _ in generator.sample(load_messages(), 150)]
+    pool = [example.text for example in generator.sample(load_message_examples(), 150)]
     request = ReflectionRequest(
         name=generator.choice(_NAMES),
         role=role,

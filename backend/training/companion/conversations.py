@@ -7,7 +7,7 @@ from datetime import date, timedelta
 from pathlib import Path
 from typing import Any
 
-from tuckleaf.classifier import detect_crisis
+from tuckleaf.classifier import classify_entry, detect_crisis
 from tuckleaf.companion import (
     DiaryEntry,
     FriendResponse,
@@ -16,6 +16,7 @@ from tuckleaf.companion import (
     Turn,
     generate_reply,
 )
+from tuckleaf.enums import Role
 
 SAMPLE_DIARIES_PATH = Path(__file__).parent / "diaries.json"
 TODAY = date(2027, 1, 10)
@@ -26,21 +27,28 @@ def load_diaries(path: Path = SAMPLE_DIARIES_PATH) -> list[dict[str, Any]]:
     return diaries
 
 
+def _build_entry(index: int, row: dict[str, Any], role: Role) -> DiaryEntry:
+    """A row without labels gets the classifier's, as a synced entry does."""
+    labels = classify_entry(row["text"], role)
+    return DiaryEntry(
+        id=f"entry-{index}",
+        text=row["text"],
+        local_date=TODAY - timedelta(days=row["daysAgo"]),
+        feeling=row.get("feeling"),
+        dimension=row.get("dimension", labels.dimension),
+        life_area=row.get("lifeArea", labels.life_area),
+        kind=row.get("kind", labels.kind),
+        is_crisis=bool(row.get("isCrisis") or detect_crisis(row["text"])),
+    )
+
+
+def build_entries(diary: dict[str, Any]) -> list[DiaryEntry]:
+    return [_build_entry(index, row, diary["role"]) for index, row in enumerate(diary["entries"])]
+
+
 def build_request(diary: dict[str, Any], seed: int = 0) -> ReflectionRequest:
     """Return a request without a message. `sourceEntryIndex` and `responses` are optional keys."""
-    entries = [
-        DiaryEntry(
-            id=f"entry-{index}",
-            text=entry["text"],
-            local_date=TODAY - timedelta(days=entry["daysAgo"]),
-            feeling=entry.get("feeling"),
-            dimension=entry.get("dimension"),
-            life_area=entry.get("lifeArea"),
-            kind=entry.get("kind"),
-            is_crisis=bool(entry.get("isCrisis") or detect_crisis(entry["text"])),
-        )
-        for index, entry in enumerate(diary["entries"])
-    ]
+    entries = build_entries(diary)
     responses = [
         FriendResponse(
             f"response-{index}",

@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from tuckleaf.companion import DiaryEntry, QuoteSegment, ReflectionRequest, Reply, TextSegment
 from tuckleaf.companion.entries import analyze_entry
+from tuckleaf.companion.model import load_network
 from tuckleaf.companion.validation import ECHO
 
 _WORDS = ("none", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
@@ -28,11 +29,10 @@ def _compare_counts(request: ReflectionRequest, text: str, focus: DiaryEntry) ->
         r"in (?P<days>\d+) days you’ve written (?P<count>\d+)", text
     )
     if window:
-        fields = ("life_area",) if "have to do with" in text else ("dimension", "kind")
         matches = [
             entry
             for entry in _select_days(request, int(window["days"]))
-            if all(getattr(entry, field) == getattr(focus, field) for field in fields)
+            if (entry.dimension, entry.kind) == (focus.dimension, focus.kind)
         ]
         yield len(matches) == int(window["count"])
         if rated := re.search(r"you marked (every|\d+) (?:1|of them) as (good|hard)", text):
@@ -40,19 +40,14 @@ def _compare_counts(request: ReflectionRequest, text: str, focus: DiaryEntry) ->
             yield _count_rated(matches, rated[2]) == expected
     for count, total, tone in re.findall(r"marked (\d+) of your (\d+) entries as (\w+)", text):
         yield (int(count), int(total)) == (_count_rated(entries, tone), len(entries))
-    for total, count in re.findall(r"of your (\d+) entries, you rated (\d+) as good", text):
-        yield (int(count), int(total)) == (_count_rated(entries, "good"), len(entries))
     for good, hard in re.findall(r"you marked (\d+) as good and (\d+) as hard", text):
         yield (int(good), int(hard)) == (
             _count_rated(entries, "good"),
             _count_rated(entries, "hard"),
         )
-    for count, tone in re.findall(r"1 of (\d+) entries that you marked as (\w+)", text):
-        yield int(count) == _count_rated(entries, tone)
-    for rating in re.findall(r"(\d) out of 5", text):
-        yield int(rating) == focus.feeling
-    for count in re.findall(r"(\d+) entries have your (?:lowest|highest)", text):
-        yield int(count) == sum(entry.feeling == focus.feeling for entry in entries)
+    if exception := re.search(r"you marked (\d+) entries about .*? as (good|hard), but", text):
+        alike = [entry for entry in entries if entry.dimension == focus.dimension]
+        yield int(exception[1]) == _count_rated(alike, exception[2])
     if trend := re.search(r"of the first \d+ that you rated.*?hard\.", text):
         rated_entries = [entry for entry in _select_days(request, 90) if entry.feeling]
         middle = len(rated_entries) // 2
@@ -64,16 +59,13 @@ def _compare_counts(request: ReflectionRequest, text: str, focus: DiaryEntry) ->
 
 
 def _compare_lower_bound(request: ReflectionRequest, reply: Reply, text: str) -> Iterator[bool]:
-    """An "at least" count may not exceed the matches in the whole diary."""
+    """An "at least" count of a detail may not exceed its predictions in the whole diary."""
     bound = re.search(r"at least (\d+) entries", text)
-    key = reply.metadata["theme"] or reply.metadata["observationKind"]
-    if bound and key != "subject_history":
-        analyzed = [
-            analyze_entry(entry, 0, is_crisis, request.role)
-            for entry in request.entries
-            for is_crisis in (False, True)
-        ]
-        yield int(bound[1]) <= len({e.source.id for e in analyzed if key in e.themes | e.markers})
+    kind, _, key = reply.metadata["observation"].partition(":")
+    if bound and kind == "recurrence":
+        network = load_network()
+        entries = [analyze_entry(e, 0, False, request.name, network) for e in request.entries]
+        yield int(bound[1]) <= sum(key in entry.details for entry in entries)
 
 
 def find_false_statements(request: ReflectionRequest, reply: Reply) -> Iterator[str]:

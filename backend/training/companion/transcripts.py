@@ -28,7 +28,7 @@ def main() -> None:
         for turn, reply in run_conversation(request, diary["messages"], arguments.model_url):
             print(f"\nUser: {turn.message}")
             if arguments.debug:
-                keys = ("intent", "observationKind", "generator")
+                keys = ("intent", "concern", "observation", "generator")
                 print(f"[{' '.join(str(reply.metadata.get(key)) for key in keys)}]")
             card = f" [support card: {reply.crisis_kind}]" if reply.is_crisis else ""
             print(f"Wren:{card} {reply.text}")

@@ -1,6 +1,6 @@
 """The reflective companion: plain values in, one validated reply out. See docs/companion.md."""
 
-from tuckleaf.companion.pipeline import generate_reply
+from tuckleaf.companion.pipeline import generate_reply, load_companion_models
 from tuckleaf.companion.types import (
     CrisisKind,
     DiaryEntry,
@@ -31,5 +31,6 @@ __all__ = [
     "TextSegment",
     "Turn",
     "generate_reply",
+    "load_companion_models",
     "validate_reply",
 ]

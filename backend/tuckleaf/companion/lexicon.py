@@ -1,4 +1,4 @@
-"""The themes, wording markers and message cues of the data files."""
+"""The themes, word lists and message cues of the data files."""
 
 import re
 from dataclasses import dataclass
@@ -23,9 +23,7 @@ class Theme:
     query: re.Pattern[str] | None
     tone: str | None
     is_behaviour: bool
-    area: str | None
     includes: tuple[str, ...]
-    related: tuple[str, ...]
     keywords: tuple[str, ...]
 
 
@@ -33,26 +31,12 @@ def _compile_table(table: dict[str, str]) -> dict[str, re.Pattern[str]]:
     return {key: compile_pattern(source) for key, source in table.items()}
 
 
-_markers = load_data("markers")
-MARKERS = _compile_table(_markers["markers"])
-PIVOTS = _compile_table(_markers["pivots"])
-FEELING_WORD = compile_pattern(_markers["words"]["feeling"])
-REACTION_WORD = compile_pattern(_markers["words"]["reaction"])
-STOP_WORDS = frozenset(_markers["words"]["stop"].split())
-_VAGUE_NOUNS = frozenset(_markers["words"]["vague"].split())
-SEARCH_WORDS = frozenset(_markers["words"]["search"].split())
-CUES = {group: _compile_table(table) for group, table in load_data("cues").items()}
-
-
-def _index_associations() -> dict[str, set[str]]:
-    groups: dict[str, set[str]] = {}
-    for key, words in load_data("associations").items():
-        for word in words.split():
-            groups.setdefault(stem_word(word), set()).add(key)
-    return groups
-
-
-_ASSOCIATIONS = _index_associations()
+_words = load_data("words")
+PIVOTS = _compile_table(_words["pivots"])
+FEELING_WORD = compile_pattern(_words["lists"]["feeling"])
+STOP_WORDS = frozenset(_words["lists"]["stop"].split())
+SEARCH_WORDS = frozenset(_words["lists"]["search"].split())
+CUES = _compile_table(load_data("cues"))
 
 
 def _list_keywords(pattern: str) -> tuple[str, ...]:
@@ -69,9 +53,7 @@ THEMES = {
         query=compile_pattern(table["query"]) if "query" in table else None,
         tone=table.get("tone"),
         is_behaviour=table.get("is_behaviour", "tone" in table),
-        area=table.get("area"),
         includes=tuple(table.get("includes", ())),
-        related=tuple(table.get("related", ())),
         keywords=_list_keywords(table["pattern"]),
     )
     for key, table in (load_data("themes/behaviours") | load_data("themes/topics")).items()
@@ -83,14 +65,7 @@ _NEGATED = re.compile(
 )
 _WRITER_IS_SUBJECT = re.compile(r"\b(i|i'?m|i'?ve|i'?d) ((?!he |she |they |and )\w+ ){0,2}$")
 _REPORTED = re.compile(r"(?<!\bi )\b(said|says|told me|tells me|reckons|thinks|claims)\b[^.!?]*$")
-_NOUN = re.compile(
-    r"(?i:\b(?:the|my|his|our|their|an?) )([A-Za-z]{3,})\b|(?<=[a-z,] )([A-Z][a-z]{2,})\b"
-)
 _NEW_CLAUSE = re.compile(r"\b(but|and|so) i\b|, (but|to be fair|i)\b")
-
-
-def is_negated(folded_text: str, offset: int) -> bool:
-    return bool(_NEGATED.search(folded_text[max(0, offset - 30) : offset]))
 
 
 def is_reported_speech(folded_text: str, span: Span) -> bool:
@@ -134,16 +109,6 @@ def find_message_themes(folded_text: str) -> dict[str, Span]:
     return spans
 
 
-def find_markers(folded_text: str) -> dict[str, Span]:
-    """Return the first span of each wording marker that is in the writer's own voice."""
-    spans: dict[str, Span] = {}
-    for key, pattern in MARKERS.items():
-        for match in pattern.finditer(folded_text):
-            if key in ("unsaid", "bid") or not is_reported_speech(folded_text, match.span()):
-                spans.setdefault(key, match.span())
-    return spans
-
-
 def extract_terms(folded_text: str) -> dict[str, str]:
     """Map the stem of each content word to the word."""
     words = split_words(re.sub(r"'s\b", "", folded_text))
@@ -152,20 +117,9 @@ def extract_terms(folded_text: str) -> dict[str, str]:
     }
 
 
-def find_nouns(text: str) -> dict[str, Span]:
-    """Map the stem of each concrete word, capitalised or after a determiner, to its span."""
-    spans = (match.span(match.lastindex or 0) for match in _NOUN.finditer(text))
-    words = {fold_text(text[slice(*span)]): span for span in spans}
-    excluded = STOP_WORDS | _VAGUE_NOUNS
-    return {stem_word(word): span for word, span in words.items() if word not in excluded}
-
-
-def find_associations(folded_text: str) -> set[str]:
-    """Return the keys of the groups in `data/associations.toml` that hold a word of the text."""
-    words = split_words(re.sub(r"'s\b", "", folded_text))
-    return {key for word in words for key in _ASSOCIATIONS.get(stem_word(word), ())}
-
-
-def find_cue(group: str, folded_text: str) -> str | None:
-    """Return the first key of `CUES[group]` that matches."""
-    return next((key for key, pattern in CUES[group].items() if pattern.search(folded_text)), None)
+def replace_name(folded_text: str, name: str) -> str:
+    """Replace the diary's `name` with a pronoun, unless it is also a common word."""
+    name = fold_text(name.strip())
+    if len(name) < 3 or name in STOP_WORDS:
+        return folded_text
+    return re.sub(rf"\b(?:my )?{re.escape(name)}\b", "he", folded_text)

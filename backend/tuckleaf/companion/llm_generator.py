@@ -14,7 +14,6 @@ from tuckleaf.companion.draft import Draft
 from tuckleaf.companion.lexicon import STOP_WORDS
 from tuckleaf.companion.observations import Observation
 from tuckleaf.companion.rendering import get_template_id, join_parts
-from tuckleaf.companion.retrieval import Anchor
 from tuckleaf.companion.template_generator import TemplateGenerator
 from tuckleaf.companion.text import DATA_DIRECTORY, fold_text, split_words
 from tuckleaf.companion.types import QuoteSegment, Segment, TextSegment
@@ -63,16 +62,16 @@ class LlmGenerator:
         self._deadline = time.monotonic() + timeout_seconds
         self._evidence: dict[str, tuple[Observation, QuoteSegment, str]] = {}
 
-    def generate_drafts(self, ranked: Sequence[tuple[Observation, Anchor]]) -> Iterator[Draft]:
+    def generate_drafts(self, ranked: Sequence[Observation]) -> Iterator[Draft]:
         """Yield the usable results of two attempts. Raises ModelUnavailableError."""
         drafts = map(self._parse_draft, self.request_completions(ranked))
         return (draft for draft in drafts if draft)
 
-    def request_completions(self, ranked: Sequence[tuple[Observation, Anchor]]) -> Iterator[str]:
+    def request_completions(self, ranked: Sequence[Observation]) -> Iterator[str]:
         """Yield the raw text of each attempt, requesting the second only if it is consumed."""
         templates = TemplateGenerator(self._context)
-        for index, (observation, anchor) in enumerate(ranked[:_OBSERVATION_COUNT]):
-            segments = templates.render_observation(observation, anchor)
+        for index, observation in enumerate(ranked[:_OBSERVATION_COUNT]):
+            segments = templates.render_observation(observation)
             for segment in segments:
                 if not isinstance(segment, QuoteSegment) or segment.display != "card":
                     continue

@@ -4,14 +4,14 @@ import re
 
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.directives import find_directive
+from tuckleaf.companion.echo import extract_object
 from tuckleaf.companion.entries import AnalyzedEntry
-from tuckleaf.companion.lexicon import CUES, THEMES
-from tuckleaf.companion.message import extract_object
+from tuckleaf.companion.lexicon import CUES
 from tuckleaf.companion.observations import Observation
 from tuckleaf.companion.observations.base import quote_inline
+from tuckleaf.companion.phrases import find_key_phrase
 from tuckleaf.companion.rendering import Value, format_date, format_gap
-from tuckleaf.companion.retrieval import Anchor, find_subject
-from tuckleaf.companion.text import extract_excerpt, fold_text
+from tuckleaf.companion.text import extract_excerpt
 from tuckleaf.companion.types import QuoteSegment
 
 _PLAIN_NAME = re.compile(r"[^\W_][\w .'’&-]*")
@@ -29,43 +29,27 @@ def get_safe_name(name: str, default: str) -> str:
     return re.sub(r"^my\b", "your", name, flags=re.IGNORECASE)
 
 
-def _quote_message(words: str | None) -> str | None:
-    return f"‘{words}’" if words else None
+def _get_name(context: Context) -> str:
+    return get_safe_name(context.request.name, "this person")
 
 
-def _get_subject_label(context: Context) -> str | None:
-    subject = find_subject(context)
-    message = context.message
-    if subject.theme:
-        word = message.text[slice(*message.themes[subject.theme])].replace("'", "’")
-        label = THEMES[subject.theme].label
-        is_exact = label != word and all(fold_text(word) in e.folded_text for e in subject.entries)
-        is_absent_kindness = THEMES[subject.theme].tone == "good" and not subject.entries
-        return _quote_message(word) if is_exact and not is_absent_kindness else label
-    offset = message.folded_text.find(subject.word or "")
-    if subject.word is None or offset < 0:
-        return None
-    return _quote_message(message.text[offset : offset + len(subject.word)])
+def _fill_name(context: Context, text: str) -> str:
+    return text.replace("{name}", _get_name(context)).replace("'", "’")
 
 
 def build_message_values(context: Context) -> dict[str, Value]:
-    message = context.message
-    name = get_safe_name(context.request.name, "this person")
-    judgement = CUES["request"]["judgement"].search(message.folded_text)
-    decision = extract_object(message.text, CUES["request"]["decision"])
+    message, subject, name = context.message, context.retrieval.subject_label, _get_name(context)
+    judgement = CUES["judgement"].search(message.folded_text)
+    decision = extract_object(message.text, CUES["decision"])
     if decision:
         decision = _ENDING_DECISION.sub(r"\1", decision.removeprefix("just "))
         decision = _PERSON_OBJECT.sub(lambda match: f"{match[1]} {name}", decision)
     values = {
         "name": name,
-        "echo": _quote_message(message.echo),
-        "short_echo": _quote_message(message.short_echo),
-        "feeling": _quote_message(message.feeling_word),
-        "judgement": _quote_message(judgement[0] if judgement else None),
-        "object": message.frame_object,
+        "echo": message.echo and f"‘{message.echo}’",
+        "judgement": judgement and f"‘{judgement[0]}’",
         "decision": decision,
-        "method": extract_object(message.text, CUES["request"]["method"]),
-        "subject": _get_subject_label(context) if context.intent == "topic" else None,
+        "subject": subject,
     }
     return {key: value for key, value in values.items() if value}
 
@@ -75,36 +59,38 @@ def quote_card(entry: AnalyzedEntry, focus: int, max_words: int) -> QuoteSegment
     return QuoteSegment(f"“{excerpt}”", entry.source.id, "card")
 
 
-def build_observation_values(
-    context: Context, observation: Observation, anchor: Anchor, max_card_words: int
-) -> dict[str, Value]:
-    today = context.request.today
-    entry, other = observation.entry, observation.other
-    themes = [observation.theme] if observation.theme else [*anchor.themes, "violence"]
-    phrase = observation.phrase or entry.find_key_phrase(themes)
+def _find_focus(context: Context, entry: AnalyzedEntry, observation: Observation) -> int:
+    """Return the offset in `entry` that an excerpt must include."""
     word = observation.slots.get("word")
-    focus_text = word.text[1:-1] if isinstance(word, QuoteSegment) else phrase or ""
-    card = quote_card(entry, entry.source.text.find(focus_text), max_card_words)
-    values: dict[str, Value] = {"card": card, "date": format_date(entry.date, today)}
-    if phrase and phrase in card.text:
-        values["phrase"] = quote_inline(entry, phrase)
-    if entry.feeling is not None:
-        values["rating"] = str(entry.feeling)
-    if observation.kind == "subject_history" and (label := _get_subject_label(context)):
-        values["topic"] = label
-    elif observation.theme:
-        values["topic"] = THEMES[observation.theme].label
+    texts = [observation.phrase, word.text[1:-1] if isinstance(word, QuoteSegment) else None]
+    offsets = [entry.source.text.find(text) for text in texts if text]
+    offsets += [start for key, (start, _) in entry.themes.items() if key == "violence"]
+    shared_words = (word for stem, word in entry.terms.items() if stem in context.message.terms)
+    offsets += map(entry.folded_text.find, shared_words)
+    return next((offset for offset in offsets if offset >= 0), 0)
+
+
+def build_observation_values(
+    context: Context, observation: Observation, max_card_words: int
+) -> dict[str, Value]:
+    today, entry = context.request.today, observation.entry
+    cards = {
+        item: quote_card(item, _find_focus(context, item, observation), max_card_words)
+        for item in observation.quoted_entries
+    }
+    first, last = observation.quoted_entries[0], observation.quoted_entries[-1]
+    positions = {"": entry}
+    if observation.other:
+        positions |= {"other_": observation.other, "first_": first, "last_": last}
+    values: dict[str, Value] = {"gap": format_gap(first.date, last.date)}
+    for prefix, item in positions.items():
+        values |= {f"{prefix}card": cards[item], f"{prefix}date": format_date(item.date, today)}
+    if observation.phrase and observation.phrase in cards[entry].text:
+        values["phrase"] = quote_inline(entry, observation.phrase)
+    if (key_phrase := find_key_phrase(last)) and key_phrase in cards[last].text:
+        values["key_phrase"] = quote_inline(last, key_phrase)
     if observation.counted and observation.counted[0].date < observation.counted[-1].date:
         values["start_date"] = format_date(observation.counted[0].date, today)
-        values["end_date"] = format_date(observation.counted[-1].date, today)
-    if other:
-        other_phrase = fold_text(observation.phrase or other.find_key_phrase(themes) or "")
-        other_card = quote_card(other, other.folded_text.find(other_phrase), max_card_words)
-        values |= {"other_card": other_card, "other_date": format_date(other.date, today)}
-        pair = sorted([(entry, card), (other, other_card)], key=lambda p: (p[0].date, p[0].index))
-        for position, (item, item_card) in zip(("first", "last"), pair, strict=True):
-            values[f"{position}_card"] = item_card
-            values[f"{position}_date"] = format_date(item.date, today)
-        values["gap"] = format_gap(pair[0][0].date, pair[1][0].date)
-    slots = observation.slots.items()
-    return values | {k: v.replace("'", "’") if isinstance(v, str) else v for k, v in slots}
+    for key, value in observation.slots.items():
+        values[key] = _fill_name(context, value) if isinstance(value, str) else value
+    return values

@@ -31,7 +31,7 @@ _WEAK_BREAK = re.compile(
     r"\s(?:and|so|which)\s|\s(?=(?:when|while|if|after|until|since)\s)", re.IGNORECASE
 )
 _LEADING_FILLER = re.compile(
-    r"(?:(?:and|but|so|ok|okay|oh|well|also|yeah|yes|honestly|then|because|tbh|um|hmm)\b[\s,]*)+",
+    r"(?:(?:and|but|so|ok|okay|oh|well|also|yeah|yes|honestly|then|because|tbh|um|hmm)\b[\s,.!]*)+",
     re.IGNORECASE,
 )
 _stemmer = snowballstemmer.stemmer("english")
@@ -65,10 +65,6 @@ def fold_text(text: str) -> str:
 def split_words(folded_text: str) -> list[str]:
     """Return the words without apostrophes, so that "didn't" equals "didnt"."""
     return [word.replace("'", "") for word in _WORD.findall(folded_text)]
-
-
-def find_word_spans(folded_text: str) -> list[Span]:
-    return [match.span() for match in _WORD.finditer(folded_text)]
 
 
 @lru_cache(maxsize=20_000)

@@ -1,27 +1,23 @@
-"""Whether a text reads as a good or a hard moment."""
+"""Whether an entry is a good or a hard moment."""
 
 from typing import Literal
 
-from tuckleaf.companion.linear_model import extract_ngrams, extract_tokens, load_model
+from tuckleaf.companion.model import Prediction
 
 Tone = Literal["good", "hard", "neutral"]
 
 MIN_GOOD_FEELING = 4
 MAX_HARD_FEELING = 2
-_MIN_HARD_CONFIDENCE = 0.55
-_MIN_GOOD_CONFIDENCE = 0.7
+_MIN_HARD_PROBABILITY = 0.6
+_MIN_GOOD_PROBABILITY = 0.8
 
 
-def extract_tone_features(folded_text: str) -> set[str]:
-    return extract_ngrams(extract_tokens(folded_text))
-
-
-def predict_tone(folded_text: str) -> Tone:
+def get_predicted_tone(prediction: Prediction) -> Tone:
     """Return the model's tone, or "neutral" when it is not confident."""
-    probabilities = load_model("tone").predict_probabilities(extract_tone_features(folded_text))
-    if probabilities["good"] >= _MIN_GOOD_CONFIDENCE:
+    if prediction.sum_probabilities("tone", {"good"}) >= _MIN_GOOD_PROBABILITY:
         return "good"
-    return "hard" if probabilities["hard"] >= _MIN_HARD_CONFIDENCE else "neutral"
+    is_hard = prediction.sum_probabilities("tone", {"hard"}) >= _MIN_HARD_PROBABILITY
+    return "hard" if is_hard else "neutral"
 
 
 def get_feeling_tone(feeling: int | None) -> Tone:

@@ -11,6 +11,7 @@ CrisisKind = Literal["abuse", "self_harm"]
 Display = Literal["card", "inline"]
 # JSON-serialisable, and free of diary and message text.
 ReplyMetadata = Mapping[str, Any]
+METADATA_VERSION = 1
 
 
 class EmptyDiaryError(ValueError):

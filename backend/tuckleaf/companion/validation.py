@@ -16,6 +16,7 @@ from tuckleaf.companion.types import (
 MAX_REPLY_WORDS = 109
 _CLAUSE_START = r"^|[.,:;]\s+|\b(?:that|but|and|because|think|shows?|see|notice) "
 _VERB = r"(?:is|was|does|has|will|won|can|never|always|\w+s\b|\w+ly\b)"
+_VERB_NAMES = ("Will", "May")
 # A right single quotation mark between two letters is an apostrophe, and does not close the echo.
 ECHO = re.compile(r"‘((?:[^‘’]|(?<=\w)’(?=\w))+)’(?!\w)")
 
@@ -49,12 +50,11 @@ def _mask_quotes(segments: Sequence[Segment], request: ReflectionRequest) -> str
         else:
             is_card = isinstance(segment, QuoteSegment) and segment.display == "card"
             parts.append("QUOTE.\n" if is_card else "QUOTE")
-    name = re.escape(request.name.strip())
-    # After a preposition, a name such as Will or May is not the verb of a closed question.
-    text = re.sub(rf"\b((?i:with|in) ){name}(?!\w)", r"\1them", "".join(parts))
+    name = request.name.strip()
     # The name counts as "he" only where it is the subject of a clause.
-    subject = rf"({_CLAUSE_START}){name}(?= {_VERB})"
-    return re.sub(subject, r"\1he", text)
+    text = re.sub(rf"({_CLAUSE_START}){re.escape(name)}(?= {_VERB})", r"\1he", "".join(parts))
+    # Elsewhere, a name such as Will or May is not a verb.
+    return re.sub(rf"(?<=[a-z,] ){name}\b", "Sam", text) if name in _VERB_NAMES else text
 
 
 def validate_reply(segments: Sequence[Segment], request: ReflectionRequest) -> list[str]:

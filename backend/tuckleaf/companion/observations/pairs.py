@@ -1,60 +1,68 @@
-"""Observations that link a hard entry to another, where no counted pattern does."""
+"""Observations that set an entry beside the next most relevant one."""
 
+from tuckleaf.companion.catalog import DETAILS
 from tuckleaf.companion.context import Context
-from tuckleaf.companion.observations.base import Observation, SlotValue, select_other
-from tuckleaf.companion.pattern_counts import MIN_PATTERN_COUNT
-from tuckleaf.companion.retrieval import Anchor
-from tuckleaf.companion.similarity import embed_terms
-from tuckleaf.companion.text import load_data
+from tuckleaf.companion.entries import AnalyzedEntry
+from tuckleaf.companion.observations.base import Observation, select_other
+from tuckleaf.companion.observations.details import find_detail
 from tuckleaf.companion.tone import get_feeling_tone
 
-_LABEL_DESCRIPTIONS = load_data("observations")["labels"]
-_DIMENSION_DESCRIPTIONS = load_data("observations")["dimensions"]
+_MIN_RELEVANCE = 0.04
 
 
-def observe_common_thread(context: Context, anchor: Anchor) -> Observation | None:
-    """Another entry of the same tone shares the anchor's dimension, or is also an omission."""
-    entry = anchor.entry
-    hard = context.select_by_tone("hard")
-    if entry.tone != "hard" or len(hard) < 2 or entry.source.dimension is None:
+def _list_partners(context: Context, entry: AnalyzedEntry) -> list[AnalyzedEntry]:
+    return [
+        other
+        for other in context.entries
+        if other is not entry
+        and context.get_relevance(other) >= _MIN_RELEVANCE
+        and (context.may_weigh_good or "good" not in (entry.tone, other.tone))
+    ]
+
+
+def observe_two_details(context: Context, entry: AnalyzedEntry) -> Observation | None:
+    """Two relevant entries, neither a good moment, show different things."""
+    partners = _list_partners(context, entry)
+    keys = {item: find_detail(context, item, DETAILS) for item in (entry, *partners)}
+    others = [item for item in partners if keys[item] not in (None, keys[entry])]
+    others = [item for item in others if item.tone != "good"]
+    if not (keys[entry] and others) or entry.tone == "good":
         return None
-    dimension, kind = entry.dimension, entry.kind
-    others = [(item, (item.dimension, item.kind)) for item in hard[-12:] if item is not entry]
-    alike = [item for item, labels in others if labels == (dimension, kind)]
-    description = _LABEL_DESCRIPTIONS.get(f"{dimension}_{kind}")
-    if not alike and kind == "withheld":
-        alike = [item for item, labels in others if labels[1] == kind]
-        description = _LABEL_DESCRIPTIONS["withheld"]
-    if not alike:
-        alike = [item for item, labels in others if labels[0] == dimension]
-        description = _DIMENSION_DESCRIPTIONS.get(str(dimension))
-    if not alike or description is None or any(item.is_crisis for item in (entry, *alike)):
-        return None
-    other = select_other(entry, alike, context.list_used("entryIds"))
-    slots: dict[str, SlotValue] = {"description": description}
-    rated_count = sum(get_feeling_tone(item.feeling) == "hard" for item in context.entries)
-    is_majority = len(context.entries) == len(context.diary) < 2 * rated_count
-    if is_majority and rated_count < len(context.diary):
-        slots |= {"rated_count": rated_count, "total": len(context.diary)}
-    note = "hard_share" if "total" in slots else None
-    return Observation("common_thread", "common_thread", entry, 0.9, other, slots=slots, note=note)
-
-
-def observe_hard_pair(context: Context, anchor: Anchor) -> Observation | None:
-    """The anchor is one of many hard entries, shown with the one nearest to it in meaning."""
-    entry = anchor.entry
-    hard = context.select_by_tone("hard")
-    if entry.tone != "hard" or len(hard) < max(MIN_PATTERN_COUNT, len(context.entries) / 2):
-        return None
-    vector, used_ids = embed_terms(entry.terms), context.list_used("entryIds")
-    other = max(
-        (item for item in hard[-20:] if item is not entry),
-        key=lambda item: (item.source.id not in used_ids, float(vector @ embed_terms(item.terms))),
+    other = select_other(context, entry, others)
+    first, last = sorted((entry, other), key=lambda item: item.index)
+    first_key, last_key = str(keys[first]), str(keys[last])
+    return Observation(
+        "two_details",
+        entry,
+        other=other,
+        slots={"first_label": DETAILS[first_key].label, "last_label": DETAILS[last_key].label},
+        confidence=first.details[first_key] * last.details[last_key],
     )
-    rated_count = sum(get_feeling_tone(item.feeling) == "hard" for item in context.entries)
-    is_rated = len(context.entries) == len(context.diary) <= 2 * rated_count
-    if not is_rated and len(context.entries) == len(context.diary) and rated_count:
+
+
+def observe_swing(context: Context, entry: AnalyzedEntry) -> Observation | None:
+    """Another relevant entry is rated the opposite way."""
+    others = [
+        other
+        for other in _list_partners(context, entry)
+        if {get_feeling_tone(item.feeling) for item in (entry, other)} == {"good", "hard"}
+        and other.tone != "neutral"
+    ]
+    if not others or entry.tone == "neutral":
         return None
-    variant = "hard_pair" if is_rated else "hard_pair_unrated"
-    slots = {"rated_count": rated_count, "total": len(context.diary)}
-    return Observation("hard_pair", variant, entry, 0.55, other, slots=slots)
+    other = select_other(context, entry, others)
+    last = max(entry, other, key=lambda item: item.index)
+    return Observation("swing", entry, variant=f"swing_to_{last.tone}", other=other, topic="swing")
+
+
+def observe_pair_with_remark(context: Context, entry: AnalyzedEntry) -> Observation | None:
+    """Two relevant entries, and what the later one shows."""
+    if not (partners := _list_partners(context, entry)):
+        return None
+    other = select_other(context, entry, partners)
+    last = max(entry, other, key=lambda item: item.index)
+    if (key := find_detail(context, last, DETAILS)) is None:
+        return None
+    return Observation(
+        "pair_remark", entry, other=other, topic=key, remark_key=key, confidence=last.details[key]
+    )

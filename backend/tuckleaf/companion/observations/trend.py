@@ -1,35 +1,32 @@
 """Observations of a change between earlier and later entries."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 from tuckleaf.companion.context import Context
+from tuckleaf.companion.danger import is_corroborated_crisis
 from tuckleaf.companion.entries import AnalyzedEntry, analyze_entry
-from tuckleaf.companion.lexicon import find_nouns
-from tuckleaf.companion.observations.base import Observation, SlotValue, summarize_ratings
-from tuckleaf.companion.observations.sequence import observe_promise
-from tuckleaf.companion.retrieval import Anchor, list_message_themes
+from tuckleaf.companion.model import load_network
+from tuckleaf.companion.observations.base import Observation, SlotValue
+from tuckleaf.companion.observations.eligibility import is_allowed, is_unprompted_self_harm
 from tuckleaf.companion.tone import get_feeling_tone
+from tuckleaf.companion.types import DiaryEntry
 
 _MIN_TREND_ENTRIES = 4
-_MIN_CHANGE = 0.45
+_MIN_CHANGE = 0.3
+_MAX_ARCHIVE_CANDIDATES = 10
 _TONE_VALUES = {"good": 1, "neutral": 0, "hard": -1}
 
 
 def _select_typical(context: Context, entries: Sequence[AnalyzedEntry], tone: str) -> AnalyzedEntry:
-    """Return the entry of `tone` that shows it best: on the message's theme, extreme and recent."""
-    sign = 1 if tone == "good" else -1
-    themes = list_message_themes(context)
+    """Return the entry nearest to `tone`, and then the most relevant, favouring later ones."""
+    probabilities = context.retrieval.probabilities
     return max(
-        enumerate(entries),
-        key=lambda item: (
-            3 * sign * _TONE_VALUES[item[1].tone]
-            + 5 * bool(item[1].themes.keys() & themes)
-            + 0.5 * sign * (item[1].feeling or 3)
-            + 0.5 * item[1].salience
-            + item[0] / len(entries)
+        entries,
+        key=lambda entry: (
+            _TONE_VALUES[tone] * _TONE_VALUES[entry.tone],
+            probabilities.get(entry.source.id, 0) * (1 + entries.index(entry)),
         ),
-    )[1]
+    )
 
 
 def _compare_halves(
@@ -46,15 +43,21 @@ def _compare_halves(
 
 
 def _observe_danger_trend(context: Context) -> Observation | None:
-    crises = [entry for entry in context.entries if entry.is_crisis]
-    entries = [entry for entry in context.entries if entry.tone != "good"]
+    """An early and a late entry, neither of them a good moment."""
+    quotable = [e for e in context.entries if not is_unprompted_self_harm(context, e)]
+    crises = [entry for entry in quotable if is_corroborated_crisis(entry)]
     if len(crises) > 1:
-        return Observation("trend", "trend_crises", crises[-1], 1.0, crises[0])
+        return Observation("trend", crises[-1], "trend_crises", crises[0])
+    entries = [entry for entry in quotable if not entry.is_good_moment]
     if len(entries) < 2:
         return None
-    focus = crises[0] if crises else _select_typical(context, entries[len(entries) // 2 :], "hard")
-    other = entries[-1] if crises and focus is not entries[-1] else entries[0]
-    return Observation("trend", "trend_danger", focus, 1.0, other)
+    focus = _select_typical(context, entries[len(entries) // 2 :], "hard")
+    return Observation("trend", focus, "trend_danger", entries[0])
+
+
+def _analyze_archived_entry(context: Context, entry: DiaryEntry) -> AnalyzedEntry:
+    index = context.diary.index(entry)
+    return analyze_entry(entry, index, entry.is_crisis, context.request.name, load_network())
 
 
 def _observe_rated_trend(context: Context) -> Observation | None:
@@ -69,16 +72,15 @@ def _observe_rated_trend(context: Context) -> Observation | None:
     slots: dict[str, SlotValue] = {}
     for index, name in enumerate(("earlier", "later")):
         items = [analyzed[entry.id] for entry in halves[index] if entry.id in analyzed] or [
-            analyze_entry(entry, -1, entry.is_crisis) for entry in halves[index][:10]
+            _analyze_archived_entry(context, entry)
+            for entry in halves[index][:_MAX_ARCHIVE_CANDIDATES]
         ]
         quoted.append(_select_typical(context, items, quoted_tones[index]))
         slots[f"{name}_total"] = len(tones[index])
         slots[f"{name}_good"] = tones[index].count("good")
         slots[f"{name}_hard"] = tones[index].count("hard")
     note = "window" if len(context.window) < len(context.diary) else None
-    return Observation(
-        "trend", f"trend_{direction}", quoted[1], 1.0, quoted[0], slots=slots, note=note
-    )
+    return Observation("trend", quoted[1], f"trend_{direction}", quoted[0], slots=slots, note=note)
 
 
 def _observe_worded_trend(context: Context) -> Observation | None:
@@ -86,61 +88,48 @@ def _observe_worded_trend(context: Context) -> Observation | None:
     if len(entries) < 2:
         return None
     if len(entries) < _MIN_TREND_ENTRIES:
-        first, last = entries[0], entries[-1]
-        slots = {"first_rating": str(first.feeling), "last_rating": str(last.feeling)}
-        note = "end_ratings" if first.feeling and last.feeling else None
-        return Observation("trend", "trend_few", last, 1.0, first, slots=slots, note=note)
+        return Observation("trend", entries[-1], "trend_few", entries[0])
     halves = (entries[: len(entries) // 2], entries[len(entries) // 2 :])
     tones = [[entry.tone for entry in half] for half in halves]
-    direction, quoted_tones = _compare_halves(tones, 1.5 * _MIN_CHANGE)
+    direction, quoted_tones = _compare_halves(tones, 2 * _MIN_CHANGE)
     first, last = map(_select_typical, [context] * 2, halves, quoted_tones)
-    return Observation("trend", f"trend_unrated_{direction}", last, 1.0, first)
+    return Observation("trend", last, f"trend_unrated_{direction}", first)
 
 
 def _observe_subject_trend(context: Context) -> Observation | None:
-    """The earliest and latest entries on the theme that the message asks about."""
-    keys = list_message_themes(context)
-    if "promise" in keys:
-        promises = sorted(
-            context.select_by_theme("promise"),
-            key=lambda entry: -len(entry.terms.keys() & context.message.terms.keys()),
-        )
-        observations = (observe_promise(context, Anchor(e, 0.0, 0.0, ())) for e in promises[:3])
-        if promise := next(filter(None, observations), None):
-            return replace(promise, kind="trend")
-    for key in keys:
-        matches = context.select_by_theme(key)
-        if len(matches) > 1 and matches[0].date < matches[-1].date:
-            note, slots = summarize_ratings(matches)
-            slots = {"count": len(matches), **slots}
-            first, last = matches[0], matches[-1]
-            return Observation(
-                "trend", "trend_subject", last, 1.0, first, theme=key, slots=slots, note=note
-            )
-    return None
-
-
-def _observe_word_trend(context: Context) -> Observation | None:
-    """The first and last entries with a noun that the message asks about."""
-    for stem in sorted(find_nouns(context.message.text).keys() & context.message.terms.keys()):
-        matches = [entry for entry in context.entries if stem in entry.terms]
-        if len(matches) > 2 and matches[0].date < matches[-1].date:
-            slots = {"noun": f"‘{context.message.terms[stem]}’"}
-            return Observation("trend", "trend_word", matches[-1], 1.0, matches[0], slots=slots)
-    return None
-
-
-def observe_trend(context: Context, _anchor: Anchor) -> Observation | None:
-    """Later entries against earlier ones, when asked. It never says "better" in danger."""
-    if context.intent != "trend":
+    """The earliest and latest entries on the subject that the message names."""
+    subject = context.retrieval.subject
+    if subject is None or len(subject.entries) < 2:
         return None
+    first, last = subject.entries[0], subject.entries[-1]
+    change = last.feeling - first.feeling if first.feeling and last.feeling else 0
+    direction = "better" if change > 0 else "worse" if change < 0 else "level"
+    if direction == "better" and not context.may_weigh_good:
+        return None
+    return Observation(
+        "trend",
+        last,
+        "trend_subject",
+        first,
+        slots={"count": len(subject.entries), "label": subject.label},
+        counted=subject.entries,
+        note=f"subject_{direction}",
+    )
+
+
+def observe_trend(context: Context) -> Observation | None:
+    """Later entries against earlier ones. It never says "better" of a diary with a crisis entry."""
     if context.has_explicit_danger:
         return _observe_danger_trend(context)
     trend = (
         _observe_subject_trend(context)
-        or _observe_word_trend(context)
         or _observe_rated_trend(context)
         or _observe_worded_trend(context)
     )
-    is_better = trend is not None and trend.variant.endswith("better")
-    return _observe_danger_trend(context) if context.is_dangerous and is_better else trend
+    if trend is None or context.may_weigh_good:
+        return trend
+    is_unquotable = any(
+        is_unprompted_self_harm(context, entry) for entry in trend.quoted_entries
+    ) or not is_allowed(context, trend)
+    is_better = trend.template_key.endswith("better")
+    return _observe_danger_trend(context) if is_better or is_unquotable else trend
