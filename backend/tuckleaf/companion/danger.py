@@ -36,9 +36,11 @@ def _compute_evidence(entry: AnalyzedEntry) -> float:
 
 def is_credible_crisis(entry: AnalyzedEntry) -> bool:
     """Return whether `entry` is flagged, and has crisis wording or nothing against the flag."""
+    if not entry.is_crisis:
+        return False
     is_mild = entry.feeling is not None and get_feeling_tone(entry.feeling) != "hard"
     is_doubtful = is_mild or entry.is_kindness
-    return entry.is_crisis and (not is_doubtful or has_crisis_wording(entry.source.text))
+    return not is_doubtful or has_crisis_wording(entry.source.text)
 
 
 def is_corroborated_crisis(entry: AnalyzedEntry) -> bool:

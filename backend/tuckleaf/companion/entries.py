@@ -6,7 +6,7 @@ from datetime import date
 from tuckleaf.companion.catalog import DETAILS, GOOD_MOMENTS, UNSAFE_MOMENTS
 from tuckleaf.companion.lexicon import THEMES, extract_terms, find_entry_themes, replace_name
 from tuckleaf.companion.model import Network, Prediction, extract_features
-from tuckleaf.companion.text import Span, fold_text
+from tuckleaf.companion.text import Span, fold_text, split_words
 from tuckleaf.companion.tone import Tone, get_feeling_tone, get_predicted_tone
 from tuckleaf.companion.types import DiaryEntry
 
@@ -21,12 +21,14 @@ _WORRY_DETAILS = frozenset({"wary", "checks", "self_doubt"})
 class AnalyzedEntry:
     """`index` is the entry's chronological position in the diary.
 
+    `word_text` is its folded words, with a space on each side of each.
     `details` maps its moment and its reaction, where the model is confident, to their probability.
     """
 
     source: DiaryEntry
     index: int
     folded_text: str
+    word_text: str
     terms: dict[str, str]
     themes: dict[str, Span]
     prediction: Prediction
@@ -98,6 +100,7 @@ def analyze_entry(
         source=entry,
         index=index,
         folded_text=folded_text,
+        word_text=f" {' '.join(split_words(folded_text))} ",
         terms=extract_terms(replace_name(folded_text, name)),
         themes={key: span for key, span in themes if THEMES[key].tone != excluded_tone},
         prediction=prediction,

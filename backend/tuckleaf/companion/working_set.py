@@ -11,7 +11,7 @@ from tuckleaf.companion.text import fold_text
 from tuckleaf.companion.tone import get_feeling_tone
 from tuckleaf.companion.types import DiaryEntry, ReflectionRequest
 
-MAX_RECENT_ENTRIES = 60
+MAX_RECENT_ENTRIES = 50
 _MAX_RECENT_CHARACTERS = 8_000
 _MAX_ARCHIVE_MATCHES = 12
 _MAX_OLDER_CRISIS_ENTRIES = 3

@@ -31,7 +31,7 @@ def observe_label_recurrence(context: Context, entry: AnalyzedEntry) -> Observat
     if entry.source not in matches or len(matches) < MIN_PATTERN_COUNT:
         return None
     today = context.request.today
-    window_days = next(d for d in WINDOW_DAYS if select_window(matches, today, d) == matches)
+    window_days = next(d for d in WINDOW_DAYS if select_window(matches[:1], today, d))
     rated_count = sum(get_feeling_tone(item.feeling) == entry.tone for item in matches)
     if entry.tone == "neutral" or rated_count <= len(matches) / 2:
         return None
@@ -114,14 +114,13 @@ def observe_subject_history(context: Context, entry: AnalyzedEntry) -> Observati
 
 def observe_repeated_phrase(context: Context, entry: AnalyzedEntry) -> Observation | None:
     """A whole clause of the entry is in other entries too."""
-    texts = [(item, f" {' '.join(split_words(item.folded_text))} ") for item in context.entries]
     for start, end in find_clause_spans(entry.source.text, max_words=30)[:_MAX_CLAUSES]:
         clause = entry.folded_text[start:end]
         words = split_words(clause)
         is_distinctive = extract_terms(clause) and (len(words) > 2 or "minimises" in entry.details)
         if len(words) not in _PHRASE_WORD_COUNTS or not is_distinctive:
             continue
-        matches = [item for item, text in texts if f" {' '.join(words)} " in text]
+        matches = [item for item in context.entries if f" {' '.join(words)} " in item.word_text]
         if len(matches) > 1:
             phrase = entry.source.text[start:end]
             return Observation(

@@ -13,20 +13,20 @@ _RELATED_THEMES = frozenset({"temper", "control"})
 _LOOKUP_INTENTS = ("topic", "trend", "positives", "overview", "friends", "identity")
 
 
+def _is_harm_entry(entry: AnalyzedEntry) -> bool:
+    return records_harm(entry) or (is_credible_crisis(entry) and is_corroborated_crisis(entry))
+
+
 def _list_harm_entries(context: Context) -> list[AnalyzedEntry]:
-    return [
-        entry
-        for entry in context.entries
-        if records_harm(entry) or (is_credible_crisis(entry) and is_corroborated_crisis(entry))
-    ]
+    return [entry for entry in context.entries if _is_harm_entry(entry)]
 
 
 def observe_crisis_record(context: Context, entry: AnalyzedEntry) -> Observation | None:
     """The entry is one of several that record harm."""
-    if not context.has_explicit_danger or not entry.is_unsafe:
+    if not context.has_explicit_danger or not (entry.is_unsafe and _is_harm_entry(entry)):
         return None
     matches = _list_harm_entries(context)
-    if entry not in matches or len(matches) < 2:
+    if len(matches) < 2:
         return None
     other = select_other(context, entry, matches)
     return Observation("crisis_record", entry, other=other, topic="harm", counted=matches)
@@ -34,7 +34,7 @@ def observe_crisis_record(context: Context, entry: AnalyzedEntry) -> Observation
 
 def observe_crisis_entry(context: Context, entry: AnalyzedEntry) -> Observation | None:
     """The entry records harm, of a kind that the model does not name."""
-    if not context.has_explicit_danger or entry not in _list_harm_entries(context):
+    if not context.has_explicit_danger or not _is_harm_entry(entry):
         return None
     return Observation("crisis_entry", entry)
 
@@ -42,7 +42,7 @@ def observe_crisis_entry(context: Context, entry: AnalyzedEntry) -> Observation 
 def observe_crisis_precedent(context: Context, entry: AnalyzedEntry) -> Observation | None:
     """The message discloses harm, and the entry records some too."""
     is_disclosure = context.message_crisis == "abuse" and context.intent in ("event", "disclosure")
-    if not is_disclosure or entry not in _list_harm_entries(context):
+    if not is_disclosure or not _is_harm_entry(entry):
         return None
     return Observation("crisis_precedent", entry)
 
