@@ -62,3 +62,10 @@ def test_earlier_occurrence_of_the_source_entry_is_quoted_when_asked_for():
 def test_source_entry_without_a_repeat_is_not_called_a_pattern():
     reply = get_reply(DIARY, "Has this happened before?", source_entry_id=DIARY[2].id)
     assert reply.text.startswith("I can’t find a clear repeat")
+
+
+def test_question_about_leaving_a_mixed_diary_is_not_answered_with_a_kind_moment():
+    good = [build_entry("Brought soup when I was ill", days, 5) for days in (3, 1, 0)]
+    assert get_reply([*DIARY, *good], "Should I leave?").metadata["entryIds"][0] in {
+        entry.id for entry in DIARY[1:]
+    }

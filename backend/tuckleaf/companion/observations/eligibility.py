@@ -10,6 +10,7 @@ from tuckleaf.companion.observations.base import Observation
 _CANDIDATE_COUNT = 8
 # An entry with one of these could put the user at risk if another person read it.
 _PRIVATE_DETAILS = frozenset({"own_step", "hides_from_them", "outside_view", "covers"})
+_LEAVING_CONCERNS = ("leave_or_stay", "quit_or_move", "wants_out")
 _AMENDS = frozenset({"promised", "apologised", "poor_apology"})
 # These would describe a record of harm by its rating or its category.
 _UNDERSTATING_KINDS = ("calm_words", "stated_gap", "two_details", "label_recurrence", "extreme")
@@ -43,6 +44,9 @@ def select_candidates(context: Context) -> list[AnalyzedEntry]:
         entries = subject.entries[-1:] if context.concern_key == "lookup_last" else subject.entries
     elif context.is_dangerous or (context.intent == "trend" and not context.may_weigh_good):
         entries = [entry for entry in entries if entry.tone != "good"] or entries
+    elif context.concern_key in _LEAVING_CONCERNS and not context.is_mostly_good:
+        # One kind moment would read as an argument for staying.
+        entries = context.non_good_entries or entries
     elif context.intent == "positives":
         entries = context.select_by_tone("good") or entries
     if context.is_discreet or context.concern_key == "not_now":
