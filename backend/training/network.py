@@ -4,9 +4,10 @@ scikit-learn's MLP has neither input dropout nor soft targets, and updates every
 weights on each batch.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 
 import numpy as np
+from numpy.typing import NDArray
 from scipy import sparse, special
 
 from tuckleaf.classifier.vectorizer import FloatArray
@@ -32,12 +33,31 @@ def compute_score_gradient(scores: FloatArray, targets: Sequence[FloatArray]) ->
     )
 
 
+def iterate_batches(
+    matrix: sparse.csr_matrix, generator: np.random.Generator, dropout: float, batch_size: int
+) -> Iterator[tuple[NDArray[np.int64], NDArray[np.int64], sparse.csr_matrix]]:
+    """Yield one shuffled epoch: row indexes, the columns that they use, and those columns alone."""
+    row_count = matrix.shape[0]
+    inputs = matrix.copy()
+    inputs.data *= (generator.random(inputs.nnz) > dropout) / (1 - dropout)
+    inputs.eliminate_zeros()
+    for indexes in np.array_split(generator.permutation(row_count), row_count // batch_size):
+        batch = inputs[indexes]
+        columns, compact_indexes = np.unique(batch.indices, return_inverse=True)
+        shape = (len(indexes), len(columns))
+        yield (
+            indexes,
+            columns,
+            sparse.csr_matrix((batch.data, compact_indexes, batch.indptr), shape),
+        )
+
+
 def fit_network(
     matrix: sparse.csr_matrix, targets: Sequence[FloatArray]
 ) -> tuple[FloatArray, FloatArray, FloatArray]:
     """Return input weights, output weights and biases. `targets` has a distribution per head."""
     generator = np.random.default_rng(0)
-    row_count, feature_count = matrix.shape
+    feature_count = matrix.shape[1]
     output_count = sum(target.shape[1] for target in targets)
     input_weights = generator.normal(0, 0.03, (feature_count, HIDDEN_UNIT_COUNT)).astype(np.float32)
     output_weights = generator.normal(0, 0.2, (HIDDEN_UNIT_COUNT, output_count)).astype(np.float32)
@@ -45,15 +65,9 @@ def fit_network(
     squared_gradients = np.full_like(output_weights, 1e-6)
 
     for _ in range(EPOCH_COUNT):
-        inputs = matrix.copy()
-        inputs.data *= (generator.random(inputs.nnz) > INPUT_DROPOUT) / (1 - INPUT_DROPOUT)
-        inputs.eliminate_zeros()
-        for indexes in np.array_split(generator.permutation(row_count), row_count // BATCH_SIZE):
-            batch = inputs[indexes]
-            columns, compact_indexes = np.unique(batch.indices, return_inverse=True)
-            batch = sparse.csr_matrix(
-                (batch.data, compact_indexes, batch.indptr), (len(indexes), len(columns))
-            )
+        for indexes, columns, batch in iterate_batches(
+            matrix, generator, INPUT_DROPOUT, BATCH_SIZE
+        ):
             hidden = batch @ input_weights[columns]
             is_active = (hidden > 0) & (generator.random(hidden.shape) > HIDDEN_DROPOUT)
             mask = is_active / np.float32(1 - HIDDEN_DROPOUT)

@@ -7,7 +7,7 @@ from scipy import sparse
 
 from training.companion.datasets import Example
 from training.fitting import build_matrix, fit_vectorizer
-from training.network import compute_score_gradient
+from training.network import compute_score_gradient, iterate_batches
 from tuckleaf.classifier.vectorizer import FloatArray
 from tuckleaf.companion.model import LABELS_BY_HEAD, Network, extract_features
 
@@ -40,7 +40,7 @@ def _fit_weights(
 ) -> tuple[FloatArray, FloatArray, FloatArray]:
     """Return input weights, output weights and biases, fitted with Adagrad and dropout."""
     generator = np.random.default_rng(0)
-    row_count, feature_count = matrix.shape
+    feature_count = matrix.shape[1]
     output_count = sum(target.shape[1] for target in targets)
     input_weights = generator.normal(0, 0.02, (feature_count, EMBEDDING_SIZE)).astype(np.float32)
     output_weights = generator.normal(0, 0.1, (EMBEDDING_SIZE, output_count)).astype(np.float32)
@@ -50,15 +50,9 @@ def _fit_weights(
 
     for epoch in range(EPOCH_COUNT):
         scale = 1 - LEARNING_RATE_DECAY * epoch / EPOCH_COUNT
-        inputs = matrix.copy()
-        inputs.data *= (generator.random(inputs.nnz) > INPUT_DROPOUT) / (1 - INPUT_DROPOUT)
-        inputs.eliminate_zeros()
-        for indexes in np.array_split(generator.permutation(row_count), row_count // BATCH_SIZE):
-            batch = inputs[indexes]
-            columns, compact_indexes = np.unique(batch.indices, return_inverse=True)
-            batch = sparse.csr_matrix(
-                (batch.data, compact_indexes, batch.indptr), (len(indexes), len(columns))
-            )
+        for indexes, columns, batch in iterate_batches(
+            matrix, generator, INPUT_DROPOUT, BATCH_SIZE
+        ):
             is_kept = generator.random((len(indexes), EMBEDDING_SIZE)) > EMBEDDING_DROPOUT
             mask = is_kept / np.float32(1 - EMBEDDING_DROPOUT)
             embeddings = (batch @ input_weights[columns]) * mask

@@ -32,11 +32,9 @@ class Model:
         return np.asarray(linear_scores + network_scores + self.bias, dtype=np.float32)
 
     def save(self, path: Path) -> None:
-        feature_names = "\t".join(self.vectorizer.feature_names).encode()
         np.savez_compressed(
             path,
-            feature_names=np.frombuffer(feature_names, np.uint8),
-            idf=self.vectorizer.idf.astype(np.float16),
+            **self.vectorizer.to_arrays(),
             weights=np.round(self.weights / WEIGHT_STEP).astype(np.int16),
             output_weights=self.output_weights,
             bias=self.bias,
@@ -45,9 +43,8 @@ class Model:
     @classmethod
     def load(cls, path: Path) -> Self:
         with np.load(path) as arrays:
-            feature_names = arrays["feature_names"].tobytes().decode().split("\t")
             return cls(
-                Vectorizer(feature_names, arrays["idf"].astype(np.float32)),
+                Vectorizer.from_arrays(arrays),
                 arrays["weights"] * np.float32(WEIGHT_STEP),
                 arrays["output_weights"],
                 arrays["bias"],

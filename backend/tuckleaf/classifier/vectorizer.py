@@ -2,7 +2,7 @@
 
 from collections import Counter
 from collections.abc import Mapping, Sequence
-from typing import NamedTuple
+from typing import Any, NamedTuple, Self
 
 import numpy as np
 from numpy.typing import NDArray
@@ -49,6 +49,16 @@ class Vectorizer:
         for index, name in enumerate(feature_names):
             group, term = name.split(":", 1)
             self._indexes[group][term] = index
+
+    @classmethod
+    def from_arrays(cls, arrays: Mapping[str, Any]) -> Self:
+        feature_names = arrays["feature_names"].tobytes().decode().split("\t")
+        return cls(feature_names, arrays["idf"].astype(np.float32))
+
+    def to_arrays(self) -> dict[str, Any]:
+        """Return the arrays that store the vocabulary in a model file."""
+        feature_names = np.frombuffer("\t".join(self.feature_names).encode(), np.uint8)
+        return {"feature_names": feature_names, "idf": self.idf.astype(np.float16)}
 
     def get_idf(self, group: str, term: str, default: float) -> float:
         index = self._indexes[group].get(term)

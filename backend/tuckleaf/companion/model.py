@@ -114,12 +114,10 @@ class Network:
     def save(self, path: Path) -> None:
         """Write `input_weights` as 8-bit integers, and fold their scale into `output_weights`."""
         step = np.abs(self.input_weights).max() / _INT8_LIMIT
-        feature_names = "\t".join(self.vectorizer.feature_names).encode()
         np.savez_compressed(
             path,
             labels=[str(label) for labels in LABELS_BY_HEAD.values() for label in labels],
-            feature_names=np.frombuffer(feature_names, np.uint8),
-            idf=self.vectorizer.idf.astype(np.float16),
+            **self.vectorizer.to_arrays(),
             input_weights=np.round(self.input_weights / step).astype(np.int8),
             output_weights=self.output_weights * step,
             bias=self.bias,
@@ -128,9 +126,8 @@ class Network:
     @classmethod
     def load(cls, path: Path) -> Self:
         with np.load(path) as arrays:
-            feature_names = arrays["feature_names"].tobytes().decode().split("\t")
             return cls(
-                Vectorizer(feature_names, arrays["idf"].astype(np.float32)),
+                Vectorizer.from_arrays(arrays),
                 arrays["input_weights"],
                 arrays["output_weights"],
                 arrays["bias"],
