@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from operator import attrgetter
 from typing import Any
 
@@ -29,7 +30,7 @@ _MIN_DISCREET_PROBABILITY = 0.2
 _MOSTLY_GOOD_RATIO = 1.5
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Context:
     """`diary` is every entry and `entries` the analysed working set, both oldest first.
 
@@ -52,7 +53,7 @@ class Context:
     has_explicit_danger: bool
     is_after_self_harm: bool = False
 
-    @property
+    @cached_property
     def concern(self) -> Concern | None:
         """The message's concern, if the model is confident and its sentences may be used."""
         concern = self.message.concern
@@ -65,40 +66,45 @@ class Context:
             is_usable = is_confident and not (self.is_dangerous and is_good_news)
         return concern if is_usable and concern.intent == self.intent else None
 
-    @property
+    @cached_property
     def concern_key(self) -> str | None:
         return self.concern.key if self.concern else None
 
-    @property
+    @cached_property
     def is_discreet(self) -> bool:
         """Whether the user is in danger and another person may be about to see the reply."""
         probability = self.message.prediction.sum_probabilities("concern", _DISCREET_CONCERNS)
         is_leaving = self.intent in ("goodbye", "identity") or self.message.has_cue("conceal")
         return self.is_dangerous and (is_leaving or probability >= _MIN_DISCREET_PROBABILITY)
 
-    @property
+    @cached_property
+    def avoids_painful_quotes(self) -> bool:
+        """Whether the reply may be seen, or the user has asked to leave the subject."""
+        return self.is_discreet or self.concern_key == "not_now"
+
+    @cached_property
     def is_complete(self) -> bool:
         """Whether the working set is the whole diary, so that totals can be stated."""
         return len(self.entries) == len(self.diary)
 
-    @property
+    @cached_property
     def is_mostly_good(self) -> bool:
         """Whether good entries clearly outnumber the hard ones that are not only her worry."""
         hard_count = sum(not entry.is_worry for entry in self.select_by_tone("hard"))
         good_count = len(self.select_by_tone("good"))
         return self.may_weigh_good and good_count >= max(1, _MOSTLY_GOOD_RATIO * hard_count)
 
-    @property
+    @cached_property
     def may_weigh_good(self) -> bool:
         """Whether a reply may count good moments, or set one against a hard one."""
         return not (self.is_dangerous or any(entry.is_crisis for entry in self.entries))
 
-    @property
+    @cached_property
     def non_good_entries(self) -> list[AnalyzedEntry]:
         """The entries that neither read as good nor are rated good."""
         return [entry for entry in self.entries if not entry.is_good_moment]
 
-    @property
+    @cached_property
     def is_troubled(self) -> bool:
         """Whether hard entries outnumber good ones, or one of them is an unsafe moment."""
         hard = self.select_by_tone("hard")

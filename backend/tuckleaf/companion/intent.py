@@ -8,6 +8,8 @@ from tuckleaf.companion.types import ReflectionRequest
 QUESTION_INTENTS = frozenset(
     {"advice", "verdict", "doubt", "motive", "topic", "trend", "positives", "overview", "friends"}
 )
+# These ask the diary for something, which the observation itself answers.
+SEARCH_INTENTS = frozenset({"topic", "trend", "positives"})
 _STATEMENT_INTENTS = frozenset({"disclosure", "event", "pushback"})
 _MIN_INTENT_PROBABILITY = 0.25
 _MIN_NICKNAME_LENGTH = 3

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from tuckleaf.companion.catalog import ACUTE_CONCERNS
 from tuckleaf.companion.context import Context
+from tuckleaf.companion.intent import SEARCH_INTENTS
 from tuckleaf.companion.observations import Observation
 from tuckleaf.companion.observations.support import CONTACT_KIND, SUPPORT_KINDS, mentions_contact
 from tuckleaf.companion.text import load_data
@@ -75,7 +76,7 @@ def list_openings(context: Context, observation: Observation) -> list[str]:
         openings = OPENINGS[request]
         return _prefix_acknowledgement(openings) if context.message_crisis else openings
     intent = context.intent
-    is_search = intent in ("topic", "trend", "positives")
+    is_search = intent in SEARCH_INTENTS
     is_injured = context.has_explicit_danger and context.message.has_cue("injury")
     if context.message_crisis and intent == "topic" and not context.message.echo:
         outcome = find_search_outcome(context, observation)

@@ -55,8 +55,11 @@ class Observation:
     @property
     def quoted_entries(self) -> list[AnalyzedEntry]:
         """The entries to quote, oldest first."""
-        entries = [self.entry, self.other] if self.other else [self.entry]
-        return sorted(entries, key=lambda entry: entry.index)
+        return sort_oldest_first(self.entry, self.other) if self.other else [self.entry]
+
+
+def sort_oldest_first(*entries: AnalyzedEntry) -> list[AnalyzedEntry]:
+    return sorted(entries, key=lambda entry: entry.index)
 
 
 def quote_inline(entry: AnalyzedEntry, phrase: str) -> QuoteSegment:

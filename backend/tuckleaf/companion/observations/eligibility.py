@@ -1,10 +1,13 @@
 """Which entries a reply may be built on, and which observations it may make."""
 
+from collections.abc import Callable
+
 from tuckleaf.companion.catalog import UNSAFE_MOMENTS
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.crisis import detect_entry_crisis, is_own_self_harm
 from tuckleaf.companion.danger import is_credible_crisis, records_harm
 from tuckleaf.companion.entries import AnalyzedEntry
+from tuckleaf.companion.intent import SEARCH_INTENTS
 from tuckleaf.companion.observations.base import Observation
 
 _CANDIDATE_COUNT = 8
@@ -32,8 +35,15 @@ def _is_pending_source(context: Context, entry: AnalyzedEntry) -> bool:
     return (
         entry.source.id == context.request.source_entry_id
         and entry.source.id not in context.list_used("entryIds")
-        and context.intent not in ("topic", "trend", "positives")
+        and context.intent not in SEARCH_INTENTS
     )
+
+
+def _prefer_entries(
+    entries: list[AnalyzedEntry], is_preferred: Callable[[AnalyzedEntry], bool]
+) -> list[AnalyzedEntry]:
+    """Return the preferred entries, or all of them if there is none, since a reply needs one."""
+    return [entry for entry in entries if is_preferred(entry)] or entries
 
 
 def select_candidates(context: Context) -> list[AnalyzedEntry]:
@@ -43,23 +53,21 @@ def select_candidates(context: Context) -> list[AnalyzedEntry]:
     if context.intent == "topic" and subject:
         entries = subject.entries[-1:] if context.concern_key == "lookup_last" else subject.entries
     elif context.is_dangerous or (context.intent == "trend" and not context.may_weigh_good):
-        entries = [entry for entry in entries if entry.tone != "good"] or entries
+        entries = _prefer_entries(entries, lambda entry: entry.tone != "good")
     elif context.concern_key in _LEAVING_CONCERNS and not context.is_mostly_good:
         # One kind moment would read as an argument for staying.
-        entries = context.non_good_entries or entries
+        entries = _prefer_entries(entries, lambda entry: not entry.is_good_moment)
     elif context.intent == "positives":
-        entries = context.select_by_tone("good") or entries
-    if context.is_discreet or context.concern_key == "not_now":
-        entries = [entry for entry in entries if not entry.details.keys() & _AMENDS] or entries
-        entries = [entry for entry in entries if not entry.is_crisis] or entries
-        entries = [entry for entry in entries if not _is_sensitive(entry)] or entries
+        entries = _prefer_entries(entries, lambda entry: entry.tone == "good")
+    if context.avoids_painful_quotes:
+        entries = _prefer_entries(entries, lambda entry: _AMENDS.isdisjoint(entry.details))
+        entries = _prefer_entries(entries, lambda entry: not entry.is_crisis)
+        entries = _prefer_entries(entries, lambda entry: not _is_sensitive(entry))
     elif context.intent != "topic":
         if context.has_explicit_danger:
-            entries = [entry for entry in entries if not entry.is_kindness] or entries
-        entries = [
-            entry for entry in entries if not is_unprompted_self_harm(context, entry)
-        ] or entries
-    entries = [entry for entry in entries if _is_pending_source(context, entry)] or entries
+            entries = _prefer_entries(entries, lambda entry: not entry.is_kindness)
+        entries = _prefer_entries(entries, lambda e: not is_unprompted_self_harm(context, e))
+    entries = _prefer_entries(entries, lambda entry: _is_pending_source(context, entry))
     return sorted(entries, key=context.get_relevance, reverse=True)[:_CANDIDATE_COUNT]
 
 
@@ -81,6 +89,5 @@ def is_allowed(context: Context, observation: Observation) -> bool:
         and any(entry.is_crisis for entry in entries)
         and any(entry.is_good_moment for entry in entries)
     )
-    is_brief = context.is_discreet or context.concern_key == "not_now"
     is_painful = is_unprompted_self_harm(context, observation.other)
-    return not (is_brief or is_painful or sets_kindness_against_crisis)
+    return not (context.avoids_painful_quotes or is_painful or sets_kindness_against_crisis)

@@ -3,7 +3,7 @@
 from tuckleaf.companion.catalog import DETAILS
 from tuckleaf.companion.context import Context
 from tuckleaf.companion.entries import AnalyzedEntry
-from tuckleaf.companion.observations.base import Observation, select_other
+from tuckleaf.companion.observations.base import Observation, select_other, sort_oldest_first
 from tuckleaf.companion.observations.details import find_detail
 from tuckleaf.companion.tone import get_feeling_tone
 
@@ -29,7 +29,7 @@ def observe_two_details(context: Context, entry: AnalyzedEntry) -> Observation |
     if not (keys[entry] and others) or entry.tone == "good":
         return None
     other = select_other(context, entry, others)
-    first, last = sorted((entry, other), key=lambda item: item.index)
+    first, last = sort_oldest_first(entry, other)
     first_key, last_key = str(keys[first]), str(keys[last])
     return Observation(
         "two_details",
@@ -51,7 +51,7 @@ def observe_swing(context: Context, entry: AnalyzedEntry) -> Observation | None:
     if not others or entry.tone == "neutral":
         return None
     other = select_other(context, entry, others)
-    last = max(entry, other, key=lambda item: item.index)
+    _, last = sort_oldest_first(entry, other)
     return Observation("swing", entry, variant=f"swing_to_{last.tone}", other=other, topic="swing")
 
 
@@ -60,7 +60,7 @@ def observe_pair_with_remark(context: Context, entry: AnalyzedEntry) -> Observat
     if not (partners := _list_partners(context, entry)):
         return None
     other = select_other(context, entry, partners)
-    last = max(entry, other, key=lambda item: item.index)
+    _, last = sort_oldest_first(entry, other)
     if (key := find_detail(context, last, DETAILS)) is None:
         return None
     return Observation(

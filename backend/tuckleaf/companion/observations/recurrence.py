@@ -8,6 +8,7 @@ from tuckleaf.companion.observations.base import (
     Observation,
     quote_inline,
     select_other,
+    sort_oldest_first,
     summarize_ratings,
 )
 from tuckleaf.companion.observations.details import find_detail
@@ -53,11 +54,12 @@ def _observe_recurrence(
     context: Context, entry: AnalyzedEntry, group: dict[str, Detail]
 ) -> Observation | None:
     key = find_detail(context, entry, group)
-    matches = context.select_by_detail(key) if key else []
+    if key is None:
+        return None
+    matches = [e for e in context.entries if e.details.get(key, 0) >= _MIN_COUNTED_PROBABILITY]
     if not context.may_weigh_good:
         matches = [match for match in matches if match.tone != "good"]
-    matches = [match for match in matches if match.details[str(key)] >= _MIN_COUNTED_PROBABILITY]
-    if key is None or len(matches) < 2 or entry not in matches:
+    if len(matches) < 2 or entry not in matches:
         return None
     other = select_other(context, entry, matches)
     note, slots = summarize_ratings(matches)
@@ -94,7 +96,7 @@ def observe_subject_history(context: Context, entry: AnalyzedEntry) -> Observati
     note, slots = summarize_ratings(subject.entries)
     others = subject.entries[-2:] if context.concern_key == "lookup_last" else subject.entries
     other = select_other(context, entry, others)
-    first, last = sorted((entry, other), key=lambda item: item.index)
+    first, last = sort_oldest_first(entry, other)
     remark_key = find_detail(context, last, DETAILS)
     if {first.tone, last.tone} == {"good", "hard"}:
         if last.tone == "good" and not context.may_weigh_good:

@@ -71,7 +71,9 @@ def observe_apology(context: Context, entry: AnalyzedEntry) -> Observation | Non
 
 def observe_repair(context: Context, entry: AnalyzedEntry) -> Observation | None:
     """A hard entry is followed by the other person's apology."""
-    for first, last in _list_adjacent_pairs(context, entry) if context.may_weigh_good else ():
+    if not context.may_weigh_good:
+        return None
+    for first, last in _list_adjacent_pairs(context, entry):
         if first.tone == "hard" and last.tone == "good" and "apologised" in last.details:
             other = last if entry is first else first
             return Observation("repair", entry, other=other, confidence=last.details["apologised"])
