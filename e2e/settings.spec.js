@@ -31,14 +31,18 @@ test('a PIN locks the app at start, whatever the server says', async ({ page, ac
   await expect(getControl(page, 'Diaries', 'heading')).toBeVisible();
 });
 
-test('leaving the app locks an open sheet and keeps its text', async ({ page }) => {
+/** Sets a PIN, types into Quick Log, then leaves the app and returns to it. */
+async function lockOverDraft(page) {
   await tapControl(page, 'Settings', 'tab');
   await choosePin(page);
   await tapControl(page, 'Log a moment');
   await fillField(page, 'What happened?', 'Half a thought');
-
   await setVisibility(page, 'hidden');
   await setVisibility(page, 'visible');
+}
+
+test('leaving the app locks an open sheet and keeps its text', async ({ page }) => {
+  await lockOverDraft(page);
 
   await expect(getControl(page, 'What happened?', 'textbox')).toBeHidden();
   await enterPin(page, PIN);
@@ -46,12 +50,7 @@ test('leaving the app locks an open sheet and keeps its text', async ({ page }) 
 });
 
 test('a hardware keyboard reaches no field behind the lock', async ({ page }) => {
-  await tapControl(page, 'Settings', 'tab');
-  await choosePin(page);
-  await tapControl(page, 'Log a moment');
-  await fillField(page, 'What happened?', 'Half a thought');
-  await setVisibility(page, 'hidden');
-  await setVisibility(page, 'visible');
+  await lockOverDraft(page);
 
   for (let pressCount = 0; pressCount < 40; pressCount += 1) {
     await page.keyboard.press('Tab');
